@@ -1,0 +1,22 @@
+from uuid import UUID
+
+from sqlalchemy import update
+from sqlalchemy.orm import Session
+
+from leklek.accounts.models import Account
+from leklek.core.clock import get_utc_now
+from leklek.quotas.tiers import Tier
+
+
+def get_effective_tier(account: Account) -> Tier:
+    is_paid_up = account.tier_expires_at is not None and account.tier_expires_at > get_utc_now()
+    return account.tier if is_paid_up else Tier.FREE
+
+
+def lock_account(session: Session, account_id: UUID) -> None:
+    """Serialise the household's check-then-write sequences until the transaction ends.
+
+    SQLite ignores SELECT ... FOR UPDATE, whereas an UPDATE takes the lock on both databases.
+    """
+    statement = update(Account).where(Account.id == account_id).values(created_at=Account.created_at)
+    session.execute(statement, execution_options={"synchronize_session": False})

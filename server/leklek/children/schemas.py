@@ -1,0 +1,28 @@
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import StringConstraints
+
+from leklek.children.models import AvatarColor
+from leklek.core.schemas import ApiModel
+from leklek.core.school import Grade
+
+NO_CONTROL_CHARACTERS = r"^[^\x00-\x1f\x7f]*$"
+
+ChildName = Annotated[
+    str, StringConstraints(strip_whitespace=True, min_length=1, max_length=30, pattern=NO_CONTROL_CHARACTERS)
+]
+
+
+class ChildInput(ApiModel):
+    name: ChildName
+    grade: Grade
+    avatar_color: AvatarColor
+
+
+class ChildResponse(ApiModel):
+    id: UUID
+    name: str
+    grade: Grade
+    avatar_color: AvatarColor
+    archived: bool

@@ -1,0 +1,45 @@
+"""Production entry point: `uvicorn leklek.production:app` and `celery -A leklek.production:celery`."""
+
+import sys
+
+from celery import Celery
+from limits.storage import RedisStorage
+from limits.strategies import MovingWindowRateLimiter
+from pydantic import ValidationError
+
+from leklek.app import create_app
+from leklek.auth.senders import HttpSmsSender, SmtpMailSender
+from leklek.context import Services
+from leklek.core.task_queue import BROKER_TIMEOUT_SECONDS, CeleryTaskQueue, create_redis_celery
+from leklek.llm.client import ModelClient
+from leklek.settings import ProductionSettings
+from leklek.worker import register_all_tasks
+
+
+def load_settings() -> ProductionSettings:
+    try:
+        return ProductionSettings()
+    except ValidationError as error:
+        problems = [f"  {str(problem['loc'][0]).upper()}: {problem['msg']}" for problem in error.errors()]
+        sys.exit("\n".join(["Missing or invalid environment variables:", *problems]))
+
+
+def create_services(settings: ProductionSettings, celery: Celery) -> Services:
+    sms_url = settings.sms_gateway_url
+    rate_limit_storage = RedisStorage(
+        settings.redis_url, wrap_exceptions=True, socket_timeout=BROKER_TIMEOUT_SECONDS
+    )
+    return Services(
+        mail_sender=SmtpMailSender(settings),
+        sms_sender=HttpSmsSender(sms_url, settings.sms_gateway_token) if sms_url else None,
+        task_queue=CeleryTaskQueue(celery),
+        rate_limiter=MovingWindowRateLimiter(rate_limit_storage),
+        model_client=ModelClient(settings),
+        store_verifiers={},
+    )
+
+
+settings = load_settings()
+celery = create_redis_celery(settings.redis_url)
+app = create_app(settings, create_services(settings, celery))
+register_all_tasks(celery, app.state.context)
