@@ -1,0 +1,281 @@
+"""Create the initial schema."""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "accounts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("auth_uid", sa.String(), nullable=False),
+        sa.Column(
+            "locale", sa.Enum("en", "zh-Hant", name="locale", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column("parent_pin_hash", sa.String(), nullable=True),
+        sa.Column(
+            "tier",
+            sa.Enum("free", "basic", "pro", "ultra", name="tier", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("tier_expires_at", sa.DateTime(), nullable=True),
+        sa.Column("ai_consent_at", sa.DateTime(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("deletion_requested_at", sa.DateTime(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_accounts")),
+        sa.UniqueConstraint("auth_uid", name=op.f("uq_accounts_auth_uid")),
+    )
+    with op.batch_alter_table("accounts", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_accounts_deletion_requested_at"), ["deletion_requested_at"], unique=False
+        )
+
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("contact", sa.String(), nullable=False),
+        sa.Column("code_hash", sa.String(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("contact", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_auth_sessions_account_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    with op.batch_alter_table("auth_sessions", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_auth_sessions_account_id"), ["account_id"], unique=False)
+
+    op.create_table(
+        "children",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column(
+            "grade",
+            sa.Enum(
+                "K1",
+                "K2",
+                "K3",
+                "P1",
+                "P2",
+                "P3",
+                "P4",
+                "P5",
+                "P6",
+                "S1",
+                "S2",
+                "S3",
+                "S4",
+                "S5",
+                "S6",
+                name="grade",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "avatar_color",
+            sa.Enum(
+                "blue",
+                "green",
+                "yellow",
+                "coral",
+                "purple",
+                "pink",
+                name="avatarcolor",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_children_account_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_children")),
+    )
+    with op.batch_alter_table("children", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_children_account_id"), ["account_id"], unique=False)
+
+    op.create_table(
+        "usage_months",
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("year_month", sa.String(), nullable=False),
+        sa.Column("scans_used", sa.Integer(), nullable=False),
+        sa.Column("tutor_turns_used", sa.Integer(), nullable=False),
+        sa.Column("worksheets_used", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_usage_months_account_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("account_id", "year_month", name=op.f("pk_usage_months")),
+    )
+    op.create_table(
+        "scans",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("child_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "subject",
+            sa.Enum("maths", "english", "chinese", name="subject", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("page_image_keys", sa.JSON(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "processing",
+                "marked",
+                "failed",
+                "unreadable",
+                name="scanstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("failure_reason", sa.String(), nullable=True),
+        sa.Column("score_earned", sa.Double(), nullable=False),
+        sa.Column("score_available", sa.Double(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("marked_at", sa.DateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["child_id"], ["children.id"], name=op.f("fk_scans_child_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_scans")),
+    )
+    with op.batch_alter_table("scans", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_scans_child_id_created_at"), ["child_id", "created_at"], unique=False
+        )
+        batch_op.create_index(batch_op.f("ix_scans_status_child_id"), ["status", "child_id"], unique=False)
+
+    op.create_table(
+        "topic_masteries",
+        sa.Column("child_id", sa.Uuid(), nullable=False),
+        sa.Column("topic_code", sa.String(), nullable=False),
+        sa.Column("attempts", sa.Integer(), nullable=False),
+        sa.Column("correct", sa.Integer(), nullable=False),
+        sa.Column("mastery", sa.Double(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["child_id"], ["children.id"], name=op.f("fk_topic_masteries_child_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("child_id", "topic_code", name=op.f("pk_topic_masteries")),
+    )
+    op.create_table(
+        "question_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("scan_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("page_index", sa.Integer(), nullable=False),
+        sa.Column("bbox", sa.JSON(), nullable=False),
+        sa.Column("number_label", sa.String(), nullable=True),
+        sa.Column("instruction", sa.String(), nullable=True),
+        sa.Column("question_text", sa.String(), nullable=False),
+        sa.Column("student_answer", sa.String(), nullable=False),
+        sa.Column("correct_answer", sa.String(), nullable=False),
+        sa.Column("accepted_answers", sa.JSON(), nullable=False),
+        sa.Column(
+            "verdict",
+            sa.Enum(
+                "correct",
+                "partial",
+                "incorrect",
+                "unanswered",
+                "unsure",
+                "not_marked",
+                name="verdict",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "verdict_source",
+            sa.Enum(
+                "maths", "answer_key", "model", "parent", name="verdictsource", native_enum=False, length=40
+            ),
+            nullable=True,
+        ),
+        sa.Column("marks_earned", sa.Double(), nullable=False),
+        sa.Column("marks_available", sa.Double(), nullable=False),
+        sa.Column("topic_code", sa.String(), nullable=True),
+        sa.Column("steps", sa.JSON(), nullable=False),
+        sa.Column(
+            "mistake_cause",
+            sa.Enum(
+                "carry_dropped",
+                "borrow_not_deducted",
+                "smaller_from_larger",
+                "denominators_added",
+                "not_simplified",
+                "left_to_right",
+                "decimal_point",
+                "sign",
+                "wrong_operation",
+                name="mistakecause",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("mistake_explanation", sa.String(), nullable=True),
+        sa.Column(
+            "not_marked_reason",
+            sa.Enum(
+                "no_model",
+                "open_ended",
+                "missing_context",
+                "out_of_range",
+                "illegible",
+                name="notmarkedreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("flagged_wrong", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["scan_id"], ["scans.id"], name=op.f("fk_question_items_scan_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_question_items")),
+    )
+    with op.batch_alter_table("question_items", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_question_items_scan_id"), ["scan_id"], unique=False)
+
+
+def downgrade() -> None:
+    with op.batch_alter_table("question_items", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_question_items_scan_id"))
+
+    op.drop_table("question_items")
+    op.drop_table("topic_masteries")
+    with op.batch_alter_table("scans", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_scans_status_child_id"))
+        batch_op.drop_index(batch_op.f("ix_scans_child_id_created_at"))
+
+    op.drop_table("scans")
+    op.drop_table("usage_months")
+    with op.batch_alter_table("children", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_children_account_id"))
+
+    op.drop_table("children")
+    with op.batch_alter_table("auth_sessions", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_auth_sessions_account_id"))
+
+    op.drop_table("auth_sessions")
+    op.drop_table("sign_in_codes")
+    with op.batch_alter_table("accounts", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_accounts_deletion_requested_at"))
+
+    op.drop_table("accounts")
