@@ -1,0 +1,73 @@
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+import { Row, Stack } from '../primitives/Stack';
+import { Text } from '../primitives/Text';
+import { useTheme } from '../theme/ThemeContext';
+import { tones } from '../tokens/colors';
+import { spacing } from '../tokens/layout';
+import { fontFamilies, MAX_FONT_SCALE, textVariants } from '../tokens/typography';
+
+interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+  label: string;
+  hint?: string;
+  error?: string;
+  leading?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function FieldError({ message }: { message: string }): ReactElement {
+  return (
+    <Text role="alert" aria-live="polite" variant="caption" weight="bold" color={tones.incorrect.text}>
+      {message}
+    </Text>
+  );
+}
+
+export function TextField({ label, hint, error, leading, ...inputProps }: TextFieldProps): ReactElement {
+  const { card, colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const validBorderColor = isFocused ? tones.accent.solid : colors.border;
+  const frameStyle = {
+    backgroundColor: colors.surface,
+    borderRadius: card.rowRadius,
+    borderColor: error ? tones.incorrect.solid : validBorderColor,
+  };
+  return (
+    <Stack gap="xs">
+      <Text weight="bold">{label}</Text>
+      <Row gap="xs" style={[styles.frame, frameStyle]}>
+        {leading}
+        <TextInput
+          aria-label={label}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          placeholderTextColor={colors.placeholder}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[styles.input, { color: colors.text }]}
+          {...inputProps}
+        />
+      </Row>
+      {error !== undefined && <FieldError message={error} />}
+      {error === undefined && hint !== undefined && (
+        <Text variant="caption" isSecondary>
+          {hint}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { borderWidth: 2, paddingHorizontal: spacing.md },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 54,
+    fontFamily: fontFamilies.regular.latin,
+    fontSize: textVariants.subheading.fontSize,
+    // The frame's border shows the focus.
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+});
