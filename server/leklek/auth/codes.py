@@ -20,7 +20,6 @@ from leklek.settings import Settings
 
 CODE_LIFETIME = timedelta(minutes=10)
 MAX_ATTEMPT_COUNT = 5
-RESEND_DELAY_SECONDS = 30
 
 
 def compute_digest(settings: Settings, text: str) -> str:

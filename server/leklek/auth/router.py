@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from leklek.accounts.schemas import AccountResponse
-from leklek.auth.codes import RESEND_DELAY_SECONDS, consume_code, send_code
+from leklek.auth.codes import consume_code, send_code
 from leklek.auth.contacts import normalize_contact, normalize_email, normalize_phone
 from leklek.auth.dependencies import ClientAddress, CurrentAuthSession
 from leklek.auth.schemas import (
@@ -23,7 +23,7 @@ def send_phone_code(
 ) -> CodeSentResponse:
     contact = normalize_phone(body.phone)
     send_code(context, contact, body.locale, client_address)
-    return CodeSentResponse(contact=contact, resend_after_seconds=RESEND_DELAY_SECONDS)
+    return CodeSentResponse(contact=contact)
 
 
 @router.post("/email-link")
@@ -32,7 +32,7 @@ def send_email_link(
 ) -> CodeSentResponse:
     contact = normalize_email(body.email)
     send_code(context, contact, body.locale, client_address)
-    return CodeSentResponse(contact=contact, resend_after_seconds=RESEND_DELAY_SECONDS)
+    return CodeSentResponse(contact=contact)
 
 
 @router.post("/verify")

@@ -10,28 +10,29 @@ ContactText = Annotated[str, Field(max_length=254)]
 CodeText = Annotated[str, Field(max_length=20)]
 
 
-class PhoneCodeRequest(ApiModel):
+class CodeRequest(ApiModel):
+    locale: Locale
+    has_ai_consent: Literal[True] = Field(
+        description="The parent agreed that AI processes photos and tutor messages."
+    )
+
+
+class PhoneCodeRequest(CodeRequest):
     phone: ContactText
-    locale: Locale
 
 
-class EmailLinkRequest(ApiModel):
+class EmailLinkRequest(CodeRequest):
     email: ContactText
-    locale: Locale
 
 
 class CodeSentResponse(ApiModel):
     contact: str
-    resend_after_seconds: int
 
 
 class VerifyRequest(ApiModel):
     contact: ContactText
     code: CodeText
     locale: Locale
-    has_ai_consent: Literal[True] = Field(
-        description="The parent agreed that AI processes photos and tutor messages."
-    )
 
 
 class VerifyResponse(ApiModel):

@@ -32,7 +32,7 @@ class TypedJson(TypeDecorator[Any]):
     impl = JSON
     cache_ok = True
 
-    def __init__(self, value_type: object) -> None:
+    def __init__(self, value_type: type[object]) -> None:
         super().__init__(none_as_null=True)
         self.value_type = value_type
         self._adapter: TypeAdapter[object] = TypeAdapter(value_type)

@@ -1,0 +1,24 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { palette, Row, spacing, Text } from '@/design-system';
+import { useIsOnline } from '@/services/network/network';
+
+export function OfflineBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  if (useIsOnline()) {
+    return null;
+  }
+  return (
+    <Row role="status" aria-live="polite" gap="xs" justify="center" style={styles.banner}>
+      <CloudOff color={palette.white} size={16} />
+      <Text variant="caption" weight="bold" color={palette.white}>
+        {t('common.offline.banner')}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ banner: { backgroundColor: palette.ink, paddingVertical: spacing.xxs } });

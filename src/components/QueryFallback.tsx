@@ -1,0 +1,53 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Skeleton, Stack, StateView } from '@/design-system';
+import { useErrorMessage } from '@/services/api/useErrorMessage';
+import { useIsOnline } from '@/services/network/network';
+
+interface QueryFallbackProps {
+  query: Pick<UseQueryResult, 'error' | 'isFetching'> & { refetch: () => unknown };
+  /** One skeleton block per height, to outline the content. */
+  skeletonHeights?: number[];
+  isSmall?: boolean;
+}
+
+/** Stands in for a query's content until it has data: offline, failed with retry, or loading. */
+export function QueryFallback({
+  query,
+  skeletonHeights = [76, 76, 76],
+  isSmall,
+}: QueryFallbackProps): ReactElement {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  if (!useIsOnline()) {
+    return (
+      <StateView
+        isSmall={isSmall}
+        expression="asleep"
+        title={t('common.offline.title')}
+        hint={t('common.offline.hint')}
+      />
+    );
+  }
+  if (query.error && !query.isFetching) {
+    return (
+      <StateView
+        isSmall={isSmall}
+        expression="worried"
+        title={t('common.loadFailed')}
+        hint={getErrorMessage(query.error)}
+      >
+        <Button variant="secondary" label={t('common.retry')} onPress={query.refetch} />
+      </StateView>
+    );
+  }
+  return (
+    <Stack accessible role="progressbar" aria-label={t('common.loading')} gap="sm">
+      {skeletonHeights.map((height, index) => (
+        <Skeleton key={index} height={height} />
+      ))}
+    </Stack>
+  );
+}

@@ -1,0 +1,35 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { createURL, getInitialURL } from 'expo-linking';
+
+import type { RouteParams } from './routes';
+
+type LinkState = ReturnType<NonNullable<LinkingOptions<RouteParams>['getStateFromPath']>>;
+
+/** The e-mail's sign-in link is the only deep link, so no link reaches a signed-in screen. */
+export function getStateFromPath(path: string): LinkState {
+  const [pathname = '', query] = path.split('?');
+  const parameters = new URLSearchParams(query);
+  const contact = parameters.get('contact');
+  const code = parameters.get('code');
+  if (pathname.replaceAll('/', '') !== 'sign-in' || !contact || !code) {
+    return undefined;
+  }
+  return { index: 1, routes: [{ name: 'Welcome' }, { name: 'Code', params: { contact, code } }] };
+}
+
+let isLaunchUrlConsumed = false;
+
+/** The navigator remounts on sign-out, and must not reopen the link that launched the app. */
+async function consumeLaunchUrl(): Promise<string | null> {
+  const url = isLaunchUrlConsumed ? null : await getInitialURL();
+  isLaunchUrlConsumed = true;
+  return url;
+}
+
+export const signInLinking: LinkingOptions<RouteParams> = {
+  prefixes: [createURL('/')],
+  getInitialURL: consumeLaunchUrl,
+  getStateFromPath,
+  // No screen has an address of its own.
+  getPathFromState: () => '/',
+};

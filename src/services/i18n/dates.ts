@@ -1,0 +1,31 @@
+import dayjs, { type Dayjs } from 'dayjs';
+import utc from 'dayjs/plugin/utc';
+import type { TFunction } from 'i18next';
+
+dayjs.extend(utc);
+
+// A fixed offset is exact for Hong Kong and needs no Intl time zone data.
+const HONG_KONG_OFFSET_MINUTES = 480;
+
+function convertToHongKongTime(timestamp?: string): Dayjs {
+  return dayjs.utc(timestamp).add(HONG_KONG_OFFSET_MINUTES, 'minute');
+}
+
+/** Formats the Hong Kong date of an ISO `timestamp`, with the year unless it is the current one. */
+export function formatDate(t: TFunction, timestamp: string): string {
+  const date = convertToHongKongTime(timestamp);
+  const isCurrentYear = date.isSame(convertToHongKongTime(), 'year');
+  return date.format(t(isCurrentYear ? 'common.date.shortFormat' : 'common.date.longFormat'));
+}
+
+export function formatRelativeDate(t: TFunction, timestamp: string): string {
+  const today = convertToHongKongTime().startOf('day');
+  switch (today.diff(convertToHongKongTime(timestamp).startOf('day'), 'day')) {
+    case 0:
+      return t('common.date.today');
+    case 1:
+      return t('common.date.yesterday');
+    default:
+      return formatDate(t, timestamp);
+  }
+}

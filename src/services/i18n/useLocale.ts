@@ -1,0 +1,6 @@
+import type { Locale } from '../api/types';
+import { usePreferencesStore } from '../storage/preferencesStore';
+
+export function useLocale(): Locale {
+  return usePreferencesStore((preferences) => preferences.locale);
+}

@@ -1,0 +1,12 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { unwrapResponse } from '../api/client';
+import type { Plan } from '../api/types';
+import { useServices } from '../ServicesProvider';
+
+export const PLAN_QUERY_KEY = ['plan'];
+
+export function usePlanQuery(): UseQueryResult<Plan> {
+  const { api } = useServices();
+  return useQuery({ queryKey: PLAN_QUERY_KEY, queryFn: () => unwrapResponse(api.GET('/plan')) });
+}

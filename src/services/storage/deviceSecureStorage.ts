@@ -1,0 +1,9 @@
+import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+
+import type { SecureStorage } from './types';
+
+export const deviceSecureStorage: SecureStorage = {
+  getItem: getItemAsync,
+  setItem: setItemAsync,
+  removeItem: deleteItemAsync,
+};
