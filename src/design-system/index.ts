@@ -19,7 +19,7 @@ export { Mascot, type MascotExpression, MascotScaleContext } from './mascot/Masc
 export { Sparkle } from './mascot/Sparkle';
 export { Pressable } from './primitives/Pressable';
 export { Row, Stack } from './primitives/Stack';
-export { Text, type TextProps } from './primitives/Text';
+export { getInputFontFamily, Text, type TextProps } from './primitives/Text';
 export { ThemeContext, useTheme } from './theme/ThemeContext';
 export { childTheme, parentTheme } from './theme/themes';
 export { useIsCompact } from './theme/useIsCompact';

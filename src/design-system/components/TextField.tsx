@@ -2,11 +2,11 @@ import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { Row, Stack } from '../primitives/Stack';
-import { Text } from '../primitives/Text';
+import { getInputFontFamily, Text } from '../primitives/Text';
 import { useTheme } from '../theme/ThemeContext';
 import { tones } from '../tokens/colors';
 import { spacing } from '../tokens/layout';
-import { fontFamilies, MAX_FONT_SCALE, textVariants } from '../tokens/typography';
+import { MAX_FONT_SCALE, textVariants } from '../tokens/typography';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
@@ -28,6 +28,7 @@ export function TextField({ label, hint, error, leading, ...inputProps }: TextFi
   const { card, colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? tones.accent.solid : colors.border;
+  const fontFamily = getInputFontFamily(inputProps.value || (inputProps.placeholder ?? ''));
   const frameStyle = {
     backgroundColor: colors.surface,
     borderRadius: card.rowRadius,
@@ -44,7 +45,7 @@ export function TextField({ label, hint, error, leading, ...inputProps }: TextFi
           placeholderTextColor={colors.placeholder}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[styles.input, { color: colors.text }]}
+          style={[styles.input, { color: colors.text, fontFamily }]}
           {...inputProps}
         />
       </Row>
@@ -64,7 +65,6 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: 54,
-    fontFamily: fontFamilies.regular.latin,
     fontSize: textVariants.subheading.fontSize,
     // The frame's border shows the focus.
     outlineWidth: 0,

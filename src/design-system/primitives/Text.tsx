@@ -38,6 +38,11 @@ function applyChineseFont(children: ReactNode, fontFamily: string): ReactNode {
   );
 }
 
+/** A TextInput cannot mix families, so it takes the one that covers `text`. */
+export function getInputFontFamily(text: string): string {
+  return CHINESE_RUN.test(text) ? fontFamilies.regular.chinese : fontFamilies.regular.latin;
+}
+
 export function Text({
   variant = 'body',
   weight,
