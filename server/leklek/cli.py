@@ -2,8 +2,12 @@
 
 import json
 from pathlib import Path
+from typing import Annotated
 
 import typer
+
+from leklek.core.locale import Locale
+from leklek.core.school import Grade, Subject
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 
@@ -24,3 +28,27 @@ def write_openapi(output_path: Path) -> None:
 
     document = json.dumps(create_api().openapi(), indent=2, ensure_ascii=False)
     output_path.write_text(f"{document}\n", encoding="utf-8")
+
+
+@cli.command("mark")
+def mark_images(
+    image_paths: Annotated[list[Path], typer.Argument(metavar="IMAGE...", exists=True, dir_okay=False)],
+    subject: Annotated[Subject, typer.Option(case_sensitive=False)],
+    grade: Annotated[Grade, typer.Option(case_sensitive=False)],
+) -> None:
+    """Mark each image and print one JSON line for it. Uses a model if MODEL_BASE_URL is set."""
+    from leklek.llm.client import ModelError, load_optional_model_client
+    from leklek.marking.command import InvalidImageError, mark_image_file
+    from leklek.marking.types import MarkingOptions
+
+    options = MarkingOptions(subject, grade, Locale.EN)
+    model_client = load_optional_model_client()
+    has_failure = False
+    for image_path in image_paths:
+        try:
+            typer.echo(mark_image_file(image_path, options, model_client).model_dump_json())
+        except (InvalidImageError, ModelError) as error:
+            typer.echo(f"Cannot mark {image_path}: {error}", err=True)
+            has_failure = True
+    if has_failure:
+        raise typer.Exit(1)
