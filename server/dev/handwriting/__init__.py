@@ -1,0 +1,1 @@
+"""Synthetic photographs of worksheets with handwritten answers."""
