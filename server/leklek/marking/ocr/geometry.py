@@ -1,0 +1,93 @@
+"""Boxes in pixels, and their crops."""
+
+from collections.abc import Iterable
+from dataclasses import dataclass, replace
+
+import cv2
+import numpy as np
+from cv2.typing import MatLike
+
+# An 8-bit image: height × width, or height × width × RGB.
+Pixels = MatLike
+
+
+@dataclass(frozen=True)
+class Box:
+    """A strip of the page. `top` and `bottom` hold at its centre; it falls by `slope` per pixel of x."""
+
+    left: float
+    top: float
+    right: float
+    bottom: float
+    slope: float = 0
+
+    @property
+    def width(self) -> float:
+        return self.right - self.left
+
+    @property
+    def height(self) -> float:
+        return self.bottom - self.top
+
+    @property
+    def centre_x(self) -> float:
+        return (self.left + self.right) / 2
+
+    @property
+    def centre_y(self) -> float:
+        return (self.top + self.bottom) / 2
+
+    def get_y_at(self, x: float) -> float:
+        """Return the y of the strip's centre line at `x`."""
+        return self.centre_y + self.slope * (x - self.centre_x)
+
+    def with_span(self, left: float, right: float) -> "Box":
+        """Return the part, or the continuation, of this strip between `left` and `right`."""
+        centre_y = self.get_y_at((left + right) / 2)
+        return Box(left, centre_y - self.height / 2, right, centre_y + self.height / 2, self.slope)
+
+    def with_margin(self, horizontal: float, vertical: float) -> "Box":
+        return replace(
+            self,
+            left=self.left - horizontal,
+            top=self.top - vertical,
+            right=self.right + horizontal,
+            bottom=self.bottom + vertical,
+        )
+
+    def measure_x_overlap(self, other: "Box") -> float:
+        """Return the shared width; a negative value is the gap between the boxes."""
+        return min(self.right, other.right) - max(self.left, other.left)
+
+    def measure_y_overlap(self, other: "Box") -> float:
+        """Return the shared height; a negative value is the gap between the boxes."""
+        return min(self.bottom, other.bottom) - max(self.top, other.top)
+
+    def contains_centre(self, other: "Box") -> bool:
+        return (
+            self.left <= other.centre_x <= self.right
+            and abs(other.centre_y - self.get_y_at(other.centre_x)) <= self.height / 2
+        )
+
+
+def enclose_boxes(boxes: Iterable[Box]) -> Box:
+    box_list = list(boxes)
+    return Box(
+        min(box.left for box in box_list),
+        min(box.top for box in box_list),
+        max(box.right for box in box_list),
+        max(box.bottom for box in box_list),
+    )
+
+
+def crop_box(pixels: Pixels, box: Box) -> Pixels:
+    """Return the box's pixels with its slope levelled. Beyond the image, the edge is repeated."""
+    top_at_left = box.top - box.slope * box.width / 2
+    crop_to_page = np.array([[1, 0, round(box.left)], [box.slope, 1, round(top_at_left)]], dtype=np.float64)
+    return cv2.warpAffine(
+        pixels,
+        crop_to_page,
+        (max(round(box.width), 1), max(round(box.height), 1)),
+        flags=cv2.INTER_LINEAR | cv2.WARP_INVERSE_MAP,
+        borderMode=cv2.BORDER_REPLICATE,
+    )
