@@ -129,7 +129,7 @@ def upgrade() -> None:
             sa.Enum("maths", "english", "chinese", name="subject", native_enum=False, length=40),
             nullable=False,
         ),
-        sa.Column("page_image_keys", sa.JSON(), nullable=False),
+        sa.Column("pages", sa.JSON(), nullable=False),
         sa.Column(
             "status",
             sa.Enum(
@@ -143,11 +143,20 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
-        sa.Column("failure_reason", sa.String(), nullable=True),
+        sa.Column(
+            "failure_reason",
+            sa.Enum("model_unavailable", "server_error", name="failurereason", native_enum=False, length=40),
+            nullable=True,
+        ),
         sa.Column("score_earned", sa.Double(), nullable=False),
         sa.Column("score_available", sa.Double(), nullable=False),
         sa.Column("created_at", sa.DateTime(), nullable=False),
         sa.Column("marked_at", sa.DateTime(), nullable=True),
+        sa.Column("accepted_at", sa.DateTime(), nullable=False),
+        sa.Column("is_counted", sa.Boolean(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("lease_id", sa.Uuid(), nullable=True),
+        sa.Column("requeue_at", sa.DateTime(), nullable=True),
         sa.ForeignKeyConstraint(
             ["child_id"], ["children.id"], name=op.f("fk_scans_child_id"), ondelete="CASCADE"
         ),
@@ -155,7 +164,7 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("scans", schema=None) as batch_op:
         batch_op.create_index(
-            batch_op.f("ix_scans_child_id_created_at"), ["child_id", "created_at"], unique=False
+            batch_op.f("ix_scans_child_id_created_at_id"), ["child_id", "created_at", "id"], unique=False
         )
         batch_op.create_index(batch_op.f("ix_scans_status_child_id"), ["status", "child_id"], unique=False)
 
@@ -245,24 +254,43 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.Column("flagged_wrong", sa.Boolean(), nullable=False),
+        sa.Column(
+            "flag_reason",
+            sa.Enum(
+                "answer_misread",
+                "question_misread",
+                "answer_is_right",
+                "answer_is_wrong",
+                "other",
+                name="flagreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("corrected_at", sa.DateTime(), nullable=True),
         sa.ForeignKeyConstraint(
             ["scan_id"], ["scans.id"], name=op.f("fk_question_items_scan_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_question_items")),
     )
     with op.batch_alter_table("question_items", schema=None) as batch_op:
-        batch_op.create_index(batch_op.f("ix_question_items_scan_id"), ["scan_id"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_question_items_scan_id_topic_code_verdict"),
+            ["scan_id", "topic_code", "verdict"],
+            unique=False,
+        )
 
 
 def downgrade() -> None:
     with op.batch_alter_table("question_items", schema=None) as batch_op:
-        batch_op.drop_index(batch_op.f("ix_question_items_scan_id"))
+        batch_op.drop_index(batch_op.f("ix_question_items_scan_id_topic_code_verdict"))
 
     op.drop_table("question_items")
     op.drop_table("topic_masteries")
     with op.batch_alter_table("scans", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_scans_status_child_id"))
-        batch_op.drop_index(batch_op.f("ix_scans_child_id_created_at"))
+        batch_op.drop_index(batch_op.f("ix_scans_child_id_created_at_id"))
 
     op.drop_table("scans")
     op.drop_table("usage_months")
