@@ -13,6 +13,7 @@ from leklek.app import create_app
 from leklek.context import Services
 from leklek.core.task_queue import CeleryTaskQueue, create_celery, create_redis_celery
 from leklek.llm.client import load_optional_model_client
+from leklek.scans.page_marker import PipelinePageMarker
 from leklek.worker import register_all_tasks
 
 SQLITE_BROKER_POLLING_SECONDS = 0.1
@@ -30,12 +31,14 @@ dev_settings = DevSettings()
 settings = create_settings(dev_settings)
 celery = create_dev_celery(dev_settings)
 outbox = Outbox()
+model_client = load_optional_model_client()
 services = Services(
     mail_sender=outbox,
     sms_sender=outbox,
     task_queue=CeleryTaskQueue(celery),
     rate_limiter=MovingWindowRateLimiter(MemoryStorage()),
-    model_client=load_optional_model_client(),
+    model_client=model_client,
+    page_marker=PipelinePageMarker(model_client),
     store_verifiers={},
 )
 

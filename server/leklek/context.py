@@ -13,6 +13,7 @@ from leklek.core.database import create_database_engine
 from leklek.core.media import MediaStore
 from leklek.core.task_queue import TaskQueue
 from leklek.llm.client import ModelClient
+from leklek.scans.page_marker import PageMarker
 from leklek.settings import Settings
 
 
@@ -25,6 +26,7 @@ class Services:
     task_queue: TaskQueue
     rate_limiter: RateLimiter
     model_client: ModelClient | None
+    page_marker: PageMarker
     store_verifiers: Mapping[Store, StoreVerifier]
 
 

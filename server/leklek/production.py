@@ -12,6 +12,7 @@ from leklek.auth.senders import HttpSmsSender, SmtpMailSender
 from leklek.context import Services
 from leklek.core.task_queue import BROKER_TIMEOUT_SECONDS, CeleryTaskQueue, create_redis_celery
 from leklek.llm.client import ModelClient
+from leklek.scans.page_marker import PipelinePageMarker
 from leklek.settings import ProductionSettings
 from leklek.worker import register_all_tasks
 
@@ -29,12 +30,14 @@ def create_services(settings: ProductionSettings, celery: Celery) -> Services:
     rate_limit_storage = RedisStorage(
         settings.redis_url, wrap_exceptions=True, socket_timeout=BROKER_TIMEOUT_SECONDS
     )
+    model_client = ModelClient(settings)
     return Services(
         mail_sender=SmtpMailSender(settings),
         sms_sender=HttpSmsSender(sms_url, settings.sms_gateway_token) if sms_url else None,
         task_queue=CeleryTaskQueue(celery),
         rate_limiter=MovingWindowRateLimiter(rate_limit_storage),
-        model_client=ModelClient(settings),
+        model_client=model_client,
+        page_marker=PipelinePageMarker(model_client),
         store_verifiers={},
     )
 

@@ -9,6 +9,7 @@ from limits.strategies import MovingWindowRateLimiter
 from dev.outbox import Outbox
 from leklek.app import create_app
 from leklek.context import Services
+from leklek.scans.page_marker import PipelinePageMarker
 from leklek.settings import Settings
 from leklek.tables import metadata
 from leklek.worker import register_all_tasks
@@ -46,19 +47,26 @@ def model_client():
 
 
 @pytest.fixture
+def page_marker(model_client):
+    """The real pipeline. A test module overrides this fixture to hand in canned results."""
+    return PipelinePageMarker(model_client)
+
+
+@pytest.fixture
 def store_verifiers():
     """No store. A test module overrides this fixture to configure one."""
     return {}
 
 
 @pytest.fixture
-def services(outbox, task_queue, model_client, store_verifiers):
+def services(outbox, task_queue, model_client, page_marker, store_verifiers):
     return Services(
         mail_sender=outbox,
         sms_sender=outbox,
         task_queue=task_queue,
         rate_limiter=MovingWindowRateLimiter(MemoryStorage()),
         model_client=model_client,
+        page_marker=page_marker,
         store_verifiers=store_verifiers,
     )
 

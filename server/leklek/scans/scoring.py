@@ -1,0 +1,43 @@
+"""Keeps a scan's score and the child's mastery consistent with the scan's items.
+
+Every function here requires the account lock, taken before the items were read.
+"""
+
+from collections.abc import Sequence
+
+from sqlalchemy.orm import Session
+
+from leklek.core.media import MediaStore
+from leklek.marking.types import PageResult
+from leklek.mastery.service import refresh_mastery
+from leklek.scans.models import SCORED_VERDICTS, QuestionItem, Scan
+from leklek.scans.storage import get_scan_prefix
+
+
+def get_topic_codes(scan: Scan) -> set[str]:
+    return {item.topic_code for item in scan.items if item.topic_code}
+
+
+def refresh_score_and_mastery(session: Session, scan: Scan) -> None:
+    """Call after any change to an item's verdict or marks."""
+    scored_items = [item for item in scan.items if item.verdict in SCORED_VERDICTS]
+    scan.score_earned = sum(item.marks_earned for item in scored_items)
+    scan.score_available = sum(item.marks_available for item in scored_items)
+    refresh_mastery(session, scan.child_id, get_topic_codes(scan))
+
+
+def add_items(session: Session, scan: Scan, results: Sequence[PageResult]) -> None:
+    for page_index, result in enumerate(results):
+        for item in result.items:
+            scan.items.append(QuestionItem(position=len(scan.items), page_index=page_index, **vars(item)))
+    refresh_score_and_mastery(session, scan)
+
+
+def delete_scan(session: Session, media: MediaStore, scan: Scan) -> None:
+    """Delete the scan with its images and its effect on mastery, and commit. The quota stays used."""
+    topic_codes = get_topic_codes(scan)
+    media_prefix = get_scan_prefix(scan)
+    session.delete(scan)
+    refresh_mastery(session, scan.child_id, topic_codes)
+    session.commit()
+    media.delete_prefix(media_prefix)
