@@ -10,7 +10,7 @@ from leklek.children.models import Child
 from leklek.core.clock import get_utc_now
 from leklek.core.database import Base, TypedJson
 from leklek.core.school import Subject
-from leklek.marking.types import BoundingBox, NotMarkedReason, Verdict, VerdictSource
+from leklek.marking.types import BoundingBox, MarkingOptions, NotMarkedReason, Verdict, VerdictSource
 from leklek.maths.types import MistakeCause, SolutionStep
 
 # The verdicts that count toward a scan's score.
@@ -86,6 +86,10 @@ class Scan(Base):
     @property
     def page_image_keys(self) -> list[str]:
         return [page.image_key for page in self.pages]
+
+    @property
+    def marking_options(self) -> MarkingOptions:
+        return MarkingOptions(self.subject, self.child.grade, self.child.account.locale)
 
 
 class QuestionItem(Base):

@@ -25,7 +25,7 @@ class PipelinePageMarker:
     model_client: ModelClient | None
 
     def load_models(self) -> None:
-        from leklek.marking.pipeline import load_models
+        from leklek.marking.page import load_models
 
         load_models()
 

@@ -7,6 +7,8 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
+from leklek.curriculum.catalogue import find_topic
+from leklek.curriculum.schemas import TopicResponse
 from leklek.marking.types import Verdict
 from leklek.scans.models import IS_OPEN_MISTAKE, QuestionItem, Scan, ScanStatus
 from leklek.scans.schemas import (
@@ -22,6 +24,7 @@ from leklek.scans.schemas import (
 def create_question_response(question: QuestionItem) -> QuestionResponse:
     # The child must say what they wrote before seeing anything that gives the answer away.
     is_hidden = question.verdict is Verdict.UNSURE
+    topic = find_topic(question.topic_code) if question.topic_code else None
     return QuestionResponse(
         id=question.id,
         scan_id=question.scan_id,
@@ -40,7 +43,7 @@ def create_question_response(question: QuestionItem) -> QuestionResponse:
         marks_earned=question.marks_earned,
         marks_available=question.marks_available,
         topic_code=question.topic_code,
-        topic=None,
+        topic=TopicResponse.model_validate(topic) if topic else None,
         steps=[] if is_hidden else [StepResponse.model_validate(step) for step in question.steps],
         mistake_cause=None if is_hidden else question.mistake_cause,
         mistake_explanation=None if is_hidden else question.mistake_explanation,

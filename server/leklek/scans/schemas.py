@@ -8,6 +8,7 @@ from pydantic import StringConstraints
 from leklek.children.schemas import NO_CONTROL_CHARACTERS
 from leklek.core.schemas import ApiModel
 from leklek.core.school import Subject
+from leklek.curriculum.schemas import TopicResponse
 from leklek.marking.types import BoundingBox, NotMarkedReason, Verdict, VerdictSource
 from leklek.maths.types import MistakeCause
 from leklek.scans.models import FailureReason, FlagReason, ScanStatus
@@ -32,12 +33,6 @@ class ReadingInput(ApiModel):
 
 class FlagInput(ApiModel):
     reason: FlagReason
-
-
-class QuestionTopic(ApiModel):
-    code: str
-    name_en: str
-    name_zh: str
 
 
 class StepResponse(ApiModel):
@@ -65,7 +60,7 @@ class QuestionResponse(ApiModel):
     marks_earned: float
     marks_available: float
     topic_code: str | None
-    topic: QuestionTopic | None
+    topic: TopicResponse | None
     steps: list[StepResponse]
     mistake_cause: MistakeCause | None
     mistake_explanation: str | None

@@ -33,6 +33,12 @@ def add_items(session: Session, scan: Scan, results: Sequence[PageResult]) -> No
     refresh_score_and_mastery(session, scan)
 
 
+def update_item(session: Session, question: QuestionItem, item: MarkedItem) -> None:
+    for field_name, value in vars(item).items():
+        setattr(question, field_name, value)
+    refresh_score_and_mastery(session, question.scan)
+
+
 def delete_scan(session: Session, media: MediaStore, scan: Scan) -> None:
     """Delete the scan with its images and its effect on mastery, and commit. The quota stays used."""
     topic_codes = get_topic_codes(scan)

@@ -1,0 +1,39 @@
+"""Compares an answer with its key, ignoring the differences that a teacher would ignore."""
+
+import re
+from collections.abc import Iterable
+
+# NFKC is not used, because it would also turn 3² into 32 and 2½ into 21⁄2.
+ASCII_BY_FULL_WIDTH = {code_point + 0xFEE0: code_point for code_point in range(0x21, 0x7F)}
+PUNCTUATION_VARIANTS = str.maketrans("‘’ʼ`´“”–−", "'''''\"\"--")
+# Traditional forms of one character. A Simplified character is a different answer.
+CHINESE_VARIANTS = str.maketrans("裡群峰衛麵床線說溫戶", "裏羣峯衞麪牀綫説温户")
+
+VARIANT_OF_ZHE = re.compile(
+    r"""
+    (?<![顯名]) 著 (?![名作])  # 著 stands for 着, except in 顯著, 名著, 著名 and 著作
+    """,
+    re.VERBOSE,
+)
+INSIGNIFICANT_SPACE = re.compile(
+    r"""
+    (?<![a-z0-9]) [ ] | [ ] (?![a-z0-9])  # any space that does not separate two words or numbers
+    """,
+    re.VERBOSE,
+)
+FINAL_PUNCTUATION = ".。!?,;"
+
+
+def normalize_answer_text(text: str) -> str:
+    text = text.translate(ASCII_BY_FULL_WIDTH).translate(PUNCTUATION_VARIANTS | CHINESE_VARIANTS).casefold()
+    text = INSIGNIFICANT_SPACE.sub("", " ".join(text.split()))
+    text = VARIANT_OF_ZHE.sub("着", text)
+    # In a punctuation exercise the marks are the whole answer.
+    has_words = any(character.isalnum() for character in text)
+    return text.rstrip(FINAL_PUNCTUATION) if has_words else text
+
+
+def is_accepted_answer(answer: str, accepted_answers: Iterable[str]) -> bool:
+    """A blank `answer` is never accepted."""
+    normalized_answer = normalize_answer_text(answer)
+    return normalized_answer != "" and normalized_answer in map(normalize_answer_text, accepted_answers)

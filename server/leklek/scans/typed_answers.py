@@ -1,0 +1,79 @@
+"""Marks an answer that the child typed for a stored question."""
+
+from dataclasses import fields, replace
+
+from leklek.context import AppContext
+from leklek.core.answer_text import is_accepted_answer
+from leklek.core.errors import ApiError, ErrorCode
+from leklek.core.school import Subject
+from leklek.llm.client import ModelError
+from leklek.marking.calculation import mark_calculation
+from leklek.marking.types import MarkedItem, MarkingOptions, NotMarkedReason, Verdict, VerdictSource
+from leklek.scans.images import decode_image
+from leklek.scans.models import QuestionItem
+from leklek.scans.storage import read_page
+
+
+def mark_typed_answer(
+    context: AppContext, question: QuestionItem, answer: str, options: MarkingOptions
+) -> MarkedItem:
+    """Return `question` as marked with `answer`, without storing anything.
+
+    It may call the model, so close the session first. `question.scan` must be loaded.
+    """
+    item = MarkedItem(**{field.name: getattr(question, field.name) for field in fields(MarkedItem)})
+    if not answer:
+        return apply_verdict(item, answer, Verdict.UNANSWERED)
+    if calculation := mark_as_calculation(item, answer, options):
+        return calculation
+    if is_accepted_answer(answer, (item.correct_answer, *item.accepted_answers)):
+        return apply_verdict(item, answer, Verdict.CORRECT)
+    # A model's key lists only some of the right answers.
+    if item.verdict_source is VerdictSource.MODEL:
+        return mark_with_model(context, question, item, answer, options)
+    return apply_verdict(item, answer, Verdict.INCORRECT)
+
+
+def mark_as_calculation(item: MarkedItem, answer: str, options: MarkingOptions) -> MarkedItem | None:
+    # The model gets a calculation only if its instruction, such as "Estimate", changes the answer.
+    if options.subject is not Subject.MATHS or item.verdict_source is VerdictSource.MODEL:
+        return None
+    calculation = mark_calculation(
+        item.question_text,
+        answer,
+        item.bbox,
+        options,
+        number_label=item.number_label,
+        instruction=item.instruction,
+        marks_available=item.marks_available,
+    )
+    if calculation is None or calculation.verdict is Verdict.UNSURE:
+        return None
+    return replace(calculation, topic_code=item.topic_code or calculation.topic_code)
+
+
+def mark_with_model(
+    context: AppContext, question: QuestionItem, item: MarkedItem, answer: str, options: MarkingOptions
+) -> MarkedItem:
+    model_client = context.services.model_client
+    if model_client is None:
+        unmarked_item = apply_verdict(item, answer, Verdict.NOT_MARKED)
+        return replace(unmarked_item, marks_available=0, not_marked_reason=NotMarkedReason.NO_MODEL)
+    from leklek.marking.pipeline import judge_typed_answer
+
+    page_image = decode_image(read_page(context.media, question.scan, question.page_index))
+    try:
+        return judge_typed_answer(item, answer, page_image, options, model_client)
+    except ModelError as error:
+        raise ApiError(ErrorCode.SERVICE_UNAVAILABLE, f"model did not judge the answer: {error}") from None
+
+
+def apply_verdict(item: MarkedItem, answer: str, verdict: Verdict) -> MarkedItem:
+    return replace(
+        item,
+        student_answer=answer,
+        verdict=verdict,
+        marks_earned=item.marks_available if verdict is Verdict.CORRECT else 0,
+        mistake_cause=None,
+        mistake_explanation=None,
+    )
