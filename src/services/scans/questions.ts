@@ -1,0 +1,21 @@
+import type { Question } from './types';
+
+export function isMistake({ verdict }: Pick<Question, 'verdict'>): boolean {
+  return verdict === 'incorrect' || verdict === 'partial' || verdict === 'unanswered';
+}
+
+export function isOpenMistake(question: Question): boolean {
+  return isMistake(question) && !question.isCorrected;
+}
+
+/** Whether the question counts toward the score. */
+export function isChecked(question: Pick<Question, 'verdict'>): boolean {
+  return question.verdict === 'correct' || isMistake(question);
+}
+
+export function getQuestionNumber({
+  numberLabel,
+  position,
+}: Pick<Question, 'numberLabel' | 'position'>): string {
+  return numberLabel ?? String(position + 1);
+}
