@@ -14,11 +14,17 @@ from leklek.settings import Settings
 from leklek.tables import metadata
 from leklek.worker import register_all_tasks
 from tests.fixtures.factories import create_account, create_auth_headers, create_child
+from tests.fixtures.fake_model import serve_fake_model
 from tests.fixtures.live_server import serve_app
 from tests.fixtures.task_queue import RecordingTaskQueue
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
+
+
+def pytest_itemcollected(item):
+    if "settings" in item.fixturenames:
+        item.add_marker(pytest.mark.database)
 
 
 @pytest.fixture
@@ -38,6 +44,12 @@ def outbox():
 @pytest.fixture
 def task_queue():
     return RecordingTaskQueue()
+
+
+@pytest.fixture
+def fake_model():
+    with serve_fake_model() as fake_model:
+        yield fake_model
 
 
 @pytest.fixture

@@ -1,7 +1,6 @@
 from datetime import timedelta
 from uuid import UUID
 
-import jwt
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
@@ -9,11 +8,10 @@ from leklek.accounts.models import Account
 from leklek.auth.models import AuthSession
 from leklek.core.clock import get_utc_now
 from leklek.core.locale import Locale
+from leklek.core.tokens import create_token, read_token_subject
 from leklek.settings import Settings
 
 SESSION_LIFETIME = timedelta(days=180)
-TOKEN_ALGORITHM = "HS256"
-# Distinguishes session tokens from other tokens signed with the same key.
 TOKEN_AUDIENCE = "session"
 
 
@@ -30,15 +28,10 @@ def create_session_token(session: Session, settings: Settings, account: Account)
     auth_session = AuthSession(account_id=account.id, expires_at=get_utc_now() + SESSION_LIFETIME)
     session.add(auth_session)
     session.flush()
-    claims = {"sid": str(auth_session.id), "aud": TOKEN_AUDIENCE, "exp": auth_session.expires_at}
-    return jwt.encode(claims, settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+    return create_token(settings.secret_key, TOKEN_AUDIENCE, str(auth_session.id), auth_session.expires_at)
 
 
 def find_auth_session(session: Session, settings: Settings, token: str) -> AuthSession | None:
     """Return the session of `token`, or `None` if the token is invalid, expired or revoked."""
-    key = settings.secret_key.get_secret_value()
-    try:
-        claims = jwt.decode(token, key, algorithms=[TOKEN_ALGORITHM], audience=TOKEN_AUDIENCE)
-    except jwt.InvalidTokenError:
-        return None
-    return session.get(AuthSession, UUID(claims["sid"]))
+    session_id = read_token_subject(settings.secret_key, TOKEN_AUDIENCE, token)
+    return session.get(AuthSession, UUID(session_id)) if session_id else None
