@@ -22,8 +22,9 @@ test('the e-mail link signs in to the existing account on a cold start', async (
   await page.reload();
   const code = await requestCode(page, t, account.authUid.toUpperCase());
 
-  await page.route('**/sign-in?*', async (route) => route.fulfill({ response: await page.request.get('/') }));
-  await page.goto(`/sign-in?${new URLSearchParams({ contact: account.authUid, code })}`);
+  const linkPath = `/sign-in?${new URLSearchParams({ contact: account.authUid, code })}`;
+  await page.addInitScript((path) => history.replaceState(null, '', path), linkPath);
+  await page.reload();
   await page.getByRole('button', { name: 'Sign in' }).click();
 
   await expect(page.getByTestId('profile-card')).toHaveText([/Amy/]);
