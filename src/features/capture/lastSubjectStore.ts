@@ -1,0 +1,17 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import type { Schemas } from '@/services/api/types';
+
+interface LastSubject {
+  subject: Schemas['Subject'];
+}
+
+export const useLastSubjectStore = create<LastSubject>()(
+  persist((): LastSubject => ({ subject: 'maths' }), {
+    name: 'leklek.lastSubject',
+    version: 1,
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);

@@ -1,0 +1,62 @@
+import type { CameraView } from 'expo-camera';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { type ReactElement, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmLeaveSheet } from '@/components/ConfirmLeaveSheet';
+import { Notice } from '@/design-system';
+
+import { CaptureControls } from '../components/CaptureControls';
+import { CaptureHeader } from '../components/CaptureHeader';
+import { CaptureLayout } from '../components/CaptureLayout';
+import { PageStrip } from '../components/PageStrip';
+import { SubjectControl } from '../components/SubjectControl';
+import { Viewfinder } from '../components/Viewfinder';
+import { useCamera } from '../hooks/useCamera';
+import { useDraftPages } from '../hooks/useDraftPages';
+import { useSubmitScan } from '../hooks/useSubmitScan';
+import { useLastSubjectStore } from '../lastSubjectStore';
+
+export function CaptureScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { subject } = useLastSubjectStore();
+  const cameraRef = useRef<CameraView>(null);
+  const camera = useCamera();
+  const draft = useDraftPages();
+  const submitMutation = useSubmitScan();
+  const pageCount = draft.pageUris.length;
+  const error = draft.error ?? (submitMutation.isError ? 'saveFailed' : null);
+
+  function takePhoto(): void {
+    const cameraView = cameraRef.current;
+    if (cameraView) {
+      void draft.addFromCamera(() => cameraView.takePictureAsync());
+    }
+  }
+
+  return (
+    <CaptureLayout>
+      <CaptureHeader camera={camera} />
+      <Viewfinder camera={camera} cameraRef={cameraRef} pageCount={pageCount} />
+      {error && <Notice tone="incorrect" icon={CircleAlert} message={t(`capture.error.${error}`)} />}
+      <SubjectControl />
+      <PageStrip pageUris={draft.pageUris} isAdding={draft.isAdding} onRemove={draft.removePage} />
+      <CaptureControls
+        canPickPhotos={draft.canAdd}
+        canTakePhoto={draft.canAdd && camera.isReady}
+        canSubmit={pageCount > 0 && !draft.isAdding}
+        isSubmitting={submitMutation.isPending || submitMutation.isSuccess}
+        onPickPhotos={draft.addFromLibrary}
+        onTakePhoto={takePhoto}
+        onSubmit={() => submitMutation.mutate({ subject, pageUris: draft.pageUris })}
+      />
+      <ConfirmLeaveSheet
+        hasUnsavedWork={pageCount > 0 && !submitMutation.isSuccess}
+        title={t('capture.discard.title', { count: pageCount })}
+        message={t('capture.discard.message')}
+        confirmLabel={t('capture.discard.confirm')}
+        cancelLabel={t('capture.discard.cancel')}
+      />
+    </CaptureLayout>
+  );
+}

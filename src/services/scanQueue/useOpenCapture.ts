@@ -1,0 +1,28 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+
+import { getRemainingScanCount } from './remainingScans';
+import { useActiveChild } from '../children/activeChild';
+import { usePlanQuery } from '../plan/queries';
+import { useOpenPaywall } from '../plan/useOpenPaywall';
+
+/** Returns an action that opens the camera, by way of the paywall when the plan allows no scan. */
+export function useOpenCapture({ shouldReplaceScreen = false } = {}): () => void {
+  const navigation = useNavigation();
+  const openPaywall = useOpenPaywall();
+  const child = useActiveChild();
+  const plan = usePlanQuery().data;
+  const openCamera = (): void =>
+    shouldReplaceScreen
+      ? navigation.dispatch(StackActions.replace('Capture'))
+      : navigation.navigate('Capture');
+
+  return () => {
+    if (child.archived) {
+      openPaywall('children');
+    } else if (plan && getRemainingScanCount(plan) === 0) {
+      openPaywall('scans', openCamera);
+    } else {
+      openCamera();
+    }
+  };
+}
