@@ -99,7 +99,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("created_at", sa.DateTime(), nullable=False),
-        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column("has_priority", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["account_id"], ["accounts.id"], name=op.f("fk_children_account_id"), ondelete="CASCADE"
         ),
@@ -107,6 +107,59 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("children", schema=None) as batch_op:
         batch_op.create_index(batch_op.f("ix_children_account_id"), ["account_id"], unique=False)
+
+    op.create_table(
+        "pin_lockouts",
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("locked_until", sa.DateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_pin_lockouts_account_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("account_id", name=op.f("pk_pin_lockouts")),
+    )
+    op.create_table(
+        "subscriptions",
+        sa.Column(
+            "store", sa.Enum("apple", "google", name="store", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column("subscription_id", sa.String(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("purchase_token", sa.String(), nullable=False),
+        sa.Column(
+            "tier",
+            sa.Enum("free", "basic", "pro", "ultra", name="tier", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active", "grace_period", "inactive", name="subscriptionstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(), nullable=True),
+        sa.Column(
+            "renewal_tier",
+            sa.Enum("free", "basic", "pro", "ultra", name="tier", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("replaced_subscription_id", sa.String(), nullable=True),
+        sa.Column("checked_at", sa.DateTime(), nullable=False),
+        sa.Column("next_check_at", sa.DateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_subscriptions_account_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("store", "subscription_id", name=op.f("pk_subscriptions")),
+    )
+    with op.batch_alter_table("subscriptions", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_subscriptions_account_id"), ["account_id"], unique=False)
+        batch_op.create_index(batch_op.f("ix_subscriptions_next_check_at"), ["next_check_at"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_subscriptions_replaced_subscription_id"),
+            ["replaced_subscription_id"],
+            unique=False,
+        )
 
     op.create_table(
         "usage_months",
@@ -294,6 +347,13 @@ def downgrade() -> None:
 
     op.drop_table("scans")
     op.drop_table("usage_months")
+    with op.batch_alter_table("subscriptions", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_subscriptions_replaced_subscription_id"))
+        batch_op.drop_index(batch_op.f("ix_subscriptions_next_check_at"))
+        batch_op.drop_index(batch_op.f("ix_subscriptions_account_id"))
+
+    op.drop_table("subscriptions")
+    op.drop_table("pin_lockouts")
     with op.batch_alter_table("children", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_children_account_id"))
 
