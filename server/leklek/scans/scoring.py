@@ -8,7 +8,7 @@ from collections.abc import Sequence
 from sqlalchemy.orm import Session
 
 from leklek.core.media import MediaStore
-from leklek.marking.types import PageResult
+from leklek.marking.types import MarkedItem, PageResult
 from leklek.mastery.service import refresh_mastery
 from leklek.scans.models import SCORED_VERDICTS, QuestionItem, Scan
 from leklek.scans.storage import get_scan_prefix
