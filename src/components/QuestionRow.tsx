@@ -20,7 +20,9 @@ function getStatusNote(t: TFunction, question: Question): string {
   const verdict = getDisplayVerdict(question);
   const notes = [
     verdict !== 'correct' && verdict !== 'incorrect' && t(`results.verdict.${verdict}`),
-    question.notMarkedReason && t(`results.notMarked.${question.notMarkedReason}.short`),
+    verdict === 'not_marked' &&
+      question.notMarkedReason &&
+      t(`results.notMarked.${question.notMarkedReason}.short`),
     question.verdictSource === 'parent' && t('results.question.markedByParent'),
     question.flaggedWrong && t('results.report.reported'),
   ];

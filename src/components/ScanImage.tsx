@@ -8,14 +8,14 @@ import { Stack, useTheme } from '@/design-system';
 import { useIsOnline } from '@/services/network/network';
 import { useImageSource } from '@/services/scans/useImageSource';
 
-interface ScanImageProps extends Pick<ImageProps, 'onLoad' | 'allowDownscaling'> {
+interface ScanImageProps extends Pick<ImageProps, 'onLoad'> {
   path: string;
   label: string;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A page or crop from the server. If it fails, it shows an icon and loads again on reconnection. */
-export function ScanImage({ path, label, style, ...imageProps }: ScanImageProps): ReactElement {
+export function ScanImage({ path, label, style, onLoad }: ScanImageProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const source = useImageSource(path);
@@ -36,7 +36,7 @@ export function ScanImage({ path, label, style, ...imageProps }: ScanImageProps)
           recyclingKey={path}
           onError={() => setFailure({ path, wasOnline: isOnline })}
           style={StyleSheet.absoluteFill}
-          {...imageProps}
+          onLoad={onLoad}
         />
       )}
     </Stack>

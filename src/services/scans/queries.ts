@@ -17,6 +17,11 @@ export function getScanQueryKey(scanId: string): string[] {
   return ['scan', scanId];
 }
 
+/** A query keeps its cached data after a failure, so check this before showing `data`. */
+export function isScanDeleted({ error }: { error: unknown }): boolean {
+  return getErrorCode(error) === 'not_found';
+}
+
 /** Loads a scan, and long-polls while it is `processing`. */
 export function useScanQuery(scanId: string, { enabled = true } = {}): UseQueryResult<Scan> {
   const { api } = useServices();
@@ -30,7 +35,7 @@ export function useScanQuery(scanId: string, { enabled = true } = {}): UseQueryR
       return unwrapResponse(api.GET('/scans/{scan_id}', { params, signal }));
     },
     refetchInterval: ({ state }) => {
-      if (state.data?.status !== 'processing' || getErrorCode(state.error) === 'not_found') {
+      if (state.data?.status !== 'processing' || isScanDeleted(state)) {
         return false;
       }
       return state.error ? ERROR_POLL_INTERVAL_MS : POLL_INTERVAL_MS;

@@ -19,3 +19,7 @@ export function getQuestionNumber({
 }: Pick<Question, 'numberLabel' | 'position'>): string {
   return numberLabel ?? String(position + 1);
 }
+
+export function isUnsure({ verdict }: Pick<Question, 'verdict'>): boolean {
+  return verdict === 'unsure';
+}
