@@ -19,17 +19,17 @@ class TaskQueue(Protocol):
 
 class CeleryTaskQueue:
     def __init__(self, celery: Celery) -> None:
-        self._celery = celery
+        self.celery = celery
 
     def enqueue_task(self, task_name: str, *arguments: str, delay_seconds: float = 0) -> None:
         try:
-            self._celery.send_task(task_name, arguments, countdown=delay_seconds)
+            self.celery.send_task(task_name, arguments, countdown=delay_seconds)
         except OperationalError:
             logger.warning("task_publish_failed", task_name=task_name)
 
     def is_reachable(self) -> bool:
         try:
-            with self._celery.connection_for_write() as connection:
+            with self.celery.connection_for_write() as connection:
                 connection.ensure_connection(max_retries=0)
         except OperationalError:
             return False
