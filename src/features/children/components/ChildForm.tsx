@@ -4,6 +4,7 @@ import { type ReactElement, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { ConfirmLeaveSheet } from '@/components/ConfirmLeaveSheet';
 import { ErrorNotice } from '@/components/ErrorNotice';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Button, IconButton, Notice, Screen, tones } from '@/design-system';
@@ -14,7 +15,6 @@ import { useChildrenQuery } from '@/services/children/queries';
 import { useOpenPaywall } from '@/services/plan/useOpenPaywall';
 
 import { ChildFields } from './ChildFields';
-import { DiscardChangesSheet } from './DiscardChangesSheet';
 import { type ChildInput, useSaveChildMutation } from '../hooks/useSaveChildMutation';
 
 interface ChildFormProps {
@@ -82,7 +82,13 @@ export function ChildForm({ child, onClose }: ChildFormProps): ReactElement {
       footer={footer}
     >
       <ChildFields control={control} />
-      <DiscardChangesSheet hasChanges={formState.isDirty && !isSaved} />
+      <ConfirmLeaveSheet
+        hasUnsavedWork={formState.isDirty && !isSaved}
+        title={t('children.discard.title')}
+        message={t('children.discard.message')}
+        confirmLabel={t('children.discard.confirm')}
+        cancelLabel={t('children.discard.cancel')}
+      />
     </Screen>
   );
 }

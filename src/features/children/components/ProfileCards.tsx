@@ -41,8 +41,12 @@ export function ProfileCard({ child, onPress }: { child: Child; onPress: () => v
 export function AddProfileCard({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const { card } = useTheme();
+  const minHeight = useIsCompact() ? 155 : 183;
   return (
-    <Pressable onPress={onPress} style={[styles.card, styles.outline, { borderRadius: card.radius }]}>
+    <Pressable
+      onPress={onPress}
+      style={[styles.card, styles.outline, { borderRadius: card.radius, minHeight }]}
+    >
       <View style={styles.plus}>
         <Plus color={palette.ink} size={24} strokeWidth={2.4} />
       </View>
@@ -57,13 +61,12 @@ const styles = StyleSheet.create({
   card: {
     width: '48%',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.lg,
   },
   labels: { alignSelf: 'stretch' },
-  outline: { borderWidth: 2, borderStyle: 'dashed', borderColor: palette.sand },
+  outline: { justifyContent: 'center', borderWidth: 2, borderStyle: 'dashed', borderColor: palette.sand },
   plus: {
     padding: spacing.sm,
     borderRadius: PILL_RADIUS,
