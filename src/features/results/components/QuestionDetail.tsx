@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 
 import { QuestionCrop } from '@/components/QuestionCrop';
 import { Button, Card, spacing } from '@/design-system';
-import { isChecked } from '@/services/scans/questions';
 
 import { AnswerComparison } from './AnswerComparison';
 import { QuestionFrame, type QuestionViewProps } from './QuestionFrame';
@@ -26,7 +25,7 @@ export function QuestionDetail(props: QuestionViewProps): ReactElement {
     />
   );
   return (
-    <QuestionFrame {...props} action={isChecked(question) ? askWhyButton : undefined}>
+    <QuestionFrame {...props} action={askWhyButton}>
       <Card style={styles.card}>
         <QuestionPrompt question={question} subject={scan.subject} />
         <QuestionCrop cropPath={question.cropPath} />
