@@ -35,6 +35,17 @@ def encode_jpeg(image: Image.Image) -> Jpeg:
     return Jpeg(buffer.getvalue(), image.width, image.height)
 
 
+def shrink_image(image: Image.Image, long_edge_px: int) -> Image.Image:
+    """Like `Image.thumbnail`, which rounds a very thin image down to zero pixels."""
+    scale = long_edge_px / max(image.size)
+    if scale >= 1:
+        return image
+    size = (max(round(image.width * scale), 1), max(round(image.height * scale), 1))
+    # The JPEG decoder does most of the scaling, which saves time and memory.
+    image.draft(None, size)
+    return image.resize(size)
+
+
 def normalize_page(file: BinaryIO, page_index: int) -> Jpeg:
     """Return an uploaded JPEG turned by its EXIF orientation, within the page size and without metadata."""
     details: dict[str, str | int] = {"pageIndex": page_index}
@@ -42,8 +53,7 @@ def normalize_page(file: BinaryIO, page_index: int) -> Jpeg:
         image = Image.open(file, formats=["JPEG"])
         if image.width * image.height > MAX_PIXEL_COUNT:
             raise Image.DecompressionBombError
-        # With reducing_gap=1 the decoder itself scales a large image down.
-        image.thumbnail((PAGE_LONG_EDGE_PX, PAGE_LONG_EDGE_PX), reducing_gap=1)
+        image = shrink_image(image, PAGE_LONG_EDGE_PX)
         ImageOps.exif_transpose(image, in_place=True)
         return encode_jpeg(image)
     except Image.DecompressionBombError:
@@ -60,9 +70,7 @@ def decode_image(content: bytes) -> Image.Image:
 
 
 def create_thumbnail(content: bytes) -> bytes:
-    image = Image.open(BytesIO(content))
-    image.thumbnail((THUMBNAIL_LONG_EDGE_PX, THUMBNAIL_LONG_EDGE_PX), reducing_gap=1)
-    return encode_jpeg(image).content
+    return encode_jpeg(shrink_image(Image.open(BytesIO(content)), THUMBNAIL_LONG_EDGE_PX)).content
 
 
 def create_crop(content: bytes, box: BoundingBox) -> bytes:

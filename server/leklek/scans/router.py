@@ -3,11 +3,11 @@ from uuid import UUID
 
 from fastapi import APIRouter, File, Query
 
+from leklek.accounts.dependencies import DetachedAccount
 from leklek.auth.dependencies import CurrentAccount
 from leklek.children.service import get_child
 from leklek.dependencies import Context, DatabaseSession
 from leklek.scans import history, questions, submission
-from leklek.scans.dependencies import DetachedAccount
 from leklek.scans.image_router import router as image_router
 from leklek.scans.polling import wait_for_scan
 from leklek.scans.responses import create_scan_response

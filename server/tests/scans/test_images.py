@@ -1,13 +1,14 @@
 import pytest
 
 from leklek.marking.types import BoundingBox, PageResult, Verdict
-from tests.fixtures.scans import create_item, create_page_result, fetch_image
+from tests.fixtures.scans import create_image_file, create_item, create_page_result, fetch_image, upload_scan
 
 
-def test_thumbnail_is_a_small_copy_of_the_page(client, mark_scan):
-    [page] = mark_scan(create_page_result())["pages"]
+@pytest.mark.parametrize(("page_size", "expected_size"), [((300, 400), (180, 240)), ((2000, 1), (240, 1))])
+def test_thumbnail_is_a_small_copy_of_the_page(client, child, page_size, expected_size):
+    [page] = upload_scan(client, child, [create_image_file(page_size)]).json()["pages"]
 
-    assert fetch_image(client, page["thumbnailPath"]).size == (180, 240)
+    assert fetch_image(client, page["thumbnailPath"]).size == expected_size
 
 
 @pytest.mark.parametrize(

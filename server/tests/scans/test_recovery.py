@@ -3,8 +3,8 @@ import threading
 import pytest
 from sqlalchemy import event, select
 
+from leklek.children.service import delete_child
 from leklek.core.clock import get_utc_now
-from leklek.core.media import get_child_prefix
 from leklek.marking.types import Verdict
 from leklek.scans.leases import MARK_SCAN_TASK, REQUEUE_TIMEOUT, acquire_lease, run_heartbeat
 from leklek.scans.models import QuestionItem, Scan
@@ -143,14 +143,9 @@ def test_worker_that_lost_its_lease_stores_nothing(
 def test_deletion_during_marking_leaves_nothing(
     client, session, context, child, scan_id, page_marker, task_queue, deleted_record
 ):
-    def delete_child():
-        session.delete(child)
-        session.commit()
-        context.media.delete_prefix(get_child_prefix(child.account_id, child.id))
-
     deletions = {
         "scan": lambda: delete_scan(session, context.media, session.get(Scan, scan_id)),
-        "child": delete_child,
+        "child": lambda: delete_child(session, context.media, child.account, child.id),
     }
     page_marker.side_effects = [deletions[deleted_record]]
     page_marker.results = [create_page_result(Verdict.CORRECT, rotation_degrees=90)]

@@ -58,11 +58,12 @@ def test_stored_page_has_no_metadata(client, child, context):
     assert b"Exif" not in stored_file.read_bytes()
 
 
-def test_exif_orientation_is_applied(client, child):
-    scan = upload_scan(client, child, [create_image_file(exif=create_exif(orientation=6))]).json()
+@pytest.mark.parametrize(("size", "expected_size"), [((300, 400), (400, 300)), ((1000, 4000), (2000, 500))])
+def test_exif_orientation_is_applied(client, child, size, expected_size):
+    scan = upload_scan(client, child, [create_image_file(size, exif=create_exif(orientation=6))]).json()
 
     image = fetch_image(client, scan["pages"][0]["imagePath"])
-    assert image.size == (400, 300)
+    assert image.size == expected_size
     assert is_top_right_black(image)
 
 
