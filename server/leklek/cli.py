@@ -37,12 +37,19 @@ def mark_images(
     grade: Annotated[Grade, typer.Option(case_sensitive=False)],
 ) -> None:
     """Mark each image and print one JSON line for it. Uses a model if MODEL_BASE_URL is set."""
+    from pydantic import ValidationError
+
     from leklek.llm.client import ModelError, load_optional_model_client
     from leklek.marking.command import InvalidImageError, mark_image_file
+    from leklek.marking.page import load_models
     from leklek.marking.types import MarkingOptions
 
     options = MarkingOptions(subject, grade, Locale.EN)
-    model_client = load_optional_model_client()
+    try:
+        model_client = load_optional_model_client()
+    except ValidationError:
+        raise typer.BadParameter("MODEL_BASE_URL also requires MODEL_NAME and MODEL_API_KEY.") from None
+    load_models()
     has_failure = False
     for image_path in image_paths:
         try:

@@ -6,10 +6,12 @@ from collections.abc import AsyncGenerator, Sequence
 from typing import TypeVar
 
 import httpx2
-from openai import AsyncOpenAI, OpenAI, OpenAIError
-from openai.types.chat import ChatCompletionContentPartParam, ChatCompletionMessageParam
+from openai import APIStatusError, AsyncOpenAI, OpenAI, OpenAIError
+from openai.types.chat import ChatCompletion, ChatCompletionContentPartParam, ChatCompletionMessageParam
 from pydantic import BaseModel, ValidationError
 
+from leklek.llm.reply_text import ReasoningFilter, extract_json, remove_unstorable_characters
+from leklek.llm.schema import create_flat_schema
 from leklek.settings import ModelSettings
 
 MODEL_TIMEOUT_SECONDS = 60.0
@@ -34,8 +36,8 @@ class ModelClient:
     def request_json(
         self, system_prompt: str, content: Sequence[ChatCompletionContentPartParam], reply_type: type[ReplyT]
     ) -> ReplyT:
-        """Return the reply to the user message `content`, validated as `reply_type`."""
-        schema = reply_type.model_json_schema()
+        """Return the reply to the user message `content`, validated as `reply_type`. Thread-safe."""
+        schema = create_flat_schema(reply_type)
         try:
             completion = self._client.chat.completions.create(
                 model=self._model_name,
@@ -50,19 +52,23 @@ class ModelClient:
                     "json_schema": {"name": reply_type.__name__, "schema": schema},
                 },
             )
-        except OpenAIError as error:
-            raise ModelError(f"request failed with {type(error).__name__}") from None
-        if not completion.choices or completion.choices[0].finish_reason != "stop":
-            raise ModelError("reply has no choice with finish_reason 'stop'")
-        reply_json = (completion.choices[0].message.content or "").rpartition("</think>")[2]
+        except (OpenAIError, json.JSONDecodeError) as error:
+            raise ModelError(f"model request failed with {_describe_error(error)}") from None
+        # The library returns a body that is not JSON, such as a proxy's page, as a string.
+        if not isinstance(completion, ChatCompletion) or not completion.choices:
+            raise ModelError("model reply is not a chat completion")
+        choice = completion.choices[0]
+        if choice.finish_reason != "stop":
+            raise ModelError(f"model reply ended with finish_reason {choice.finish_reason!r}")
         try:
-            return reply_type.model_validate_json(reply_json)
+            return reply_type.model_validate_json(extract_json(choice.message.content or ""))
         except ValidationError:
-            raise ModelError(f"reply is not a valid {reply_type.__name__}") from None
+            raise ModelError(f"model reply is not a valid {reply_type.__name__}") from None
 
     async def stream_text(self, messages: Sequence[ChatCompletionMessageParam]) -> AsyncGenerator[str, None]:
-        """Yield content deltas. Closing the generator cancels the request."""
+        """Yield content deltas without the model's reasoning. Closing the generator cancels the request."""
         finish_reason = None
+        reasoning_filter = ReasoningFilter()
         try:
             async with await self._async_client.chat.completions.create(
                 model=self._model_name, messages=messages, stream=True
@@ -70,14 +76,19 @@ class ModelClient:
                 async for chunk in stream:
                     for choice in chunk.choices:
                         finish_reason = choice.finish_reason or finish_reason
-                        if choice.delta.content:
-                            yield choice.delta.content
-        except (OpenAIError, httpx2.HTTPError) as error:
-            raise ModelError(f"stream failed with {type(error).__name__}") from None
+                        delta = remove_unstorable_characters(choice.delta.content or "")
+                        if text := reasoning_filter.filter_delta(delta):
+                            yield text
+        except (OpenAIError, httpx2.HTTPError, json.JSONDecodeError) as error:
+            raise ModelError(f"model stream failed with {_describe_error(error)}") from None
         if finish_reason != "stop":
-            raise ModelError(f"stream ended with finish_reason {finish_reason!r}")
+            raise ModelError(f"model stream ended with finish_reason {finish_reason!r}")
 
 
 def load_optional_model_client() -> ModelClient | None:
     """Return a client if MODEL_BASE_URL is set, for the entry points that also run without a model."""
     return ModelClient(ModelSettings()) if os.environ.get("MODEL_BASE_URL") else None
+
+
+def _describe_error(error: Exception) -> str:
+    return f"HTTP {error.status_code}" if isinstance(error, APIStatusError) else type(error).__name__
