@@ -5,12 +5,16 @@ from sqlalchemy.orm import Session
 
 from leklek.accounts.models import Account
 from leklek.core.clock import get_utc_now
-from leklek.quotas.tiers import Tier
+from leklek.quotas.tiers import LIMITS_BY_TIER, Tier, TierLimits
 
 
 def get_effective_tier(account: Account) -> Tier:
     is_paid_up = account.tier_expires_at is not None and account.tier_expires_at > get_utc_now()
     return account.tier if is_paid_up else Tier.FREE
+
+
+def get_limits(account: Account) -> TierLimits:
+    return LIMITS_BY_TIER[get_effective_tier(account)]
 
 
 def lock_account(session: Session, account_id: UUID) -> None:
