@@ -21,6 +21,8 @@ class AvatarColor(StrEnum):
 
 
 class Child(Base):
+    """A profile. Whether it is archived follows from the plan: see `list_active_child_ids`."""
+
     __tablename__ = "children"
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
@@ -29,6 +31,7 @@ class Child(Base):
     grade: Mapped[Grade]
     avatar_color: Mapped[AvatarColor]
     created_at: Mapped[datetime] = mapped_column(default=get_utc_now)
-    archived: Mapped[bool] = mapped_column(default=False)
+    # The parent chose this child to stay active when the plan covers fewer children than the account has.
+    has_priority: Mapped[bool] = mapped_column(default=False)
 
     account: Mapped[Account] = relationship()

@@ -1,9 +1,9 @@
-from typing import Annotated
+from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import StringConstraints
+from pydantic import Field, StringConstraints
 
-from leklek.children.models import AvatarColor
+from leklek.children.models import AvatarColor, Child
 from leklek.core.schemas import ApiModel
 from leklek.core.school import Grade
 
@@ -26,3 +26,17 @@ class ChildResponse(ApiModel):
     grade: Grade
     avatar_color: AvatarColor
     archived: bool
+
+    @classmethod
+    def from_child(cls, child: Child, *, archived: bool) -> Self:
+        return cls(
+            id=child.id,
+            name=child.name,
+            grade=child.grade,
+            avatar_color=child.avatar_color,
+            archived=archived,
+        )
+
+
+class ActiveChildrenRequest(ApiModel):
+    child_ids: list[UUID] = Field(min_length=1)
