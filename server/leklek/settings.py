@@ -3,7 +3,7 @@
 from pathlib import Path
 from typing import Literal
 
-from pydantic import Field, SecretStr
+from pydantic import Field, FilePath, SecretStr, ValidationInfo, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -40,7 +40,28 @@ class SmtpSettings(EnvironmentSettings):
     smtp_sender: str
 
 
-class ProductionSettings(Settings, ModelSettings, SmtpSettings):
+class StoreSettings(EnvironmentSettings):
+    """A store whose key file is unset answers that it is unavailable."""
+
+    apple_bundle_id: str = "hk.leklek.app"
+    apple_private_key_file: FilePath | None = None
+    apple_key_id: str = ""
+    apple_issuer_id: str = ""
+    apple_api_url: str = "https://api.storekit.apple.com"
+    apple_sandbox_api_url: str = "https://api.storekit-sandbox.apple.com"
+    google_package_name: str = "hk.leklek.app"
+    google_service_account_file: FilePath | None = None
+    google_api_url: str = "https://androidpublisher.googleapis.com"
+
+    @field_validator("apple_key_id", "apple_issuer_id")
+    @classmethod
+    def require_with_apple_key(cls, value: str, info: ValidationInfo) -> str:
+        if bool(value) != bool(info.data.get("apple_private_key_file")):
+            raise ValueError("must be set together with APPLE_PRIVATE_KEY_FILE")
+        return value
+
+
+class ProductionSettings(Settings, ModelSettings, SmtpSettings, StoreSettings):
     redis_url: str
     sms_gateway_url: str | None = None
     sms_gateway_token: SecretStr | None = None

@@ -1,18 +1,18 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import func, select, update
 from sqlalchemy.orm import Session
 
 from leklek.accounts.models import Account
-from leklek.accounts.service import get_effective_tier, lock_account
+from leklek.accounts.service import get_limits, lock_account
 from leklek.children.models import Child
 from leklek.core.clock import get_utc_now
 from leklek.core.errors import ApiError, ErrorCode
 from leklek.quotas.models import UsageMonth
 from leklek.quotas.months import get_year_month
 from leklek.quotas.schemas import QuotaUsage
-from leklek.quotas.tiers import LIMITS_BY_TIER, Quota
+from leklek.quotas.tiers import Quota
 from leklek.scans.models import Scan, ScanStatus
 
 COLUMN_BY_QUOTA = {
@@ -23,8 +23,8 @@ COLUMN_BY_QUOTA = {
 
 
 def count_processing_scans(session: Session, account_id: UUID) -> int:
-    query = select(Scan.id).join(Child).where(Child.account_id == account_id)
-    return len(session.scalars(query.where(Scan.status == ScanStatus.PROCESSING)).all())
+    query = select(func.count(Scan.id)).join(Child).where(Child.account_id == account_id)
+    return session.scalars(query.where(Scan.status == ScanStatus.PROCESSING)).one()
 
 
 def get_quota_usage(session: Session, account: Account, quota: Quota) -> QuotaUsage:
@@ -33,7 +33,7 @@ def get_quota_usage(session: Session, account: Account, quota: Quota) -> QuotaUs
         account_id=account.id, year_month=get_year_month(get_utc_now())
     )
     used_count = session.scalar(query) or 0
-    limit = LIMITS_BY_TIER[get_effective_tier(account)].get_monthly_limit(quota)
+    limit = get_limits(account).get_monthly_limit(quota)
     if limit is None:
         return QuotaUsage(used=used_count, limit=None, remaining=None)
     reserved_count = count_processing_scans(session, account.id) if quota is Quota.SCANS else 0

@@ -5,6 +5,8 @@ from enum import StrEnum
 
 
 class Tier(StrEnum):
+    """In ascending order."""
+
     FREE = "free"
     BASIC = "basic"
     PRO = "pro"
