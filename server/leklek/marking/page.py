@@ -1,25 +1,29 @@
 """Read one page image and mark what needs no model."""
 
-import re
-
-from leklek.marking.calculation import mark_calculation
+from leklek.marking.judging import judge_calculation
 from leklek.marking.ocr.page_reader import Page, TextLine, load_models, read_page
-from leklek.marking.types import MarkedItem, MarkingOptions
+from leklek.marking.ocr.recogniser import map_concurrently
+from leklek.marking.structure.order import sort_questions
+from leklek.marking.structure.questions import Question, find_questions
+from leklek.marking.types import MarkedItem, MarkingOptions, NotMarkedReason, Verdict
 
 __all__ = ["Page", "TextLine", "load_models", "mark_page", "read_page"]
 
-CALCULATION = re.compile(r"(?P<question>\d+(?: *[-−+×xX÷] *\d+)+) *=[ _]*(?P<answer>\d*)")
-
 
 def mark_page(page: Page, options: MarkingOptions) -> list[MarkedItem]:
-    """Return the page's questions in order, with its calculations marked."""
-    items = []
-    for line in page.lines:
-        for match in CALCULATION.finditer(line.text):
-            box = line.box.with_span(line.characters[match.start()].x, line.characters[match.end() - 1].x)
-            bbox = page.levelling.restore_box(box.with_margin(box.height / 2, 0))
-            question = match["question"].replace(" ", "").translate(str.maketrans("-xX", "−××"))
-            question_text = re.sub(r"([−+×÷])", r" \1 ", question) + " = _"
-            if item := mark_calculation(question_text, match["answer"], bbox, options):
-                items.append(item)
-    return items
+    """Return the page's questions in order. Those that code cannot mark have the reason NO_MODEL."""
+
+    def mark_question(question: Question) -> MarkedItem:
+        unmarked_item = MarkedItem(
+            bbox=page.levelling.restore_box(question.box),
+            number_label=question.number_label,
+            instruction=question.instruction or None,
+            question_text=question.text,
+            verdict=Verdict.NOT_MARKED,
+            not_marked_reason=NotMarkedReason.NO_MODEL,
+        )
+        if question.calculation is None:
+            return unmarked_item
+        return judge_calculation(question.calculation, unmarked_item, question.marks, options)
+
+    return map_concurrently(mark_question, sort_questions(find_questions(list(page.lines))))

@@ -38,7 +38,7 @@ def load_detector() -> InferenceSession:
 
 
 def detect_regions(pixels: Pixels) -> list[TextRegion]:
-    """Return the text regions of an RGB image."""
+    """Return the text regions of a grey image."""
     probabilities = _compute_text_probabilities(pixels)
     scale = np.array(pixels.shape[1::-1]) / probabilities.shape[::-1]
     mask = cv2.dilate((probabilities > PIXEL_THRESHOLD).astype(np.uint8), np.ones((2, 2), np.uint8))
@@ -54,8 +54,8 @@ def detect_regions(pixels: Pixels) -> list[TextRegion]:
 def _compute_text_probabilities(pixels: Pixels) -> NDArray[np.float32]:
     scale = DETECTION_SIZE / max(pixels.shape[:2])
     size = [max(round(side * scale / SIZE_STEP), 1) * SIZE_STEP for side in pixels.shape[1::-1]]
-    resized = cv2.resize(pixels, size, interpolation=cv2.INTER_LINEAR)
-    tensor = cv2.dnn.blobFromImage(resized, 1 / 127.5, mean=(127.5, 127.5, 127.5), swapRB=True)
+    resized = cv2.cvtColor(cv2.resize(pixels, size), cv2.COLOR_GRAY2BGR)
+    tensor = cv2.dnn.blobFromImage(resized, 1 / 127.5, mean=(127.5, 127.5, 127.5))
     probabilities: NDArray[np.float32] = load_detector().run(None, {"x": tensor})[0][0, 0]
     return probabilities
 

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable
 from dataclasses import dataclass, replace
+from typing import Protocol, TypeVar
 
 import cv2
 import numpy as np
@@ -68,6 +69,25 @@ class Box:
             self.left <= other.centre_x <= self.right
             and abs(other.centre_y - self.get_y_at(other.centre_x)) <= self.height / 2
         )
+
+
+class HasBox(Protocol):
+    @property
+    def box(self) -> Box: ...
+
+
+Located = TypeVar("Located", bound=HasBox)
+
+
+def sort_by_rows(elements: Iterable[Located]) -> list[Located]:
+    """Sort from top to bottom, and from left to right where elements are level."""
+    rows: list[list[Located]] = []
+    for element in sorted(elements, key=lambda element: element.box.top):
+        if rows and element.box.top < rows[-1][0].box.centre_y:
+            rows[-1].append(element)
+        else:
+            rows.append([element])
+    return [element for row in rows for element in sorted(row, key=lambda element: element.box.left)]
 
 
 def enclose_boxes(boxes: Iterable[Box]) -> Box:

@@ -3,13 +3,17 @@
 import cv2
 import numpy as np
 
-from leklek.marking.ocr.geometry import Pixels
+from leklek.marking.ocr.geometry import Box, Pixels
 
 # The paper's colour is estimated on a thumbnail of this many pixels a side, where strokes vanish.
 PAPER_THUMBNAIL_SIZE = 200
 PAPER_KERNEL = np.ones((5, 5), np.uint8)
 # Levels (of 255) by which red must exceed green, relative to the paper, in a red stroke.
 MIN_REDNESS = 28
+# Levels (of 255): faint pencil is darker, and print that shows through from overleaf is lighter.
+MIN_INK_DARKNESS = 28
+MIN_STROKE_PIXELS = 7
+STROKE_KERNEL = np.ones((5, 5), np.uint8)
 
 
 def estimate_paper(channel: Pixels) -> Pixels:
@@ -28,3 +32,31 @@ def erase_red_ink(pixels: Pixels) -> Pixels:
     # Pencil under a red stroke or a highlighter darkens the red channel more than the red ink does.
     is_red = (redness > MIN_REDNESS) & (cv2.add(redness, redness) > cv2.bitwise_not(relative_red))
     return np.where(is_red, paper, red)
+
+
+def measure_darkness(grey: Pixels, paper: Pixels) -> Pixels:
+    """Return how much of the paper's light each pixel absorbs, from 0 to 255."""
+    return cv2.bitwise_not(cv2.divide(grey, paper, scale=255))
+
+
+def find_ink(darkness: Pixels) -> Pixels:
+    """Return a 0/1 mask of the strokes. Each is cut at half its own darkness, so that blur joins none."""
+    stroke_darkness = cv2.dilate(darkness, STROKE_KERNEL)
+    return ((darkness > MIN_INK_DARKNESS) & (darkness > stroke_darkness // 2)).astype(np.uint8)
+
+
+class Strokes:
+    """The connected strokes of a grey page."""
+
+    def __init__(self, pixels: Pixels) -> None:
+        self.ink = find_ink(measure_darkness(pixels, estimate_paper(pixels)))
+        statistics = cv2.connectedComponentsWithStats(self.ink)[2][1:]
+        rectangles = statistics[statistics[:, cv2.CC_STAT_AREA] >= MIN_STROKE_PIXELS, :4]
+        self.boxes = [Box(x, y, x + width, y + height) for x, y, width, height in rectangles.tolist()]
+        self._x, self._y = (rectangles[:, :2] + rectangles[:, 2:] / 2).T
+
+    def find_within(self, area: Box) -> list[Box]:
+        """Return the strokes whose centre lies in `area`."""
+        is_inside = (area.left <= self._x) & (self._x <= area.right)
+        is_inside &= (area.top <= self._y) & (self._y <= area.bottom)
+        return [self.boxes[index] for index in np.flatnonzero(is_inside)]

@@ -16,8 +16,10 @@ from leklek.marking.types import BoundingBox
 # Length over thickness from which a region shows the direction of its text.
 MIN_LINE_ELONGATION = 2
 # The longest lines, cut to this many heights, are read both ways up.
-SAMPLE_LINE_COUNT = 4
-SAMPLE_LINE_HEIGHTS = 6
+SAMPLE_LINE_COUNT = 6
+SAMPLE_LINE_HEIGHTS = 4
+# A mean confidence that upside-down text does not reach, so the other way up need not be read.
+CERTAIN_LEGIBILITY = 0.95
 # Below this tilt the page is not resampled, which would only blur it.
 MIN_TILT_DEGREES = 1.5
 
@@ -77,17 +79,21 @@ def find_rotation_degrees(pixels: Pixels, regions: list[TextRegion]) -> int:
     degrees = 90 if vertical_length > horizontal_length else 0
     crops = sorted(
         (np.rot90(_crop_region(pixels, region), -degrees // 90) for region in regions),
-        key=lambda crop: crop.shape[0] / crop.shape[1],
+        key=lambda crop: -crop.shape[1],
     )
     samples = [crop[:, : SAMPLE_LINE_HEIGHTS * crop.shape[0]] for crop in crops[:SAMPLE_LINE_COUNT]]
-    upright_score = sum(map_concurrently(_score_legibility, samples))
-    inverted_score = sum(map_concurrently(_score_legibility, [np.rot90(sample, 2) for sample in samples]))
+    upright_score = fmean(map_concurrently(_score_legibility, samples))
+    if upright_score >= CERTAIN_LEGIBILITY:
+        return degrees
+    inverted_score = fmean(map_concurrently(_score_legibility, [np.rot90(sample, 2) for sample in samples]))
     return degrees + 180 if inverted_score > upright_score else degrees
 
 
 def measure_tilt_degrees(regions: list[TextRegion]) -> float:
     """Return how far the lines of an upright page are turned clockwise."""
-    tilt = median([region.angle_degrees for region in regions if _is_line(region)] or [0])
+    angles = [region.angle_degrees for region in regions if _is_line(region)]
+    # The zeros outvote one or two stray lines.
+    tilt = median([0, 0, *angles])
     return tilt if abs(tilt) >= MIN_TILT_DEGREES else 0
 
 

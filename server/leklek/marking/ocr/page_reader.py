@@ -1,25 +1,35 @@
 """Turn a photo into lines of text."""
 
-import math
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 
 import cv2
 import numpy as np
 from PIL import Image
 
 from leklek.marking.ocr.detector import TextRegion, detect_regions, load_detector
-from leklek.marking.ocr.geometry import Box, Pixels, crop_box, enclose_boxes
+from leklek.marking.ocr.fractions import (
+    paint_placeholders,
+    read_fractions,
+    replace_fraction_boxes,
+    restore_fractions,
+)
+from leklek.marking.ocr.geometry import Pixels, sort_by_rows
 from leklek.marking.ocr.ink import erase_red_ink
+from leklek.marking.ocr.lines import Line, Strip, read_strip
 from leklek.marking.ocr.orientation import Rotation, find_rotation_degrees, measure_tilt_degrees
-from leklek.marking.ocr.recogniser import Recognition, load_recogniser, map_concurrently, recognise_text
+from leklek.marking.ocr.recogniser import load_recogniser, map_concurrently
+from leklek.marking.ocr.rows import convert_region, join_rows
 from leklek.marking.types import BoundingBox
 
+# A page is legible when it has as many confident characters as the shortest sum, "1+1=2",
+# and they are a fair share of all that was read.
+LEGIBLE_CONFIDENCE = 0.9
+MIN_LEGIBLE_CHARACTER_COUNT = 5
+MIN_LEGIBLE_SHARE = 0.4
 
-@dataclass(frozen=True)
-class TextLine(Recognition):
-    """A line of the page. `box` and its characters' x are in pixels of the levelled page."""
 
-    box: Box
+@dataclass(frozen=True, eq=False)
+class TextLine(Line):
     bbox: BoundingBox
 
 
@@ -29,8 +39,7 @@ class Page:
     rotation_degrees: int
     image: Image.Image
     lines: tuple[TextLine, ...]
-    # The upright image in grey, without red ink, and turned by `levelling` so that its lines are level.
-    pixels: Pixels
+    # Turns `image` so that its lines are level. Every `Box` is in pixels of that levelled page.
     levelling: Rotation
 
 
@@ -42,44 +51,39 @@ def load_models() -> None:
 
 def read_page(image: Image.Image) -> Page | None:
     """Read a photo whose EXIF orientation has been applied. Return None when it has no legible text."""
-    grey = erase_red_ink(np.asarray(image.convert("RGB")))
-    regions = detect_regions(cv2.cvtColor(grey, cv2.COLOR_GRAY2RGB))
+    rgb = np.asarray(image.convert("RGB"))
+    # Red is the teacher's, unless nothing else on the page can be read.
+    return _read_grey_page(image, erase_red_ink(rgb)) or _read_grey_page(
+        image, cv2.cvtColor(rgb, cv2.COLOR_RGB2GRAY)
+    )
+
+
+def _read_grey_page(image: Image.Image, grey: Pixels) -> Page | None:
+    regions = detect_regions(grey)
     if not regions:
         return None
     rotation_degrees = find_rotation_degrees(grey, regions)
-    tilt = measure_tilt_degrees([Rotation(rotation_degrees, *image.size).rotate_region(r) for r in regions])
-    rotation = Rotation(rotation_degrees - tilt, *image.size)
-    pixels = rotation.rotate_pixels(grey)
-    upright_image = image.rotate(-rotation_degrees, expand=True)
-    levelling = Rotation(-tilt, *upright_image.size)
-
-    def read_line(box: Box) -> TextLine:
-        characters = recognise_text(crop_box(pixels, box)).characters
-        return TextLine(
-            tuple(replace(c, x=c.x + box.left) for c in characters), box, levelling.restore_box(box)
-        )
-
-    boxes = _join_rows([_convert_to_box(rotation.rotate_region(region)) for region in regions])
-    lines = [line for line in map_concurrently(read_line, boxes) if line.text.strip()]
-    if sum(c.confidence > 0.9 for line in lines for c in line.characters) < 5:
+    quarter_turn = Rotation(rotation_degrees, *image.size)
+    tilt_degrees = measure_tilt_degrees([quarter_turn.rotate_region(region) for region in regions])
+    rotation = Rotation(rotation_degrees - tilt_degrees, *image.size)
+    lines = _read_lines(rotation.rotate_pixels(grey), [rotation.rotate_region(region) for region in regions])
+    if not _is_legible(lines):
         return None
-    return Page(rotation_degrees, upright_image, tuple(lines), pixels, levelling)
+    upright_image = image.rotate(-rotation_degrees, expand=True)
+    levelling = Rotation(-tilt_degrees, *upright_image.size)
+    text_lines = tuple(TextLine(line.characters, levelling.restore_box(line.box)) for line in lines)
+    return Page(rotation_degrees, upright_image, text_lines, levelling)
 
 
-def _convert_to_box(region: TextRegion) -> Box:
-    slope = math.tan(math.radians(region.angle_degrees)) if region.width > 2.5 * region.height else 0
-    centre = Box(region.centre_x, region.centre_y, region.centre_x, region.centre_y, slope)
-    return centre.with_margin(region.width / 2, region.height / 2)
+def _read_lines(pixels: Pixels, regions: list[TextRegion]) -> list[Line]:
+    fractions = read_fractions(pixels)
+    painted = paint_placeholders(pixels, fractions)
+    boxes = join_rows(replace_fraction_boxes([convert_region(region) for region in regions], fractions))
+    lines = map_concurrently(read_strip, [Strip(painted, box) for box in boxes])
+    return sort_by_rows([restore_fractions(line, fractions) for line in lines if line.text])
 
 
-def _join_rows(boxes: list[Box]) -> list[Box]:
-    rows: list[Box] = []
-    for box in sorted(boxes, key=lambda box: box.left):
-        for index, row in enumerate(rows):
-            height = min(row.height, box.height)
-            if row.measure_y_overlap(box) > 0.7 * height and box.left - row.right < height:
-                rows[index] = enclose_boxes([row, box])
-                break
-        else:
-            rows.append(box)
-    return sorted(rows, key=lambda row: row.centre_y)
+def _is_legible(lines: list[Line]) -> bool:
+    characters = [character for line in lines for character in line.characters if character.text != " "]
+    confident_count = sum(character.confidence >= LEGIBLE_CONFIDENCE for character in characters)
+    return confident_count >= max(MIN_LEGIBLE_CHARACTER_COUNT, MIN_LEGIBLE_SHARE * len(characters))

@@ -15,8 +15,9 @@ from leklek.marking.ocr.geometry import Pixels
 from leklek.marking.ocr.sessions import THREAD_COUNT, InferenceSession, load_session
 
 DIGITS = "0123456789"
-# Pixels: the network's fixed input height, and the bounds that keep one run short.
+# Pixels: the network's fixed input height and stride, and the bounds that keep one run short.
 INPUT_HEIGHT = 48
+FRAME_WIDTH = 8
 MIN_INPUT_WIDTH = 24
 MAX_INPUT_WIDTH = 1920
 
@@ -116,7 +117,8 @@ def map_concurrently(function: Callable[[Input], Output], inputs: Iterable[Input
 def _compute_class_probabilities(crop: Pixels, stretch: float) -> NDArray[np.float32]:
     """Return one row of class probabilities for each frame, from left to right."""
     height, width = crop.shape[:2]
-    input_width = min(max(round(stretch * width * INPUT_HEIGHT / height), MIN_INPUT_WIDTH), MAX_INPUT_WIDTH)
+    frame_count = round(stretch * width * INPUT_HEIGHT / height / FRAME_WIDTH)
+    input_width = min(max(frame_count * FRAME_WIDTH, MIN_INPUT_WIDTH), MAX_INPUT_WIDTH)
     interpolation = cv2.INTER_AREA if height > INPUT_HEIGHT else cv2.INTER_CUBIC
     resized = cv2.resize(crop, (input_width, INPUT_HEIGHT), interpolation=interpolation)
     bgr = cv2.cvtColor(resized, cv2.COLOR_GRAY2BGR if resized.ndim == 2 else cv2.COLOR_RGB2BGR)
@@ -133,7 +135,7 @@ def _decode_frames(probabilities: NDArray[np.float32], classes: list[str], crop_
     for class_index, run in groupby(range(len(best_classes)), key=best_classes.__getitem__):
         if class_index != 0:
             frames = list(run)
-            x = (frames[0] + frames[-1] + 1) / 2 * frame_width
+            x = (frames[0] + frames[-1]) / 2 * frame_width
             characters.append(
                 Character(classes[class_index], x, float(probabilities[frames, class_index].max()))
             )

@@ -1,0 +1,51 @@
+"""Find the handwriting after an equals sign from its ink, because the detector often clips or misses it."""
+
+import math
+import re
+
+from leklek.marking.layouts.statements import MAX_BLANK_WIDTH
+from leklek.marking.ocr.geometry import Box
+from leklek.marking.ocr.lines import Line, PlacedCharacter, Strip
+from leklek.marking.ocr.shapes import find_shapes
+
+# Lengths are in text heights.
+MAX_DIGIT_GAP = 0.8
+MIN_DIGIT_HEIGHT = 0.3
+MAX_OVERHANG = 0.35
+INK_MARGIN = 0.1
+SIGN_REACH = 0.2
+
+# Text that cannot be the rest of an answer: another calculation, a word or printed marks.
+_OTHER_CONTENT = re.compile(r"\d *[+×÷=]|[^\W\d_]{3}|[%分]\)")
+
+
+def find_answer_strip(equals_sign: PlacedCharacter, answer: Line, obstacles: list[Box]) -> Strip:
+    """Return the strip from `equals_sign` to the end of the handwriting, or over the blank if there is none."""
+    pixels, height = equals_sign.strip.pixels, equals_sign.box.height
+    row = answer.characters[-1].strip.box if answer.text else equals_sign.box
+    start = min(equals_sign.right, equals_sign.x + SIGN_REACH * height)
+    end = answer.box.right if answer.text else start
+    limit = min((box.left for box in obstacles if _blocks_row(box, row, end)), default=math.inf)
+    area = row.with_span(start, max(min(end + MAX_BLANK_WIDTH * height, limit, pixels.shape[1]), end + 1))
+    glyphs: list[Box] = []
+    for glyph in find_shapes(pixels, area, height).glyphs:
+        if (answer.text or glyphs) and glyph.left - end > MAX_DIGIT_GAP * height:
+            break
+        if glyph.height >= MIN_DIGIT_HEIGHT * height:
+            glyphs.append(glyph)
+            end = max(end, glyph.right + INK_MARGIN * height)
+    if not answer.text and not glyphs:
+        return Strip(pixels, area)
+    box = row.with_span(start, end)
+    bounds = box.with_margin(0, MAX_OVERHANG * height)
+    top = max(min([box.top, *(glyph.top for glyph in glyphs)]), bounds.top)
+    bottom = min(max([box.bottom, *(glyph.bottom for glyph in glyphs)]), bounds.bottom)
+    return Strip(pixels, Box(box.left, top, box.right, bottom, box.slope))
+
+
+def list_obstacles(statements: list[Line]) -> list[Box]:
+    return [statement.box for statement in statements if _OTHER_CONTENT.search(statement.text)]
+
+
+def _blocks_row(obstacle: Box, row: Box, x: float) -> bool:
+    return obstacle.left >= x and row.with_span(obstacle.left, obstacle.right).measure_y_overlap(obstacle) > 0

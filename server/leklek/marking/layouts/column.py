@@ -1,0 +1,138 @@
+"""Column form (直式): operands one above the other, then any partial products, then the answer."""
+
+from dataclasses import dataclass
+from itertools import takewhile
+
+from leklek.marking.layouts.fields import NUMBER, Calculation, Field, Layout, Part, create_field
+from leklek.marking.layouts.number_rows import NumberRow, find_row_above, list_number_rows, list_rows_below
+from leklek.marking.ocr.geometry import Box, enclose_boxes
+from leklek.marking.ocr.lines import Line, PlacedCharacter, Strip, read_strip
+from leklek.marking.ocr.shapes import find_shapes
+
+# Lengths are in text heights. How far left of the widest operand its operator may stand:
+MAX_OPERATOR_DISTANCE = 3
+MAX_OPERATOR_SIZE = 0.9
+# Units digits line up within this; a carry is at least one digit further left.
+MAX_MISALIGNMENT = 0.35
+# The height of the space under the rule in which an answer that the detector missed is sought.
+ANSWER_SPACE_HEIGHT = 1.6
+MIN_MINUS_ELONGATION = 2.5
+MIN_OPERATOR_CONFIDENCE = 0.8
+
+
+@dataclass
+class _Operands:
+    rows: list[NumberRow]
+    # `operators[index]` precedes `rows[index + 1]`.
+    operators: list[str]
+    left: float
+
+
+def find_column_calculations(lines: list[Line]) -> list[Calculation]:
+    rows = list_number_rows(lines)
+    stacks = _find_operands(rows)
+    claimed_rows = {row for stack in stacks for row in stack.rows}
+    calculations = []
+    for stack in stacks:
+        results = list(
+            takewhile(lambda row: row not in claimed_rows, list_rows_below(stack.rows[-1].box, rows))
+        )
+        claimed_rows.update(results)
+        _add_earlier_addends(stack, [row for row in rows if row not in claimed_rows])
+        calculations.append(_create_calculation(stack, results))
+    return calculations
+
+
+def _find_operands(rows: list[NumberRow]) -> list[_Operands]:
+    stacks: list[_Operands] = []
+    for row in rows:
+        above = find_row_above(row.box, rows)
+        operator = row.operator if row.operator.text or not above else _find_distant_operator(row, above)
+        if not above or not operator.text:
+            continue
+        stack = next((stack for stack in stacks if stack.rows[-1] is above), None)
+        if stack is None:
+            stacks.append(stack := _Operands([above], [], operator.box.left))
+        stack.rows.append(row)
+        stack.operators.append(operator.text)
+    return stacks
+
+
+def _find_distant_operator(row: NumberRow, above: NumberRow) -> Line:
+    """Find an operator that stands apart from its operand, over the left end of the rule."""
+    pixels, height = row.number.characters[0].strip.pixels, row.box.height
+    if above.operator.text == "×" or abs(row.box.right - above.box.right) > 2 * MAX_MISALIGNMENT * height:
+        return Line(())
+    left = min(row.box.left, above.box.left)
+    area = Box(left - MAX_OPERATOR_DISTANCE * height, row.box.top, row.box.right, row.box.bottom + height)
+    shapes = find_shapes(pixels, area, height)
+    rules = [
+        rule for rule in shapes.rules if rule.top > row.box.centre_y and rule.measure_x_overlap(row.box) > 0
+    ]
+    for glyph in reversed(shapes.glyphs):
+        is_in_position = (
+            glyph.centre_x < left
+            and abs(glyph.centre_y - row.box.centre_y) <= height / 4
+            and any(glyph.measure_x_overlap(rule) > -height / 2 for rule in rules)
+        )
+        if not is_in_position or not height / 4 <= glyph.width <= MAX_OPERATOR_SIZE * height:
+            continue
+        strip = Strip(pixels, row.box.with_span(glyph.left, glyph.right).with_margin(height / 4, 0))
+        if glyph.width >= MIN_MINUS_ELONGATION * glyph.height:
+            # Alone in a crop, a dash gives the recogniser nothing to go by.
+            return Line((PlacedCharacter("-", 1, glyph.centre_x, glyph.left, glyph.right, strip),))
+        operator = read_strip(strip, "+×")
+        if len(operator.text) == 1 and operator.confidence >= MIN_OPERATOR_CONFIDENCE:
+            return operator
+    return Line(())
+
+
+def _add_earlier_addends(stack: _Operands, free_rows: list[NumberRow]) -> None:
+    """A sum of several numbers may have a plus sign beside the last one only."""
+    while stack.operators[0] == "+" and (above := find_row_above(stack.rows[0].box, free_rows)):
+        if abs(above.box.right - stack.rows[0].box.right) > MAX_MISALIGNMENT * above.box.height:
+            return
+        stack.rows.insert(0, above)
+        stack.operators.insert(0, "+")
+
+
+def _create_calculation(stack: _Operands, results: list[NumberRow]) -> Calculation:
+    question: list[Part] = []
+    for row, operator in zip(stack.rows, [*stack.operators, "=_"], strict=True):
+        question += [create_field(row.number, NUMBER), operator]
+    operands = enclose_boxes(row.box for row in stack.rows)
+    operands = operands.with_span(min(stack.left, operands.left), operands.right)
+    full_row_count = _count_result_rows(stack)
+    results = results[:full_row_count]
+    answer = create_field(results[-1].number, NUMBER) if results else _create_unread_answer(stack, operands)
+    return Calculation(
+        layout=Layout.VERTICAL,
+        box=enclose_boxes([operands, answer.strip.box]),
+        question=tuple(question),
+        answer=(answer,),
+        # The last row that was read may be a partial product.
+        is_doubtful=0 < len(results) < full_row_count and (len(results) > 1 or _has_ink_below(answer.strip)),
+    )
+
+
+def _count_result_rows(stack: _Operands) -> int:
+    """Return the number of rows under the rule when all the working is shown."""
+    digit_count = sum(character.isalnum() for character in stack.rows[-1].number.text)
+    return digit_count + 1 if stack.operators[-1] == "×" and digit_count > 1 else 1
+
+
+def _create_unread_answer(stack: _Operands, operands: Box) -> Field:
+    last_number = stack.rows[-1].number
+    bottom = operands.bottom + ANSWER_SPACE_HEIGHT * last_number.text_height
+    box = Box(operands.left, operands.bottom, operands.right, bottom).with_margin(
+        last_number.text_height / 2, 0
+    )
+    return Field(NUMBER, Strip(last_number.characters[0].strip.pixels, box), Line(()))
+
+
+def _has_ink_below(strip: Strip) -> bool:
+    box = strip.box
+    area = Box(box.left, box.bottom, box.right, box.bottom + box.height / 2)
+    return (
+        sum(glyph.height > box.height / 3 for glyph in find_shapes(strip.pixels, area, box.height).glyphs) > 1
+    )

@@ -1,0 +1,35 @@
+"""Convert what the recogniser outputs into the notation of leklek.maths."""
+
+import re
+
+from leklek.marking.ocr.lines import Line
+
+OPERATORS = "+-×÷"
+UNIT = r"(?:[kcm]?m|k?g|m?[Ll]|公里|厘米|毫米|米|公斤|千克|克|毫升|升|元|角)"
+
+# Both tables map one character to one, so that indexes into a line's text stay valid.
+_VARIANTS = str.maketrans(
+    "０１２３４５６７８９＋－−–—＝≠（）［］＜＞％．：？✕*", "0123456789+----==()[]<>%.:?××"
+)
+_HANDWRITTEN_SIGNS = str.maketrans("十t一二xX", "++-=××")
+_HANDWRITTEN_SIGN = re.compile(
+    r"""
+      (?: ^ | (?<=[\d)%]) ) \s* [十t一二] (?= \s* (?:[\d(]|$) )
+    | (?: ^ | (?<=[\d)%]) ) \s* [xX] (?= \s* [\d(] )   # anywhere else, x is the unknown
+    | ^ [xX] $
+    """,
+    re.VERBOSE,
+)
+
+
+def normalize_line(line: Line) -> Line:
+    text = line.text.translate(_VARIANTS)
+    return line.with_text(_HANDWRITTEN_SIGN.sub(lambda match: match[0].translate(_HANDWRITTEN_SIGNS), text))
+
+
+def format_maths(text: str) -> str:
+    """Space an expression evenly. Only a mixed number keeps a space between its digits."""
+    text = re.sub(r"(?<!\d) | (?!\d+/)", "", " ".join(text.split()))
+    text = re.sub(r"(?<=\d)(?:[.…·]{2,}|…|[Rr餘余])(?=\d)", "…", text)
+    text = re.sub(r"(?<=[\w)\]%])[-+×÷=<>]", r" \g<0> ", text)
+    return text.replace("-", "−").strip()

@@ -1,0 +1,75 @@
+"""Regroup lines into statements: one calculation each, however the detector cut or joined them."""
+
+import re
+
+from leklek.marking.ocr.lines import Line, join_lines
+
+# Lengths are in text heights. A gap from which two numbers belong to different statements:
+MIN_SEPARATING_GAP = 0.6
+# The widest blank, and the furthest that an answer stands from its equals sign.
+MAX_BLANK_WIDTH = 3.5
+# How far below, and how far left of, a line its next line of working may start.
+MAX_WORKING_GAP = 1.2
+MAX_WORKING_OUTDENT = 2.5
+
+_OPEN_END = re.compile(r"[-+×÷=<>(][ _]*$")
+_OPEN_START = re.compile(r"[ _]*[-+×÷=<>)]")
+
+
+def find_statements(lines: list[Line]) -> list[Line]:
+    statements: list[Line] = []
+    for piece in sorted(
+        (piece for line in lines for piece in _split_at_gaps(line)), key=lambda piece: piece.box.left
+    ):
+        beginnings = [statement for statement in statements if _continues_statement(statement, piece)]
+        if beginnings:
+            beginning = min(
+                beginnings, key=lambda statement: abs(statement.box.centre_y - piece.box.centre_y)
+            )
+            statements[statements.index(beginning)] = join_lines([beginning, piece])
+        else:
+            statements.append(piece)
+    return sorted(statements, key=lambda statement: statement.box.top)
+
+
+def find_working(statement: Line, statements: list[Line], pattern: re.Pattern[str]) -> list[Line]:
+    """Return the unbroken run of statements under `statement` that match `pattern`."""
+    working = [statement]
+    for candidate in statements:
+        last = working[-1].box
+        height = max(working[-1].text_height, candidate.text_height)
+        if (
+            candidate.box.centre_y > last.bottom - height / 4
+            and candidate.box.top - last.bottom <= MAX_WORKING_GAP * height
+            and statement.box.left - MAX_WORKING_OUTDENT * height <= candidate.box.left <= statement.box.right
+            and pattern.match(candidate.text)
+        ):
+            working.append(candidate)
+    return working[1:]
+
+
+def _split_at_gaps(line: Line) -> list[Line]:
+    min_gap = MIN_SEPARATING_GAP * line.text_height
+    characters = line.characters
+    return line.split_at(
+        match.start()
+        for match in re.finditer(r"(?<=\S) +(?=\S)", line.text)
+        if characters[match.end()].left - characters[match.start() - 1].right > min_gap
+    )
+
+
+def _continues_statement(statement: Line, piece: Line) -> bool:
+    is_open = _OPEN_END.search(statement.text) or (
+        "=" not in statement.text and _OPEN_START.match(piece.text)
+    )
+    if not is_open:
+        return False
+    end, start = statement.box.with_span(statement.box.right, statement.box.right), piece.box
+    height = max(statement.text_height, piece.text_height)
+    # After an empty blank, a whole calculation is the next column's question, not this one's working.
+    is_next_question = "=" in statement.text and "=" in piece.text and start.left - end.right > height
+    return (
+        not is_next_question
+        and -height <= start.left - end.right <= MAX_BLANK_WIDTH * height
+        and end.measure_y_overlap(start) >= min(end.height, start.height) / 2
+    )

@@ -1,0 +1,142 @@
+"""Read stacked fractions as "3/4".
+
+The recogniser reads one row only. Each fraction is therefore read apart, and painted over with a
+placeholder digit, which makes its line an ordinary one. The fraction then replaces the placeholder.
+"""
+
+import re
+from dataclasses import dataclass
+
+import cv2
+import numpy as np
+
+from leklek.marking.ocr.fraction_bars import FractionShape, find_fraction_shapes, find_row_terms
+from leklek.marking.ocr.geometry import Box, Pixels, crop_box, enclose_boxes
+from leklek.marking.ocr.ink import Strokes
+from leklek.marking.ocr.lines import Line, PlacedCharacter, Strip, join_lines, read_strip
+from leklek.marking.ocr.recogniser import DIGITS, map_concurrently
+
+# Parts of a Chinese character can be shaped like a fraction, but score less than this as digits.
+MIN_DIGIT_CONFIDENCE = 0.5
+# The confidence of a bar that touches a digit: too low for a cross.
+TOUCHING_BAR_CONFIDENCE = 0.5
+# In digit heights: the paper that the recogniser expects around a number.
+NUMBER_MARGIN = 0.25
+# Pixels of blur around a stroke.
+HALO_WIDTH = 2
+_OPERATOR = re.compile(r"[-−—一+十×xX÷=二<>]")
+PLACEHOLDER = "8"
+PLACEHOLDER_FONT = cv2.FONT_HERSHEY_SIMPLEX
+
+
+@dataclass(frozen=True)
+class StackedFraction:
+    shape: FractionShape
+    line: Line
+    # The strip, level with the bar, through everything that is written beside the fraction.
+    row: Box
+
+
+def read_fractions(pixels: Pixels) -> list[StackedFraction]:
+    strokes = Strokes(pixels)
+    shapes = find_fraction_shapes(strokes)
+    if not shapes:
+        return []
+    # Each half is read from a page without the other half, which would intrude on its crop.
+    numerators = _erase_boxes(
+        pixels,
+        [Box(s.box.left, s.numerator.bottom + HALO_WIDTH + 1, s.box.right, s.box.bottom) for s in shapes],
+    )
+    denominators = _erase_boxes(
+        pixels, [Box(s.box.left, s.box.top, s.box.right, s.denominator.top - HALO_WIDTH - 1) for s in shapes]
+    )
+
+    def read_fraction(shape: FractionShape) -> StackedFraction | None:
+        numerator = _read_number(numerators, shape.numerator)
+        denominator = _read_number(denominators, shape.denominator)
+        if (
+            not numerator.text
+            or not denominator.text
+            or max(numerator.confidence, denominator.confidence) < MIN_DIGIT_CONFIDENCE
+        ):
+            return None
+        confidence = 1 if shape.has_separate_bar else TOUCHING_BAR_CONFIDENCE
+        bar = PlacedCharacter(
+            "/", confidence, shape.box.centre_x, shape.box.left, shape.box.right, Strip(pixels, shape.box)
+        )
+        terms = enclose_boxes(find_row_terms(strokes, shape))
+        centre_line = Box(terms.left, shape.bar_y, terms.right, shape.bar_y)
+        row = centre_line.with_margin(shape.digit_height / 2, shape.digit_height)
+        return StackedFraction(shape, Line((*numerator.characters, bar, *denominator.characters)), row)
+
+    candidates = [fraction for fraction in map_concurrently(read_fraction, shapes) if fraction]
+    painted = paint_placeholders(pixels, candidates)
+    rows = map_concurrently(
+        read_strip, [Strip(painted, row) for row in replace_fraction_boxes([], candidates)]
+    )
+    return [fraction for fraction in candidates if any(_is_operand(fraction, row) for row in rows)]
+
+
+def _is_operand(fraction: StackedFraction, row: Line) -> bool:
+    """Return whether the fraction's placeholder was read, in a row that is mostly an expression."""
+    box = fraction.shape.box
+    return (
+        any(
+            character.text == PLACEHOLDER and box.contains_centre(character.box)
+            for character in row.characters
+        )
+        and _OPERATOR.search(row.text) is not None
+    )
+
+
+def paint_placeholders(pixels: Pixels, fractions: list[StackedFraction]) -> Pixels:
+    painted = _erase_boxes(pixels, [fraction.shape.box for fraction in fractions])
+    for shape in (fraction.shape for fraction in fractions):
+        thickness = max(round(shape.digit_height / 12), 1)
+        scale = cv2.getFontScaleFromHeight(PLACEHOLDER_FONT, round(shape.digit_height), thickness)
+        (width, height), _ = cv2.getTextSize(PLACEHOLDER, PLACEHOLDER_FONT, scale, thickness)
+        origin = (round(shape.box.centre_x - width / 2), round(shape.bar_y + height / 2))
+        cv2.putText(painted, PLACEHOLDER, origin, PLACEHOLDER_FONT, scale, (0,), thickness, cv2.LINE_AA)
+    return painted
+
+
+def replace_fraction_boxes(boxes: list[Box], fractions: list[StackedFraction]) -> list[Box]:
+    """Replace the detector's boxes on the fractions' rows with one box for each row."""
+    rows: list[Box] = []
+    for fraction in sorted(fractions, key=lambda fraction: fraction.shape.box.left):
+        if not any(row.contains_centre(fraction.shape.box) for row in rows):
+            rows.append(fraction.row)
+    bands = [row.with_margin(0, row.height / 5) for row in rows]
+    return rows + [box for box in boxes if not any(band.contains_centre(box) for band in bands)]
+
+
+def restore_fractions(line: Line, fractions: list[StackedFraction]) -> Line:
+    """Put each fraction in place of its placeholder in a line that was read from the painted page."""
+    parts = []
+    remaining = line
+    for fraction in sorted(fractions, key=lambda fraction: fraction.shape.box.left):
+        box = fraction.shape.box
+        digit_indexes = [index for index, text in enumerate(remaining.text) if text.isalnum()]
+        if digit_indexes and line.box.contains_centre(box):
+            offsets = {
+                index: abs(remaining.characters[index].box.centre_x - box.centre_x) for index in digit_indexes
+            }
+            index = min(offsets, key=offsets.__getitem__)
+            parts += [remaining.slice_text(0, index), fraction.line]
+            remaining = remaining.slice_text(index + 1)
+    return join_lines([*parts, remaining])
+
+
+def _read_number(pixels: Pixels, box: Box) -> Line:
+    margin = NUMBER_MARGIN * box.height
+    return read_strip(Strip(pixels, box.with_margin(margin, margin)), DIGITS)
+
+
+def _erase_boxes(pixels: Pixels, boxes: list[Box]) -> Pixels:
+    erased = pixels.copy()
+    for box in boxes:
+        area = box.with_margin(HALO_WIDTH, HALO_WIDTH)
+        paper_level = float(np.percentile(crop_box(pixels, area), 80))
+        corners = (round(area.left), round(area.top)), (round(area.right) - 1, round(area.bottom) - 1)
+        cv2.rectangle(erased, *corners, (paper_level,), cv2.FILLED)
+    return erased

@@ -1,0 +1,121 @@
+"""Recognised text that remembers where each character is, so that any part can be read again."""
+
+import re
+from collections.abc import Iterable
+from dataclasses import dataclass, replace
+from functools import cached_property
+from itertools import groupby, pairwise
+from statistics import median
+
+from leklek.marking.ocr.geometry import Box, Pixels, crop_box, enclose_boxes
+from leklek.marking.ocr.recogniser import Recognition, recognise_text
+
+# In strip heights: no character reaches further from its centre, so the rest of a gap is a space.
+MAX_CHARACTER_REACH = 0.45
+
+
+@dataclass(frozen=True, eq=False)
+class Strip:
+    """The part of a grey page image that is read in one piece."""
+
+    pixels: Pixels
+    box: Box
+
+
+@dataclass(frozen=True)
+class PlacedCharacter:
+    text: str
+    confidence: float
+    # The recogniser locates only the centre, `x`. The edges lie halfway to the neighbours.
+    x: float
+    left: float
+    right: float
+    strip: Strip
+
+    @property
+    def box(self) -> Box:
+        return self.strip.box.with_span(self.left, self.right)
+
+
+@dataclass(frozen=True, eq=False)
+class Line:
+    """Characters in reading order; `text[index]` is `characters[index]`. An empty line has no box."""
+
+    characters: tuple[PlacedCharacter, ...]
+
+    @cached_property
+    def text(self) -> str:
+        return "".join(character.text for character in self.characters)
+
+    @property
+    def confidence(self) -> float:
+        return min((character.confidence for character in self.characters), default=0)
+
+    @cached_property
+    def box(self) -> Box:
+        boxes = [
+            run.characters[0].strip.box.with_span(run.characters[0].left, run.characters[-1].right)
+            for run in self.split_by_strip()
+        ]
+        return boxes[0] if len(boxes) == 1 else enclose_boxes(boxes)
+
+    @property
+    def text_height(self) -> float:
+        """The height of the line's strip, which a stacked fraction or a second row does not increase."""
+        return median(character.strip.box.height for character in self.characters)
+
+    def slice_text(self, start: int, end: int | None = None) -> "Line":
+        """Return the characters from `start` to `end`, without the spaces around them."""
+        text = self.text[start:end]
+        first_index = start + len(text) - len(text.lstrip())
+        return Line(self.characters[first_index : first_index + len(text.strip())])
+
+    def split_at(self, indexes: Iterable[int]) -> list["Line"]:
+        parts = [
+            self.slice_text(start, end) for start, end in pairwise([0, *sorted(indexes), len(self.text)])
+        ]
+        return [part for part in parts if part.text]
+
+    def split_by_strip(self) -> list["Line"]:
+        return [
+            Line(tuple(run)) for _, run in groupby(self.characters, key=lambda character: character.strip)
+        ]
+
+    def with_text(self, text: str) -> "Line":
+        """Return the line with `text`, which has the same length, in place of its own."""
+        pairs = zip(self.characters, text, strict=True)
+        return Line(tuple(old if old.text == new else replace(old, text=new) for old, new in pairs))
+
+
+def join_lines(lines: Iterable[Line]) -> Line:
+    """Concatenate lines with a space between them."""
+    characters: list[PlacedCharacter] = []
+    for line in lines:
+        if characters and line.text:
+            characters.append(replace(characters[-1], text=" ", left=characters[-1].right))
+        characters.extend(line.characters)
+    return Line(tuple(characters))
+
+
+def read_strip(strip: Strip, alphabet: str | None = None, stretch: float = 1) -> Line:
+    return place_characters(recognise_text(crop_box(strip.pixels, strip.box), alphabet, stretch), strip)
+
+
+def place_characters(recognition: Recognition, strip: Strip) -> Line:
+    """Locate what was read from a strip. A gap becomes a space, which the recogniser often omits."""
+    box = strip.box
+    reach = MAX_CHARACTER_REACH * box.height
+    characters: list[PlacedCharacter] = []
+    previous_x = box.left
+    for match in re.finditer(r"(?P<space>\s*)\S", recognition.text):
+        character = recognition.characters[match.end() - 1]
+        x = box.left + character.x
+        left = max(x - reach, (previous_x + x) / 2 if characters else box.left)
+        if characters:
+            characters[-1] = replace(characters[-1], right=min(characters[-1].right, left))
+            if match["space"] or left > characters[-1].right:
+                characters.append(PlacedCharacter(" ", 1, left, characters[-1].right, left, strip))
+        right = min(x + reach, box.right)
+        characters.append(PlacedCharacter(character.text, character.confidence, x, left, right, strip))
+        previous_x = x
+    return Line(tuple(characters))

@@ -1,0 +1,105 @@
+"""Measure the ink around a strip, independently of what the recogniser reads there."""
+
+from dataclasses import dataclass
+
+import cv2
+import numpy as np
+
+from leklek.marking.ocr.geometry import Box, Pixels, crop_box
+from leklek.marking.ocr.ink import find_ink, measure_darkness
+
+# Lengths are in text heights: the height of a detected line, which is about 1.6 times a digit's.
+MAX_STROKE_WIDTH = 0.35
+MIN_RULE_LENGTH = 1.1
+MIN_GLYPH_SIZE = 0.16
+MIN_FRAME_SIZE = 0.55
+FRAME_OUTLINE_WIDTH = 0.18
+# The share of its enclosing rectangle or circle that a printed frame fills; a written 0 fills less.
+MIN_FRAME_FILL = 0.88
+
+
+@dataclass(frozen=True)
+class Shapes:
+    # Connected strokes, from left to right, that are neither rules nor frames.
+    glyphs: list[Box]
+    # Long horizontal lines, such as underlines.
+    rules: list[Box]
+    # The insides of answer boxes and circles.
+    frames: list[Box]
+
+
+def find_shapes(pixels: Pixels, area: Box, text_height: float) -> Shapes:
+    """Return the shapes whose centre lies in `area`."""
+    surroundings = area.with_margin(text_height, text_height / 2)
+    ink = find_ink(_measure_crop_darkness(crop_box(pixels, surroundings), text_height))
+    rules = _find_rules(ink, text_height)
+    frames = _find_frames(ink, text_height)
+
+    def locate_rectangles(rectangles: list[list[int]]) -> list[Box]:
+        boxes = []
+        for x, y, width, height in sorted(rectangles):
+            left = surroundings.left + x
+            top = surroundings.with_span(left, left + width).top + y
+            if max(width, height) >= MIN_GLYPH_SIZE * text_height and height < ink.shape[0]:
+                boxes.append(Box(left, top, left + width, top + height))
+        return [box for box in boxes if area.contains_centre(box)]
+
+    return Shapes(
+        glyphs=locate_rectangles(
+            _list_rectangles(cv2.subtract(ink, _draw_ruling(rules, frames, text_height)))
+        ),
+        rules=locate_rectangles(_list_rectangles(rules)),
+        frames=locate_rectangles([list(cv2.boundingRect(frame)) for frame in frames]),
+    )
+
+
+def crop_without_ruling(pixels: Pixels, box: Box) -> Pixels:
+    """Return the box's writing in black on white, without the underlines and frames around it."""
+    margin = round(box.height / 2)
+    darkness = _measure_crop_darkness(crop_box(pixels, box.with_margin(margin, margin)), box.height)
+    ink = find_ink(darkness)
+    darkness[_draw_ruling(_find_rules(ink, box.height), _find_frames(ink, box.height), box.height) > 0] = 0
+    writing = darkness[margin : darkness.shape[0] - margin, margin : darkness.shape[1] - margin]
+    return cv2.bitwise_not(
+        cv2.convertScaleAbs(writing, alpha=255 / max(float(np.percentile(writing, 99)), 60))
+    )
+
+
+def _measure_crop_darkness(crop: Pixels, text_height: float) -> Pixels:
+    kernel_size = max(round(MAX_STROKE_WIDTH * text_height), 5) | 1
+    paper = cv2.morphologyEx(
+        cv2.blur(crop, (3, 3)), cv2.MORPH_CLOSE, np.ones((kernel_size, kernel_size), np.uint8)
+    )
+    return measure_darkness(crop, paper)
+
+
+def _find_rules(ink: Pixels, text_height: float) -> Pixels:
+    # Thickening first lets a slightly slanted line count as horizontal.
+    thickened = cv2.dilate(ink, np.ones((3, 1), np.uint8))
+    kernel = np.ones((1, round(MIN_RULE_LENGTH * text_height) | 1), np.uint8)
+    return cv2.morphologyEx(thickened, cv2.MORPH_OPEN, kernel)
+
+
+def _find_frames(ink: Pixels, text_height: float) -> list[Pixels]:
+    frames = []
+    contours, _ = cv2.findContours(ink, cv2.RETR_LIST, cv2.CHAIN_APPROX_SIMPLE)
+    # A hole's contour runs the other way round from an outline's, so its oriented area is positive.
+    for hole in (
+        cv2.convexHull(contour) for contour in contours if cv2.contourArea(contour, oriented=True) > 0
+    ):
+        width, height = cv2.minAreaRect(hole)[1]
+        enclosing_area = min(width * height, np.pi * cv2.minEnclosingCircle(hole)[1] ** 2)
+        is_large = min(width, height) >= MIN_FRAME_SIZE * text_height
+        if is_large and cv2.contourArea(hole) >= MIN_FRAME_FILL * enclosing_area:
+            frames.append(hole)
+    return frames
+
+
+def _draw_ruling(rules: Pixels, frames: list[Pixels], text_height: float) -> Pixels:
+    return cv2.polylines(rules.copy(), frames, True, (1,), max(round(FRAME_OUTLINE_WIDTH * text_height), 3))
+
+
+def _list_rectangles(mask: Pixels) -> list[list[int]]:
+    """Return x, y, width and height of each connected part of `mask`."""
+    rectangles: list[list[int]] = cv2.connectedComponentsWithStats(mask)[2][1:, :4].tolist()
+    return rectangles

@@ -1,0 +1,57 @@
+"""What the printed words of a worksheet signal, in English and in both Chinese scripts."""
+
+import re
+
+
+def _compile(pattern: str) -> re.Pattern[str]:
+    return re.compile(pattern, re.VERBOSE | re.IGNORECASE)
+
+
+# "(2分)", "(2 marks)" or "(4% @2%)": on Hong Kong papers, % means marks.
+PRINTED_MARKS = _compile(r"\( \s* (?P<marks>\d{1,2}) \s* (?:marks?|分|%) \s* (?:@\s*\d+\s*%\s*)? (?:\)|$)")
+MARKS_EACH = _compile(r"(?:@|每[題题空]) \s* (?P<marks>\d{1,2}) \s* (?:marks?|分|%)")
+
+PROSE = _compile(r"[a-z]{3,} \W+ (?:\w+\W+)? [a-z]{2,} | (?:[\u4e00-\u9fff].*){4}")
+EXAMPLE = _compile(r"\W* (?: 例[題题子如]?(?![\u4e00-\u9fff]) | e\.\s?g\b | example\b | note\b ) \W*")
+SECTION_NUMBER = _compile(
+    r"\(?[一二三四五六七八九十][、.,，)] \s* \D | [甲乙丙丁戊][部、.] | (?:part|section) \s+ \w\b"
+)
+INSTRUCTION = _compile(
+    r"""
+      ^\W* (?:[A-H][.)]\s*)? (?: add | answer | arrange | calculate | choose | circle | compare | complete
+          | correct | divide | do | evaluate | fill | find | finish | listen | look | match | multiply
+          | put | read | rearrange | rewrite | simplify | solve | subtract | tick | underline | use
+          | work | write ) \b
+    | 下列 | 各[題题] | 填[上空在入寫写充] | 圈出 | [選选][擇择出] | [計计口]算 | 算一算 | 得[數数] | 解方程
+    """
+)
+# Under these, the exact value of a calculation is not its answer.
+INEXACT_INSTRUCTION = _compile(
+    r"""
+      estimat | approximat | \bround | nearest | correct\ to | significant | decimal\ place | true\ or\ false
+    | 估[算計计一] | 近似 | 四[捨舍]五入 | 取至 | [準准][確确]至 | 保留 | 判[斷断] | 改[錯错]
+    """
+)
+# Words that only ask for the calculation that follows them.
+CALCULATION_PROMPT = _compile(
+    r"""
+    [^\d?]* (?: calculate | evaluate | work\ out | simplify | solve | fill\ in | find\ the\ (?:value|missing)
+             | [計计口]算 | 算一算 | 得[數数] | [直豎竖]式 | 化[簡简] | [約约][簡简分] | 解方程 | 填[上空] | 比[較较] )
+    [^\d?]*
+    """
+)
+WORD_PROBLEM = _compile(r"how\ (?:many|much|long|far|old) | what\ is | 多少 | [幾几].{0,3}\?")
+
+
+def remove_marks(text: str) -> str:
+    return MARKS_EACH.sub("", PRINTED_MARKS.sub("", text)).strip()
+
+
+def find_marks(question_text: str, instruction: str) -> float:
+    """Return what one question is worth: its printed marks, its section's, or else 1."""
+    match = (
+        MARKS_EACH.search(question_text)
+        or PRINTED_MARKS.search(question_text)
+        or MARKS_EACH.search(instruction)
+    )
+    return max(int(match["marks"]), 1) if match else 1
