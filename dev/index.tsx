@@ -8,12 +8,15 @@ import { Platform } from 'react-native';
 
 import { getDevApiUrl } from './apiUrl';
 import { browserServices } from './browserServices';
+import { fakeBillingService } from './fakeStore/fakeBillingService';
+import { FakeStoreOverlay } from './fakeStore/FakeStoreOverlay';
 import { fetchAndRecordCode, SignInCodeBanner } from './SignInCodeBanner';
 
 const services: Services = {
   ...(Platform.OS === 'web' ? browserServices : deviceServices),
   apiUrl: getDevApiUrl(),
   fetch: fetchAndRecordCode,
+  billing: fakeBillingService,
   crashReporter: {
     reportError: (error) => console.error(error),
     recordScanFailure: (reasonCode) => console.info(`Scan failed: ${reasonCode}`),
@@ -25,6 +28,7 @@ function DevApp(): ReactElement {
     <>
       <App services={services} />
       <SignInCodeBanner />
+      <FakeStoreOverlay />
     </>
   );
 }

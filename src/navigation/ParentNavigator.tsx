@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { PinGate } from '@/components/pin/PinGate';
 import { parentTheme, ThemeContext } from '@/design-system';
 
 import { FEATURES } from './features';
@@ -17,10 +18,14 @@ function ParentTabs(): ReactElement {
   return <TabNavigator tabs={PARENT_TABS} />;
 }
 
+/** The gate is the navigator's layout, so it covers every route and the stack outlives a relock. */
 export function ParentNavigator(): ReactElement {
   return (
     <ThemeContext value={parentTheme}>
-      <NativeStack.Navigator screenOptions={STACK_OPTIONS}>
+      <NativeStack.Navigator
+        screenOptions={STACK_OPTIONS}
+        layout={({ children }) => <PinGate>{children}</PinGate>}
+      >
         {PARENT_ROUTES.map(renderStackRoute)}
       </NativeStack.Navigator>
     </ThemeContext>

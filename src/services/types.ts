@@ -1,3 +1,4 @@
+import type { BillingService } from './billing/types';
 import type { CrashReporter } from './crash/types';
 import type { FileStore } from './files/types';
 import type { SecureStorage } from './storage/types';
@@ -8,6 +9,7 @@ export interface Services {
   fetch: typeof fetch;
   secureStorage: SecureStorage;
   files: FileStore;
+  billing: BillingService;
   crashReporter: CrashReporter;
   openSystemSettings: () => Promise<void>;
 }

@@ -1,0 +1,42 @@
+import { type ReactElement, useState } from 'react';
+
+import { parentTheme, Screen, ThemeContext } from '@/design-system';
+import { useAccountQuery } from '@/services/account/queries';
+import { useSetFirstPinMutation } from '@/services/parentPin/mutations';
+
+import { EnterPinForm } from './EnterPinForm';
+import { NewPinForm } from './NewPinForm';
+import { ResetPinForm } from './ResetPinForm';
+import { QueryFallback } from '../QueryFallback';
+import { ScreenHeader } from '../ScreenHeader';
+
+/** A whole screen that unlocks the parent side. Closing it goes back, unless `onCancel` is given. */
+export function PinPrompt({ onCancel }: { onCancel?: () => void }): ReactElement {
+  const accountQuery = useAccountQuery();
+  const setFirstPinMutation = useSetFirstPinMutation();
+  const [isResetting, setIsResetting] = useState(false);
+
+  function renderForm(): ReactElement {
+    if (!accountQuery.data) {
+      return <QueryFallback query={accountQuery} skeletonHeights={[160, 280]} />;
+    }
+    if (!accountQuery.data.hasPin) {
+      return <NewPinForm isFirstPin saveMutation={setFirstPinMutation} />;
+    }
+    if (isResetting) {
+      return <ResetPinForm contact={accountQuery.data.authUid} />;
+    }
+    return <EnterPinForm onForgot={() => setIsResetting(true)} />;
+  }
+
+  const header = isResetting ? (
+    <ScreenHeader onLeftAction={() => setIsResetting(false)} />
+  ) : (
+    <ScreenHeader leftAction="close" onLeftAction={onCancel} />
+  );
+  return (
+    <ThemeContext value={parentTheme}>
+      <Screen header={header}>{renderForm()}</Screen>
+    </ThemeContext>
+  );
+}
