@@ -4,6 +4,11 @@ export function createPhoneNumber() {
   return `912${randomInt(10_000, 100_000)}`;
 }
 
+export async function readDevCode(page) {
+  const bannerText = await page.getByTestId('dev-code').innerText();
+  return bannerText.replace(/\D/g, '');
+}
+
 /** Goes from the welcome screen to the code screen, and returns the code that the dev entry point shows. */
 export async function requestCode(page, t, contact) {
   const method = contact.includes('@') ? 'email' : 'phone';
@@ -11,8 +16,7 @@ export async function requestCode(page, t, contact) {
   await page.getByLabel(t(`auth.${method}.label`)).fill(contact);
   await page.getByRole('checkbox').click();
   await page.getByRole('button', { name: t('auth.sendCode') }).click();
-  const bannerText = await page.getByTestId('dev-code').innerText();
-  return bannerText.replace(/\D/g, '');
+  return readDevCode(page);
 }
 
 export async function signIn(page, t, contact) {
