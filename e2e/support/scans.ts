@@ -1,5 +1,7 @@
 import path from 'node:path';
 
+import { expect } from './fixtures';
+
 // OCR on a busy machine, including the worker's first model load.
 export const MARKING_TIMEOUT_MS = 90_000;
 
@@ -22,10 +24,24 @@ export async function pickPhotos(page, t, photos) {
   await (await fileChooser).setFiles(photos);
 }
 
+export async function submitPages(page, t) {
+  await page.getByRole('button', { name: t('capture.submit'), exact: true }).click();
+}
+
 /** Submits `photos` from a child's home. Processing follows, then Result once they are marked. */
 export async function submitPhotos(page, t, photos, subject = 'maths') {
   await openCapture(page, t);
   await page.getByRole('radio', { name: t(`common.subject.${subject}`) }).click();
   await pickPhotos(page, t, photos);
-  await page.getByRole('button', { name: t('capture.submit'), exact: true }).click();
+  await submitPages(page, t);
+}
+
+/** Waits for Result to show `score`, such as "8/10". */
+export async function expectScore(page, score) {
+  await expect(page.getByTestId('score-card')).toContainText(score, { timeout: MARKING_TIMEOUT_MS });
+}
+
+/** Chromium denies every permission that a grant leaves out. */
+export async function denyCameraPermission(page) {
+  await page.context().grantPermissions([]);
 }

@@ -62,19 +62,21 @@ function useBlockedScanRetry(): void {
   }, [queue, plan, planUpdatedAt, children]);
 }
 
-/** Deleting a child deletes their photos, the unsent ones too. A stale list is no proof of deletion. */
+/** Deleting a child deletes their photos, the unsent ones too. */
 function useDeletedChildCleanup(): void {
   const queue = useScanQueue();
   const scans = useUnsentScans();
-  const { data: children, isStale } = useChildrenQuery();
+  const { data: children, dataUpdatedAt: childrenUpdatedAt } = useChildrenQuery();
 
   useEffect(() => {
-    if (children && !isStale) {
-      scans
-        .filter(({ childId }) => !children.some(({ id }) => id === childId))
-        .forEach(({ id }) => void queue.removeScan(id));
+    for (const scan of scans) {
+      const isChildMissing = children?.every(({ id }) => id !== scan.childId);
+      // A list that is older than the scan may predate the child.
+      if (isChildMissing && childrenUpdatedAt > Date.parse(scan.createdAt)) {
+        void queue.removeScan(scan.id);
+      }
     }
-  }, [queue, scans, children, isStale]);
+  }, [queue, scans, children, childrenUpdatedAt]);
 }
 
 /** Keeps the upload queue running while an account is signed in. */

@@ -38,7 +38,6 @@ export function CameraProblemView({ problem, camera }: CameraProblemViewProps): 
         {t(`capture.camera.${problem}.hint`)}
       </Text>
       <Button
-        variant="secondary"
         label={t(`capture.camera.${problem}.action`)}
         onPress={actions[problem]}
         style={styles.action}

@@ -16,46 +16,66 @@ import {
 import { cameraColors } from '@/design-system/tokens/camera';
 
 interface CaptureControlsProps {
+  /** Without a camera, a labelled library button takes the shutter's place. */
+  hasCamera: boolean;
   canPickPhotos: boolean;
   canTakePhoto: boolean;
   canSubmit: boolean;
-  isSubmitting: boolean;
   onPickPhotos: () => void;
   onTakePhoto: () => void;
   onSubmit: () => void;
 }
 
+function ShutterButton({ disabled, onPress }: { disabled: boolean; onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const size = useIsCompact() ? 66 : 80;
+  return (
+    <Pressable
+      aria-label={t('capture.shutter')}
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.shutterRing, { width: size, height: size }]}
+    >
+      <View style={styles.shutterDisc} />
+    </Pressable>
+  );
+}
+
 export function CaptureControls(props: CaptureControlsProps): ReactElement {
   const { t } = useTranslation();
-  const shutterSize = useIsCompact() ? 66 : 80;
+  const libraryProps = {
+    icon: ImageIcon,
+    label: t('capture.library'),
+    disabled: !props.canPickPhotos,
+    onPress: props.onPickPhotos,
+  };
+  const submitButton = (
+    <Stack flex={1} align="flex-end">
+      <Button
+        label={t('capture.submit')}
+        disabled={!props.canSubmit}
+        onPress={props.onSubmit}
+        style={styles.submit}
+      />
+    </Stack>
+  );
+  if (!props.hasCamera) {
+    return (
+      <Row gap="xs">
+        <Stack flex={2}>
+          <Button {...libraryProps} variant="secondary" style={styles.library} />
+        </Stack>
+        {submitButton}
+      </Row>
+    );
+  }
   return (
     <Row gap="xs">
       <Stack flex={1}>
-        <IconButton
-          icon={ImageIcon}
-          label={t('capture.library')}
-          color={cameraColors.text}
-          backgroundColor={cameraColors.control}
-          disabled={!props.canPickPhotos || props.isSubmitting}
-          onPress={props.onPickPhotos}
-        />
+        <IconButton {...libraryProps} color={cameraColors.text} backgroundColor={cameraColors.control} />
       </Stack>
-      <Pressable
-        aria-label={t('capture.shutter')}
-        disabled={!props.canTakePhoto || props.isSubmitting}
-        onPress={props.onTakePhoto}
-        style={[styles.shutterRing, { width: shutterSize, height: shutterSize }]}
-      >
-        <View style={styles.shutterDisc} />
-      </Pressable>
-      <Stack flex={1} align="flex-end">
-        <Button
-          label={t('capture.submit')}
-          disabled={!props.canSubmit || props.isSubmitting}
-          onPress={props.onSubmit}
-          style={styles.submit}
-        />
-      </Stack>
+      <ShutterButton disabled={!props.canTakePhoto} onPress={props.onTakePhoto} />
+      {submitButton}
     </Row>
   );
 }
@@ -63,5 +83,6 @@ export function CaptureControls(props: CaptureControlsProps): ReactElement {
 const styles = StyleSheet.create({
   shutterRing: { padding: 4, borderWidth: 5, borderRadius: PILL_RADIUS, borderColor: cameraColors.text },
   shutterDisc: { flex: 1, borderRadius: PILL_RADIUS, backgroundColor: cameraColors.text },
+  library: { minHeight: 54, paddingHorizontal: spacing.xxs },
   submit: { width: '100%', maxWidth: 116, minHeight: 54, paddingHorizontal: spacing.xxs },
 });

@@ -50,4 +50,4 @@ export function PagePreviewSheet({
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: 120, minHeight: 52 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '46%', minHeight: 52 } });

@@ -75,7 +75,7 @@ export function ScanningPhoto({ source, stage }: { source: ImageSource | null; s
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, minHeight: 110, maxHeight: 360, marginHorizontal: spacing.xs },
+  container: { flexGrow: 1, minHeight: 110, maxHeight: 420, marginHorizontal: spacing.xs },
   photo: { flex: 1, overflow: 'hidden', borderRadius: 24, boxShadow: shadows.raised },
   scanner: { justifyContent: 'flex-end', transform: [{ translateY: '-45%' }] },
   trail: { height: '25%' },

@@ -52,7 +52,7 @@ export function useCamera(): Camera {
     toggleTorch: () => setIsTorchOn(!isTorchOn),
     requestPermission,
     restart: () => setPreviewStatus('starting'),
-    handleReady: () => setPreviewStatus('ready'),
+    handleReady: () => setPreviewStatus((status) => (status === 'starting' ? 'ready' : status)),
     handleMountError: () => setPreviewStatus('failed'),
   };
 }

@@ -25,6 +25,8 @@ export function CaptureScreen(): ReactElement {
   const draft = useDraftPages();
   const submitMutation = useSubmitScan();
   const pageCount = draft.pageUris.length;
+  const isSubmitting = submitMutation.isPending || submitMutation.isSuccess;
+  const canAddPage = draft.canAdd && !isSubmitting;
   const error = draft.error ?? (submitMutation.isError ? 'saveFailed' : null);
 
   function takePhoto(): void {
@@ -42,10 +44,10 @@ export function CaptureScreen(): ReactElement {
       <SubjectControl />
       <PageStrip pageUris={draft.pageUris} isAdding={draft.isAdding} onRemove={draft.removePage} />
       <CaptureControls
-        canPickPhotos={draft.canAdd}
-        canTakePhoto={draft.canAdd && camera.isReady}
-        canSubmit={pageCount > 0 && !draft.isAdding}
-        isSubmitting={submitMutation.isPending || submitMutation.isSuccess}
+        hasCamera={camera.problem === null}
+        canPickPhotos={canAddPage}
+        canTakePhoto={canAddPage && camera.isReady}
+        canSubmit={pageCount > 0 && !draft.isAdding && !isSubmitting}
         onPickPhotos={draft.addFromLibrary}
         onTakePhoto={takePhoto}
         onSubmit={() => submitMutation.mutate({ subject, pageUris: draft.pageUris })}

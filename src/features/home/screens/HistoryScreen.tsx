@@ -24,12 +24,9 @@ export function HistoryScreen(): ReactElement {
   const { t } = useTranslation();
   const { scans, historyQuery } = useScanList();
   const refreshProps = usePullToRefresh();
-
-  function loadNextPage(): void {
-    if (historyQuery.hasNextPage && !historyQuery.isFetchingNextPage) {
-      void historyQuery.fetchNextPage();
-    }
-  }
+  // After an error, only the footer's button retries: the list would do so on every render.
+  const canLoadNextPage =
+    historyQuery.hasNextPage && historyQuery.fetchStatus === 'idle' && !historyQuery.isFetchNextPageError;
 
   return (
     <Screen isScrollable={false} header={<ScreenHeader title={t('home.history.title')} />}>
@@ -39,7 +36,7 @@ export function HistoryScreen(): ReactElement {
         data={scans}
         keyExtractor={({ id }) => id}
         renderItem={renderScan}
-        onEndReached={loadNextPage}
+        onEndReached={canLoadNextPage ? historyQuery.fetchNextPage : undefined}
         // A new scan must come into view at the top, not be inserted above the viewport.
         maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={historyQuery.data && <EmptyHistory />}
