@@ -41,7 +41,12 @@ export function QueryProvider({ accountId, children }: QueryProviderProps): Reac
   return (
     <PersistQueryClientProvider
       client={queryClient}
-      persistOptions={{ persister, maxAge: Infinity }}
+      persistOptions={{
+        persister,
+        maxAge: Infinity,
+        // By default one failed refetch would drop a query's data from the stored cache.
+        dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
+      }}
       onSuccess={() => void queryClient.invalidateQueries()}
     >
       {children}
