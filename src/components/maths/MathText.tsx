@@ -12,6 +12,8 @@ import type { MathNode } from './types';
 
 interface MathTextProps extends Pick<TextProps, 'variant' | 'weight' | 'color' | 'isSecondary' | 'testID'> {
   children: string;
+  /** The weight of expressions, where it differs from that of the words around them. */
+  expressionWeight?: TextProps['weight'];
   style?: StyleProp<ViewStyle>;
 }
 
@@ -19,23 +21,22 @@ function isProse(nodes: MathNode[]): boolean {
   return flattenGroups(nodes).every((node) => 'text' in node && node.kind !== 'operator');
 }
 
-/** Lays phrases out with flexbox, because a view inside native text does not grow its line. */
-function TypesetLine({
-  line,
-  nodes,
-  font,
-}: {
+interface TypesetLineProps {
   line: string;
   nodes: MathNode[];
   font: MathFont;
-}): ReactElement {
+  expressionFont: MathFont;
+}
+
+/** Lays phrases out with flexbox, because a view inside native text does not grow its line. */
+function TypesetLine({ line, nodes, font, expressionFont }: TypesetLineProps): ReactElement {
   const label = convertToUtterance(line, useLocale()).text;
   return (
     <Row canWrap accessible role="math" aria-label={label}>
       {splitIntoPhrases(nodes).map((phrase, phraseIndex) => (
         <Row key={phraseIndex} canWrap style={styles.phrase}>
           {phrase.map((term, termIndex) => (
-            <MathTerm key={termIndex} nodes={term} font={font} />
+            <MathTerm key={termIndex} nodes={term} font={isProse(phrase.flat()) ? font : expressionFont} />
           ))}
         </Row>
       ))}
@@ -48,6 +49,7 @@ export const MathText = memo(function MathText({
   children,
   variant = 'body',
   weight = textVariants[variant].weight,
+  expressionWeight = weight,
   color,
   isSecondary = false,
   style,
@@ -61,6 +63,7 @@ export const MathText = memo(function MathText({
     weight,
     color: color ?? (isSecondary ? colors.secondaryText : colors.text),
   };
+  const expressionFont = { ...font, weight: expressionWeight };
   return (
     <View style={[styles.container, style]} testID={testID}>
       {children.split('\n').map((line, index) => {
@@ -70,7 +73,7 @@ export const MathText = memo(function MathText({
             {line}
           </Text>
         ) : (
-          <TypesetLine key={index} line={line} nodes={nodes} font={font} />
+          <TypesetLine key={index} line={line} nodes={nodes} font={font} expressionFont={expressionFont} />
         );
       })}
     </View>
