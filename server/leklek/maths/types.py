@@ -31,3 +31,49 @@ class MistakeCause(StrEnum):
     DECIMAL_POINT = "decimal_point"
     SIGN = "sign"
     WRONG_OPERATION = "wrong_operation"
+    TIMES_TABLE = "times_table"
+    PLACE_VALUE = "place_value"
+    REMAINDER = "remainder"
+    DIVISOR_NOT_INVERTED = "divisor_not_inverted"
+    UNIT_CONVERSION = "unit_conversion"
+    BRACKETS = "brackets"
+
+
+@dataclass(frozen=True)
+class Solution:
+    # The question in our notation, with its instruction and units in the requested locale.
+    question: str
+    answer: str
+    # Never empty. The last step accepts `answer`.
+    steps: tuple[SolutionStep, ...]
+    topic_code: str
+
+
+class AnswerCheck(StrEnum):
+    CORRECT = "correct"
+    INCORRECT = "incorrect"
+    # The right value in a form that is no answer: unsimplified, or the question copied back.
+    WRONG_FORM = "wrong_form"
+    # The answer is empty or is not maths.
+    UNPARSEABLE = "unparseable"
+    # The question is outside what `solve_question` solves.
+    NOT_COMPUTABLE = "not_computable"
+
+
+@dataclass(frozen=True)
+class Diagnosis:
+    # None when a line of working is wrong but no known slip reproduces the answer.
+    cause: MistakeCause | None
+    # For the child; it never states the answer.
+    explanation: str
+    # The index in `working_lines` of the first line that does not follow.
+    line_index: int | None = None
+
+
+@dataclass(frozen=True)
+class ObjectGroups:
+    """A kindergarten question as groups of objects to draw."""
+
+    counts: tuple[int, ...]
+    # Between two groups: "+", "−", or "_" for a comparison. None for one group to count.
+    sign: str | None = None

@@ -1,0 +1,1 @@
+"""Worked methods for numbers. Each `explain_*` function yields the steps of one method."""

@@ -1,0 +1,1 @@
+"""Random practice questions, one generator per topic."""

@@ -1,0 +1,1 @@
+"""Maths as text: normalising, parsing and printing."""

@@ -1,0 +1,1 @@
+"""The kinds of question. Each module recognises, solves and checks one kind."""
