@@ -6,10 +6,12 @@ from kombu.transport.sqlalchemy import Transport
 from limits.storage import MemoryStorage
 from limits.strategies import MovingWindowRateLimiter
 
+from dev.fake_store import FakeStoreVerifier
 from dev.outbox import CodeHeaderMiddleware, Outbox
 from dev.seed.router import router as seed_router
 from dev.settings import DevSettings, create_settings
 from leklek.app import create_app
+from leklek.billing.verifier import Store
 from leklek.context import Services
 from leklek.core.task_queue import CeleryTaskQueue, create_celery, create_redis_celery
 from leklek.llm.client import load_optional_model_client
@@ -39,7 +41,7 @@ services = Services(
     rate_limiter=MovingWindowRateLimiter(MemoryStorage()),
     model_client=model_client,
     page_marker=PipelinePageMarker(model_client),
-    store_verifiers={},
+    store_verifiers=dict.fromkeys(Store, FakeStoreVerifier()),
 )
 
 app = create_app(settings, services)

@@ -9,6 +9,7 @@ from pydantic import ValidationError
 
 from leklek.app import create_app
 from leklek.auth.senders import HttpSmsSender, SmtpMailSender
+from leklek.billing.stores.factory import create_store_verifiers
 from leklek.context import Services
 from leklek.core.task_queue import BROKER_TIMEOUT_SECONDS, CeleryTaskQueue, create_redis_celery
 from leklek.llm.client import ModelClient
@@ -38,7 +39,7 @@ def create_services(settings: ProductionSettings, celery: Celery) -> Services:
         rate_limiter=MovingWindowRateLimiter(rate_limit_storage),
         model_client=model_client,
         page_marker=PipelinePageMarker(model_client),
-        store_verifiers={},
+        store_verifiers=create_store_verifiers(settings),
     )
 
 

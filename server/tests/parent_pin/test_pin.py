@@ -1,7 +1,10 @@
 import json
 
 import pytest
+from hypothesis import given
+from hypothesis import strategies as st
 
+from leklek.parent_pin.schemas import normalize_pin
 from tests.fixtures.parent_pin import PIN, create_pin_headers
 
 
@@ -66,3 +69,10 @@ def test_change_demands_the_current_pin(client, session, settings, account, head
     create_pin_headers(session, settings, account)
 
     assert client.put("/parent-pin", json={"pin": "1357"}, headers=headers).json()["code"] == "pin_incorrect"
+
+
+@given(pin=st.text("0123456789", min_size=4, max_size=4), separator=st.sampled_from(["", " ", "\u3000"]))
+def test_any_pin_survives_full_width_entry(pin, separator):
+    full_width_digits = ["０１２３４５６７８９"[int(digit)] for digit in pin]
+
+    assert normalize_pin(separator.join(full_width_digits)) == pin
