@@ -285,6 +285,12 @@ def upgrade() -> None:
                 "decimal_point",
                 "sign",
                 "wrong_operation",
+                "times_table",
+                "place_value",
+                "remainder",
+                "divisor_not_inverted",
+                "unit_conversion",
+                "brackets",
                 name="mistakecause",
                 native_enum=False,
                 length=40,
@@ -334,8 +340,55 @@ def upgrade() -> None:
             unique=False,
         )
 
+    op.create_table(
+        "tutor_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("question_item_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column(
+            "role", sa.Enum("child", "tutor", name="tutorrole", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column("text", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("is_complete", sa.Boolean(), nullable=False),
+        sa.Column("reply_to_id", sa.Uuid(), nullable=True),
+        sa.Column("progress", sa.JSON(), nullable=True),
+        sa.Column("stream_count", sa.Integer(), nullable=False),
+        sa.Column("charged_at", sa.DateTime(), nullable=True),
+        sa.Column(
+            "report_reason",
+            sa.Enum(
+                "incorrect",
+                "confusing",
+                "inappropriate",
+                name="replyreportreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["question_item_id"],
+            ["question_items.id"],
+            name=op.f("fk_tutor_messages_question_item_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["reply_to_id"],
+            ["tutor_messages.id"],
+            name=op.f("fk_tutor_messages_reply_to_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tutor_messages")),
+        sa.UniqueConstraint(
+            "question_item_id", "position", name=op.f("uq_tutor_messages_question_item_id_position")
+        ),
+        sa.UniqueConstraint("reply_to_id", name=op.f("uq_tutor_messages_reply_to_id")),
+    )
+
 
 def downgrade() -> None:
+    op.drop_table("tutor_messages")
     with op.batch_alter_table("question_items", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_question_items_scan_id_topic_code_verdict"))
 
