@@ -1,0 +1,1 @@
+"""Marking with a model: transcribe first, judge second. Imports no OCR, so the API process can use it."""
