@@ -19,7 +19,7 @@ MIN_CERTAIN_SUPPORT = 0.7
 MIN_RIVAL_CONFIDENCE = 0.6
 # In field heights: a smaller mark is a dot, a carry or a smudge.
 MIN_DIGIT_HEIGHT = 0.3
-CHARACTER_REACH = 0.75
+CHARACTER_REACH = 0.42
 
 
 @dataclass(frozen=True)
@@ -75,18 +75,16 @@ def read_field_again(field: Field) -> Reading:
 
 
 def has_unread_ink(field: Field, line: Line) -> bool:
-    """Return whether the field holds a digit-sized stroke that no character of `line` accounts for."""
+    """Return whether the field holds an upright stroke that no character of `line` accounts for."""
     box = field.strip.box
-    for glyph in find_shapes(field.strip.pixels, box.with_margin(box.height / 4, 0), box.height).glyphs:
-        left, right = max(glyph.left, box.left), min(glyph.right, box.right)
-        reach = CHARACTER_REACH * min(glyph.height, box.height)
-        if glyph.height >= MIN_DIGIT_HEIGHT * box.height and right - left >= glyph.width / 3:
-            for x in (left, (left + right) / 2, right):
-                if all(
-                    abs(x - character.x) > reach for character in line.characters if character.text != " "
-                ):
-                    return True
-    return False
+    area = box.with_span(box.left - field.kind.overrun * box.height, box.right).with_margin(
+        0, -box.height / 8
+    )
+    positions = [character.x for character in line.characters if character.text not in " ="]
+    return any(
+        all(abs(stem.centre_x - x) > CHARACTER_REACH * box.height for x in positions)
+        for stem in find_shapes(field.strip.pixels, area, box.height).stems
+    )
 
 
 def _read_view(field: Field, view: View) -> Line:

@@ -9,7 +9,7 @@ from leklek.marking.ocr.lines import Line, PlacedCharacter, Strip
 from leklek.marking.ocr.shapes import find_shapes
 
 # Lengths are in text heights.
-MAX_DIGIT_GAP = 0.8
+MAX_DIGIT_GAP = 0.55
 MIN_DIGIT_HEIGHT = 0.3
 MAX_OVERHANG = 0.35
 INK_MARGIN = 0.1

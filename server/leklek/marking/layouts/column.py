@@ -7,16 +7,15 @@ from leklek.marking.layouts.fields import NUMBER, Calculation, Field, Layout, Pa
 from leklek.marking.layouts.number_rows import NumberRow, find_row_above, list_number_rows, list_rows_below
 from leklek.marking.ocr.geometry import Box, enclose_boxes
 from leklek.marking.ocr.lines import Line, PlacedCharacter, Strip, read_strip
-from leklek.marking.ocr.shapes import find_shapes
+from leklek.marking.ocr.shapes import MIN_DASH_ELONGATION, find_shapes
 
 # Lengths are in text heights. How far left of the widest operand its operator may stand:
-MAX_OPERATOR_DISTANCE = 3
+MAX_OPERATOR_DISTANCE = 4
 MAX_OPERATOR_SIZE = 0.9
 # Units digits line up within this; a carry is at least one digit further left.
 MAX_MISALIGNMENT = 0.35
 # The height of the space under the rule in which an answer that the detector missed is sought.
 ANSWER_SPACE_HEIGHT = 1.6
-MIN_MINUS_ELONGATION = 2.5
 MIN_OPERATOR_CONFIDENCE = 0.8
 
 
@@ -78,7 +77,7 @@ def _find_distant_operator(row: NumberRow, above: NumberRow) -> Line:
         if not is_in_position or not height / 4 <= glyph.width <= MAX_OPERATOR_SIZE * height:
             continue
         strip = Strip(pixels, row.box.with_span(glyph.left, glyph.right).with_margin(height / 4, 0))
-        if glyph.width >= MIN_MINUS_ELONGATION * glyph.height:
+        if glyph.width >= MIN_DASH_ELONGATION * glyph.height:
             # Alone in a crop, a dash gives the recogniser nothing to go by.
             return Line((PlacedCharacter("-", 1, glyph.centre_x, glyph.left, glyph.right, strip),))
         operator = read_strip(strip, "+×")

@@ -1,18 +1,22 @@
 """A comparison, whose answer is the sign between two sides: "45 × 20 ○ 20 × 50"."""
 
 import re
+from collections.abc import Iterable
+
+import cv2
+import numpy as np
 
 from leklek.marking.layouts.fields import (
-    COMPARISON_SIGN,
     EXPRESSION,
     Calculation,
-    Field,
     Layout,
-    create_field,
     create_parts,
 )
-from leklek.marking.ocr.lines import Line, Strip
-from leklek.marking.ocr.shapes import find_shapes
+from leklek.marking.ocr.geometry import Box, Pixels, crop_box, enclose_boxes
+from leklek.marking.ocr.lines import Line, PlacedCharacter
+from leklek.marking.ocr.shapes import MIN_DASH_ELONGATION, find_shapes
+
+MIN_POINT_RATIO = 2
 
 _SIDE = r"\d(?:[-+×÷\d ./%]*[\d%])?"
 # The recogniser drops a framed sign, or reads it as almost anything.
@@ -23,32 +27,50 @@ def parse_comparison(statement: Line) -> Calculation | None:
     match = _STATEMENT.fullmatch(statement.text)
     if not match:
         return None
-    if match["sign"] in ("<", ">"):
-        sign = create_field(statement.slice_text(*match.span("sign")), COMPARISON_SIGN)
-    elif framed_sign := _find_framed_sign(statement):
-        sign = framed_sign
+    pixels = statement.characters[0].strip.pixels
+    shapes = find_shapes(pixels, statement.box, statement.text_height)
+    if len(shapes.frames) == 1:
+        [sign_box] = shapes.frames
+        sign = _classify_sign(pixels, [glyph for glyph in shapes.glyphs if sign_box.contains_centre(glyph)])
+    elif match["sign"] in ("<", ">"):
+        sign_box, sign = statement.slice_text(*match.span("sign")).box, match["sign"]
     else:
         return None
-    sides = [
-        Line(tuple(character for character in statement.characters if is_in_side(character.box.centre_x)))
-        for is_in_side in (lambda x: x < sign.strip.box.left, lambda x: x > sign.strip.box.right)
-    ]
-    matches = [re.fullmatch(rf"[ )_]*(?P<side>{_SIDE})[ (_]*", side.text) for side in sides]
-    if not matches[0] or not matches[1]:
+    left_side = _trim_side(character for character in statement.characters if character.x < sign_box.left)
+    right_side = _trim_side(character for character in statement.characters if character.x > sign_box.right)
+    if not left_side or not right_side:
         return None
     return Calculation(
         layout=Layout.HORIZONTAL,
         box=statement.box,
-        question=(
-            *create_parts(sides[0].slice_text(*matches[0].span("side")), EXPRESSION),
-            "_",
-            *create_parts(sides[1].slice_text(*matches[1].span("side")), EXPRESSION),
-        ),
-        answer=(sign,),
+        question=(*create_parts(left_side, EXPRESSION), "_", *create_parts(right_side, EXPRESSION)),
+        answer=(sign or "",),
+        is_doubtful=sign is None,
     )
 
 
-def _find_framed_sign(statement: Line) -> Field | None:
-    pixels = statement.characters[0].strip.pixels
-    frames = find_shapes(pixels, statement.box, statement.text_height).frames
-    return Field(COMPARISON_SIGN, Strip(pixels, frames[0]), Line(())) if len(frames) == 1 else None
+def _trim_side(characters: Iterable[PlacedCharacter]) -> Line | None:
+    side = Line(tuple(characters))
+    match = re.fullmatch(rf"[ )_]*(?P<side>{_SIDE})[ (_]*", side.text)
+    return side.slice_text(*match.span("side")) if match else None
+
+
+def _classify_sign(pixels: Pixels, glyphs: list[Box]) -> str | None:
+    """Name a framed sign by its shape. Return "" for an empty frame, and None for any other shape."""
+    if not glyphs:
+        return ""
+    if (
+        len(glyphs) == 2
+        and glyphs[0].measure_y_overlap(glyphs[1]) < 0
+        and all(glyph.width >= MIN_DASH_ELONGATION * glyph.height for glyph in glyphs)
+    ):
+        return "="
+    _, ink = cv2.threshold(
+        crop_box(pixels, enclose_boxes(glyphs)), 0, 1, cv2.THRESH_BINARY_INV | cv2.THRESH_OTSU
+    )
+    # The point of the sign is the only ink at half its height.
+    _, middle_band, _ = np.array_split(ink, 3)
+    left_half, right_half = (int(half.sum()) for half in np.array_split(middle_band, 2, axis=1))
+    if left_half > MIN_POINT_RATIO * right_half:
+        return "<"
+    return ">" if right_half > MIN_POINT_RATIO * left_half else None

@@ -15,6 +15,8 @@ class FieldKind:
     alphabet: str
     # Matches a well-formed reading without spaces; the group `value` is the field's text.
     pattern: re.Pattern[str]
+    # In field heights: how far the writing may run left of the field, into an equals sign.
+    overrun: float = 0
 
     def extract_value(self, line: Line) -> Line:
         """Return the characters of the value, or none when `line` is not well formed."""
@@ -24,10 +26,9 @@ class FieldKind:
 
 
 def _create_answer_kind(alphabet: str, value_pattern: str) -> FieldKind:
-    # Working may precede the value, and a full stop may follow it.
-    return FieldKind(
-        DIGITS + "+-×÷=()." + alphabet, re.compile(rf"(?:.*=)?\(?(?P<value>{value_pattern})\)?\.?")
-    )
+    # Working may precede the value. A full stop, or a unit or a correction in brackets, may follow it.
+    pattern = re.compile(rf"(?:.*=)?\(?(?P<value>{value_pattern})\)?\.?(?:\([^-+×÷]*)?")
+    return FieldKind(DIGITS + "+-×÷=()." + alphabet, pattern, overrun=0.25)
 
 
 NUMBER = FieldKind(DIGITS + ".", re.compile(r"\.?(?P<value>\d+(?:\.\d+)?)\.?"))
@@ -36,7 +37,6 @@ EXPRESSION = FieldKind(
 )
 ANSWER = _create_answer_kind("%", r"-?\d+(?:[./]\d+)?%?")
 QUOTIENT = _create_answer_kind("%Rr…餘余", r"-?\d+(?:(?:[./…]+|[Rr餘余])\d+)?%?")
-COMPARISON_SIGN = FieldKind("<=>", re.compile(r"(?P<value>[<=>])"))
 
 
 @dataclass(frozen=True, eq=False)

@@ -21,7 +21,7 @@ from leklek.marking.ocr.geometry import Box, enclose_boxes
 from leklek.marking.ocr.lines import Line, Strip, join_lines, read_strip
 
 # Widening separates an equals sign from handwriting that runs into it.
-REPAIR_STRETCHES = (1.3, 1.8)
+REPAIR_STRETCHES = (1.3, 1.8, 2.4)
 
 _QUESTION = re.compile(
     rf"""
@@ -31,9 +31,10 @@ _QUESTION = re.compile(
     re.VERBOSE,
 )
 # What is left of a question number that a teacher has circled or ticked.
-_DAMAGED_LABEL = re.compile(r"[^(=]{0,3}\) *(?=\d)|[^-+×÷\d(\[√$_□口=]{1,2} +(?=\d)")
+_DAMAGED_LABEL = re.compile(r"[^-+×÷=]{0,5}\) *(?=\d)|[^-+×÷\d(\[√$_□口=]{1,2} +(?=\d)")
+_FINAL_VALUE = re.compile(r"=[^-+×÷=]*\d[^-+×÷=]*$")
 _WORKING_LINE = re.compile("=")
-_FRACTION = re.compile(r"-? ?(?:\d+ )?\d[\d ]*/\d[\d ]*")
+_FRACTION = re.compile(r"[._ ]*(?P<value>-? ?(?:\d+ +)?\d+/\d+)(?P<rest> +[^-+×÷/]*)?")
 _QUANTITY = re.compile(rf"[(_ ]*(?P<number>[\d. ]*?)[)_ ]*(?P<unit>{UNIT})")
 # Digits and signs, and at most a few misread characters.
 _DAMAGED_STATEMENT = re.compile(r"(?=.*\d.*[-+×÷=])(?:[-+×÷=\d\s.()]*[!-~]){1,3}")
@@ -42,7 +43,10 @@ _DAMAGED_STATEMENT = re.compile(r"(?=.*\d.*[-+×÷=])(?:[-+×÷=\d\s.()]*[!-~]){
 def parse_horizontal(statement: Line, statements: list[Line], obstacles: list[Box]) -> Calculation | None:
     if _WORKING_LINE.match(statement.text):
         return None
-    line = join_lines([statement, *find_working(statement, statements, _WORKING_LINE)])
+    is_answered = _FINAL_VALUE.search(statement.text)
+    line = join_lines(
+        [statement, *([] if is_answered else find_working(statement, statements, _WORKING_LINE))]
+    )
     return _parse_line(line, obstacles) or _repair_statement(statement, obstacles)
 
 
@@ -61,8 +65,8 @@ def _parse_line(line: Line, obstacles: list[Box]) -> Calculation | None:
     blank_text = "=_"
     answer: tuple[Part, ...]
     quantity = re.search(UNIT, left_side.text) and _QUANTITY.fullmatch(right_side.text)
-    if _FRACTION.fullmatch(right_side.text):
-        answer = create_parts(right_side, EXPRESSION)
+    if fraction := _FRACTION.fullmatch(right_side.text):
+        answer = create_parts(right_side.slice_text(*fraction.span("value")), EXPRESSION)
     else:
         if quantity:
             blank_text += quantity["unit"]
@@ -76,6 +80,7 @@ def _parse_line(line: Line, obstacles: list[Box]) -> Calculation | None:
         box=enclose_boxes([line.box, *answer_boxes]),
         question=(*create_parts(left_side, EXPRESSION), blank_text),
         answer=answer,
+        is_doubtful=bool(fraction and fraction["rest"]),
         working_lines=tuple(format_maths(step) for step in line.text.split("=")[1:-1] if step.strip()),
     )
 

@@ -31,5 +31,5 @@ def format_maths(text: str) -> str:
     """Space an expression evenly. Only a mixed number keeps a space between its digits."""
     text = re.sub(r"(?<!\d) | (?!\d+/)", "", " ".join(text.split()))
     text = re.sub(r"(?<=\d)(?:[.…·]{2,}|…|[Rr餘余])(?=\d)", "…", text)
-    text = re.sub(r"(?<=[\w)\]%])[-+×÷=<>]", r" \g<0> ", text)
+    text = re.sub(r"(?<=[\w)\]%])[-+×÷=<>]|(?<=[\d%])_(?=\d)", r" \g<0> ", text)
     return text.replace("-", "−").strip()

@@ -8,6 +8,7 @@ from leklek.marking.ocr.lines import Line, join_lines
 MIN_SEPARATING_GAP = 0.6
 # The widest blank, and the furthest that an answer stands from its equals sign.
 MAX_BLANK_WIDTH = 3.5
+MAX_STEP_GAP = 1.2
 # How far below, and how far left of, a line its next line of working may start.
 MAX_WORKING_GAP = 1.2
 MAX_WORKING_OUTDENT = 2.5
@@ -59,17 +60,13 @@ def _split_at_gaps(line: Line) -> list[Line]:
 
 
 def _continues_statement(statement: Line, piece: Line) -> bool:
-    is_open = _OPEN_END.search(statement.text) or (
-        "=" not in statement.text and _OPEN_START.match(piece.text)
-    )
-    if not is_open:
-        return False
     end, start = statement.box.with_span(statement.box.right, statement.box.right), piece.box
-    height = max(statement.text_height, piece.text_height)
-    # After an empty blank, a whole calculation is the next column's question, not this one's working.
-    is_next_question = "=" in statement.text and "=" in piece.text and start.left - end.right > height
-    return (
-        not is_next_question
-        and -height <= start.left - end.right <= MAX_BLANK_WIDTH * height
-        and end.measure_y_overlap(start) >= min(end.height, start.height) / 2
-    )
+    if end.measure_y_overlap(start) < min(end.height, start.height) / 2:
+        return False
+    # Once there is an answer, only another equals sign continues it: "+65" beside it is scratch working.
+    starts_open = piece.text.startswith("=") if "=" in statement.text else _OPEN_START.match(piece.text)
+    if not starts_open and not _OPEN_END.search(statement.text):
+        return False
+    # A second equals sign after a wide gap belongs to the next column's question.
+    max_gap = MAX_STEP_GAP if "=" in statement.text and "=" in piece.text else MAX_BLANK_WIDTH
+    return -1 <= (start.left - end.right) / max(statement.text_height, piece.text_height) <= max_gap

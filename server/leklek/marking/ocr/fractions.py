@@ -129,7 +129,8 @@ def restore_fractions(line: Line, fractions: list[StackedFraction]) -> Line:
 
 def _read_number(pixels: Pixels, box: Box) -> Line:
     margin = NUMBER_MARGIN * box.height
-    return read_strip(Strip(pixels, box.with_margin(margin, margin)), DIGITS)
+    line = read_strip(Strip(pixels, box.with_margin(margin, margin)), DIGITS)
+    return Line(tuple(character for character in line.characters if character.text != " "))
 
 
 def _erase_boxes(pixels: Pixels, boxes: list[Box]) -> Pixels:

@@ -8,8 +8,12 @@ from leklek.marking.ocr.geometry import Box, Pixels
 # The paper's colour is estimated on a thumbnail of this many pixels a side, where strokes vanish.
 PAPER_THUMBNAIL_SIZE = 200
 PAPER_KERNEL = np.ones((5, 5), np.uint8)
-# Levels (of 255) by which red must exceed green, relative to the paper, in a red stroke.
-MIN_REDNESS = 28
+# Red ink is pale in the red channel. What is left of it there is at most this many times the amount
+# by which it is darker in the green channel, beyond the colour noise (in levels of 255) of a JPEG.
+RED_INK_GAIN = 3
+COLOUR_NOISE = 5
+# Levels: anything darker is pencil or print under a red stroke or a highlighter, and must remain.
+MAX_RED_INK_DARKNESS = 60
 # Levels (of 255): faint pencil is darker, and print that shows through from overleaf is lighter.
 MIN_INK_DARKNESS = 28
 MIN_STROKE_PIXELS = 7
@@ -24,14 +28,16 @@ def estimate_paper(channel: Pixels) -> Pixels:
 
 
 def erase_red_ink(pixels: Pixels) -> Pixels:
-    """Return an RGB photo in grey, with red strokes replaced by the paper."""
+    """Return an RGB photo in grey, with red strokes faded into the paper."""
     red, green, _ = cv2.split(pixels)
     paper = estimate_paper(red)
-    relative_red = cv2.divide(red, paper, scale=255)
-    redness = cv2.subtract(relative_red, cv2.divide(green, estimate_paper(green), scale=255))
-    # Pencil under a red stroke or a highlighter darkens the red channel more than the red ink does.
-    is_red = (redness > MIN_REDNESS) & (cv2.add(redness, redness) > cv2.bitwise_not(relative_red))
-    return np.where(is_red, paper, red)
+    darkness = measure_darkness(red, paper)
+    green_darkness = measure_darkness(green, estimate_paper(green))
+    red_ink_darkness = cv2.addWeighted(
+        green_darkness, RED_INK_GAIN, darkness, -RED_INK_GAIN, -RED_INK_GAIN * COLOUR_NOISE
+    )
+    lift = np.minimum(np.minimum(red_ink_darkness, darkness), MAX_RED_INK_DARKNESS)
+    return cv2.add(red, cv2.multiply(lift, paper, scale=1 / 255))
 
 
 def measure_darkness(grey: Pixels, paper: Pixels) -> Pixels:

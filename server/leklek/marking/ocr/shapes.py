@@ -12,8 +12,12 @@ from leklek.marking.ocr.ink import find_ink, measure_darkness
 MAX_STROKE_WIDTH = 0.35
 MIN_RULE_LENGTH = 1.1
 MIN_GLYPH_SIZE = 0.16
+MIN_STEM_HEIGHT = 0.22
+MIN_CROSSING_HEIGHT = 1.3
 MIN_FRAME_SIZE = 0.55
 FRAME_OUTLINE_WIDTH = 0.18
+# Width over height.
+MIN_DASH_ELONGATION = 2.5
 # The share of its enclosing rectangle or circle that a printed frame fills; a written 0 fills less.
 MIN_FRAME_FILL = 0.88
 
@@ -22,6 +26,8 @@ MIN_FRAME_FILL = 0.88
 class Shapes:
     # Connected strokes, from left to right, that are neither rules nor frames.
     glyphs: list[Box]
+    # The upright parts of the glyphs. Every digit has one, and a dash or an equals sign has none.
+    stems: list[Box]
     # Long horizontal lines, such as underlines.
     rules: list[Box]
     # The insides of answer boxes and circles.
@@ -44,9 +50,11 @@ def find_shapes(pixels: Pixels, area: Box, text_height: float) -> Shapes:
                 boxes.append(Box(left, top, left + width, top + height))
         return [box for box in boxes if area.contains_centre(box)]
 
+    writing = cv2.subtract(ink, _draw_ruling(rules, frames, text_height))
     return Shapes(
-        glyphs=locate_rectangles(
-            _list_rectangles(cv2.subtract(ink, _draw_ruling(rules, frames, text_height)))
+        glyphs=locate_rectangles(_list_rectangles(writing)),
+        stems=locate_rectangles(
+            _list_rectangles(_find_upright_lines(writing, MIN_STEM_HEIGHT * text_height))
         ),
         rules=locate_rectangles(_list_rectangles(rules)),
         frames=locate_rectangles([list(cv2.boundingRect(frame)) for frame in frames]),
@@ -59,6 +67,7 @@ def crop_without_ruling(pixels: Pixels, box: Box) -> Pixels:
     darkness = _measure_crop_darkness(crop_box(pixels, box.with_margin(margin, margin)), box.height)
     ink = find_ink(darkness)
     darkness[_draw_ruling(_find_rules(ink, box.height), _find_frames(ink, box.height), box.height) > 0] = 0
+    darkness[_find_upright_lines(ink, MIN_CROSSING_HEIGHT * box.height) > 0] = 0
     writing = darkness[margin : darkness.shape[0] - margin, margin : darkness.shape[1] - margin]
     return cv2.bitwise_not(
         cv2.convertScaleAbs(writing, alpha=255 / max(float(np.percentile(writing, 99)), 60))
@@ -78,6 +87,11 @@ def _find_rules(ink: Pixels, text_height: float) -> Pixels:
     thickened = cv2.dilate(ink, np.ones((3, 1), np.uint8))
     kernel = np.ones((1, round(MIN_RULE_LENGTH * text_height) | 1), np.uint8)
     return cv2.morphologyEx(thickened, cv2.MORPH_OPEN, kernel)
+
+
+def _find_upright_lines(ink: Pixels, min_length: float) -> Pixels:
+    thickened = cv2.dilate(ink, np.ones((1, 3), np.uint8))
+    return cv2.morphologyEx(thickened, cv2.MORPH_OPEN, np.ones((round(min_length) | 1, 1), np.uint8))
 
 
 def _find_frames(ink: Pixels, text_height: float) -> list[Pixels]:

@@ -27,7 +27,7 @@ _LABEL = re.compile(
     """,
     re.VERBOSE,
 )
-_INNER_LABEL = re.compile(r"(?<=[\s|])(?:Q ?\d+\.|[1-9]\d?\. |[①-⑳] ?\w)")
+_INNER_LABEL = re.compile(r"(?<=[\s|])(?:Q ?\d+\.|\(\d\d?\) \d|[1-9]\d?\. |[①-⑳] ?\w)")
 
 
 class LabelRank(IntEnum):
@@ -73,6 +73,9 @@ def separate_labels(page_lines: list[Line]) -> LabelledLines:
             if (part := _match_label(piece)) and part.label.rank > candidate.label.rank:
                 labels.append(part.label)
                 piece = part.rest
+        elif recovered := _recover_label(piece, accepted):
+            labels.append(recovered.label)
+            piece = recovered.rest
         if piece.text:
             lines.append(normalize_line(piece))
     return LabelledLines(labels, lines)
@@ -132,6 +135,32 @@ def _select_labels(candidates: list[_Candidate]) -> set[Label]:
         if is_accepted:
             accepted.add(label)
     return accepted
+
+
+def _recover_label(line: Line, labels: set[Label]) -> _Candidate | None:
+    """Find a misread number, as in "15152−13" for "15) 52−13", from the labels above and below it."""
+    start = line.characters[0].box
+    column = [label for label in labels if abs(label.box.left - start.left) <= label.box.height / 2]
+    above = max(
+        (label for label in column if label.box.centre_y < start.top),
+        key=lambda label: label.box.top,
+        default=None,
+    )
+    below = min(
+        (label for label in column if label.box.centre_y > start.bottom),
+        key=lambda label: label.box.top,
+        default=None,
+    )
+    if "=" not in line.text or not above or not below or above.rank is not below.rank:
+        return None
+    share = (start.centre_y - above.box.centre_y) / (below.box.centre_y - above.box.centre_y)
+    number = round(above.number + share * (below.number - above.number))
+    if any((label.rank, label.number) == (above.rank, number) for label in labels):
+        return None
+    right = start.left + above.box.width + share * (below.box.width - above.box.width)
+    length = sum(character.x <= right for character in line.characters)
+    label = Label(str(number), number, above.rank, start.with_span(start.left, right))
+    return _Candidate(label, line.slice_text(length), is_ambiguous=True)
 
 
 def _precedes(first: Box, second: Box) -> bool:

@@ -3,7 +3,14 @@
 import re
 from dataclasses import dataclass, replace
 
-from leklek.marking.layouts.fields import QUOTIENT, Calculation, Field, create_field, format_first_reading
+from leklek.marking.layouts.fields import (
+    QUOTIENT,
+    Calculation,
+    Field,
+    Layout,
+    create_field,
+    format_first_reading,
+)
 from leklek.marking.layouts.finder import find_calculations
 from leklek.marking.ocr.geometry import Box, enclose_boxes
 from leklek.marking.ocr.lines import Line
@@ -126,6 +133,7 @@ def _split_block(block: Block, whole: Question, parent: Block | None) -> list[Qu
         replace(
             whole,
             box=calculation.box,
+            number_label=whole.number_label if calculation is calculations[0] else None,
             text=format_first_reading(calculation.question),
             calculation=calculation if is_exact else None,
         )
@@ -140,7 +148,11 @@ def _split_block(block: Block, whole: Question, parent: Block | None) -> list[Qu
 def _attach_distant_answer(calculation: Calculation, block: Block) -> Calculation:
     """Give a calculation with an empty blank the last number that is written elsewhere in its block."""
     numbers = [line for line in block.free_lines if QUOTIENT.extract_value(line).text]
-    if not numbers or any(isinstance(part, Field) and part.first_reading.text for part in calculation.answer):
+    if (
+        calculation.layout is Layout.VERTICAL
+        or not numbers
+        or any(isinstance(part, Field) and part.first_reading.text for part in calculation.answer)
+    ):
         return calculation
     return replace(
         calculation,

@@ -25,14 +25,22 @@ def select_questions(block: Block) -> list[Calculation]:
 
 
 def _is_word_problem(block: Block) -> bool:
-    first_bottom = min(calculation.box.bottom for calculation in block.calculations)
-    text = wording.remove_marks(
-        " ".join(
-            line.text
-            for line in block.free_lines
-            if line.box.centre_y < first_bottom and re.search(r"[^\W\d]{2}", line.text)
-        )
-    )
+    """Return whether words other than "Calculate" stand between the label and the first calculation."""
+    first_box = min((calculation.box for calculation in block.calculations), key=lambda box: box.bottom)
+    if (
+        block.label
+        and first_box.measure_y_overlap(block.anchor) > 0
+        and first_box.left - block.anchor.right < block.anchor.height
+    ):
+        return False
+    lines = [
+        line
+        for line in block.free_lines
+        if line.box.centre_y < first_box.bottom
+        and line.box.left < first_box.right
+        and re.search(r"[^\W\d]{2}", line.text)
+    ]
+    text = wording.remove_marks(" ".join(line.text for line in lines))
     return bool(wording.PROSE.search(text)) and not wording.CALCULATION_PROMPT.fullmatch(text)
 
 
