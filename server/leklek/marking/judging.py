@@ -1,7 +1,7 @@
 """Decide how far a calculation's reading can be trusted, and mark it accordingly.
 
 A misreading almost never produces the right answer, so a tick needs only the best reading.
-A cross needs a certain reading of both the question and the answer.
+A cross needs a well-supported reading of both the question and the answer.
 """
 
 import re
@@ -9,19 +9,31 @@ from dataclasses import replace
 
 from leklek.marking.calculation import judge_answer, mark_calculation
 from leklek.marking.layouts.fields import Calculation, format_first_reading
-from leklek.marking.second_reading import Reading, read_parts_again
+from leklek.marking.second_reading import Reading, list_deletions, read_parts_again
 from leklek.marking.types import MarkedItem, MarkingOptions, Verdict
+
+# The support that a reading needs for a cross.
+MIN_QUESTION_SUPPORT = 0.7
+MIN_ANSWER_SUPPORT = 0.5
+# One misread digit would explain an answer that is one digit from the right one, so it needs more.
+MIN_NEAR_MISS_SUPPORT = 0.85
+# What each digit is taken for in some styles of handwriting, such as a crossed 7 or a closed 4.
+SIMILAR_DIGITS = {"0": "6", "1": "7", "4": "9", "5": "3", "6": "0", "7": "12", "9": "47"}
 
 
 def judge_calculation(
     calculation: Calculation, unmarked_item: MarkedItem, marks_available: float, options: MarkingOptions
 ) -> MarkedItem:
     """Return the marked item, or `unmarked_item` when the question cannot be read or solved."""
-    question = Reading(format_first_reading(calculation.question), is_certain=False)
-    answer = Reading(format_first_reading(calculation.answer), is_certain=False)
-    if judge_answer(question.text, answer.text, options) is not Verdict.CORRECT:
+
+    def is_correct(question_text: str, answer_text: str) -> bool:
+        return judge_answer(question_text, answer_text, options) is Verdict.CORRECT
+
+    question = Reading(format_first_reading(calculation.question), support=0)
+    answer = Reading(format_first_reading(calculation.answer), support=0)
+    if not is_correct(question.text, answer.text):
         answer = read_parts_again(calculation.answer)
-    if judge_answer(question.text, answer.text, options) is not Verdict.CORRECT:
+    if not is_correct(question.text, answer.text):
         question = read_parts_again(calculation.question)
     item = mark_calculation(
         question.text,
@@ -33,31 +45,47 @@ def judge_calculation(
         marks_available=marks_available,
         working_lines=calculation.working_lines,
     )
-    if item and item.verdict is Verdict.CORRECT:
-        return item
+    if item is None or item.verdict is Verdict.CORRECT:
+        return item or unmarked_item
+
     # The child can confirm only the answer, so a doubtful question must not become an unsure item.
-    if item is None or not question.is_certain or _is_correct_with_other_label(item, options):
+    other_questions = [*question.rivals, *_list_label_confusions(question.text, item.number_label)]
+    if (
+        calculation.is_question_doubtful
+        or question.support < MIN_QUESTION_SUPPORT
+        or any(is_correct(other, answer.text) for other in other_questions)
+    ):
         return unmarked_item
-    if answer.is_certain and not calculation.is_doubtful and not _resembles_misreading(item):
-        return item
-    return replace(item, verdict=Verdict.UNSURE, mistake_cause=None, mistake_explanation=None)
+    if (
+        calculation.is_answer_doubtful
+        or not is_surely_wrong(answer, item.correct_answer)
+        or any(is_correct(question.text, rival) for rival in answer.rivals)
+    ):
+        return replace(item, verdict=Verdict.UNSURE, mistake_cause=None, mistake_explanation=None)
+    return item
 
 
-def _is_correct_with_other_label(item: MarkedItem, options: MarkingOptions) -> bool:
-    """Return whether a question number may have been taken for part of the first operand, or the reverse."""
-    text = item.question_text
-    if item.number_label:
-        alternatives = [f"{item.number_label}.{text}"]
-    else:
-        alternatives = [re.sub(rf"^\d{{{digit_count}}}[. ]?(?=\d)", "", text) for digit_count in (1, 2)]
-    return any(judge_answer(other, item.student_answer, options) is Verdict.CORRECT for other in alternatives)
+def is_surely_wrong(answer: Reading, correct_answer: str) -> bool:
+    """Return whether `answer` is too well supported to be a misreading of `correct_answer`."""
+    if answer.text and answer.text in _list_systematic_misreadings(correct_answer):
+        return False
+    is_near_miss = not set(list_deletions(answer.text)).isdisjoint(list_deletions(correct_answer))
+    return answer.support >= (MIN_NEAR_MISS_SUPPORT if is_near_miss else MIN_ANSWER_SUPPORT)
 
 
-def _resembles_misreading(item: MarkedItem) -> bool:
-    """Return whether the answer is the right one less a character, or with a frame's edge read as 1.
+def _list_systematic_misreadings(text: str) -> list[str]:
+    """Return the misreadings that can recur in every crop alike, so that no vote rules them out."""
+    with_frame_edge = [f"1{text}", f"{text}1"]
+    with_similar_digit = [
+        text[:index] + other + text[index + 1 :]
+        for index, character in enumerate(text)
+        for other in SIMILAR_DIGITS.get(character, "")
+    ]
+    return list_deletions(text) + with_frame_edge + with_similar_digit
 
-    The recogniser can make those two errors in every crop alike, so agreement does not rule them out.
-    """
-    written, correct = item.student_answer, item.correct_answer
-    shortened = {correct[:index] + correct[index + 1 :] for index in range(len(correct))}
-    return written != "" and written in {*shortened, f"1{correct}", f"{correct}1"}
+
+def _list_label_confusions(question_text: str, number_label: str | None) -> list[str]:
+    """Return what the question is if its number was taken for part of an operand, or the reverse."""
+    if number_label:
+        return [f"{number_label}.{question_text}"]
+    return [re.sub(rf"^\d{{{digit_count}}}[. ]?(?=\d)", "", question_text) for digit_count in (1, 2)]

@@ -3,7 +3,7 @@
 Nothing here knows the expected answer, so it cannot steer what is read.
 """
 
-from collections import defaultdict
+from collections import Counter
 from dataclasses import dataclass
 
 from leklek.marking.layouts.fields import Field, Part
@@ -11,15 +11,16 @@ from leklek.marking.layouts.notation import format_maths
 from leklek.marking.ocr.geometry import crop_box
 from leklek.marking.ocr.lines import Line, Strip, place_characters
 from leklek.marking.ocr.recogniser import recognise_text
-from leklek.marking.ocr.shapes import crop_without_ruling, find_shapes
+from leklek.marking.ocr.shapes import crop_without_ruling
 
-# The mean confidence, over all crops, that the winning text needs before it can earn a cross.
-MIN_CERTAIN_SUPPORT = 0.7
-# Any other text with this much confidence in one crop is a reasonable doubt.
-MIN_RIVAL_CONFIDENCE = 0.6
-# In field heights: a smaller mark is a dot, a carry or a smudge.
-MIN_DIGIT_HEIGHT = 0.3
+# A reading below this confidence is noise: it neither fills a blank nor counts as a rival.
+MIN_PLAUSIBLE_CONFIDENCE = 0.3
+# The weight of a reading that leaves out a character, which is the recogniser's commonest error.
+INCOMPLETE_READING_WEIGHT = 0.2
+# In field heights: how far a character's strokes lie from the position at which it is read,
+# and how far that position may fall outside the field.
 CHARACTER_REACH = 0.42
+POSITION_TOLERANCE = 0.1
 
 
 @dataclass(frozen=True)
@@ -44,47 +45,54 @@ VIEWS = (
 @dataclass(frozen=True)
 class Reading:
     text: str
-    is_certain: bool
+    # The mean confidence in `text` over all the crops, from 0 to 1.
+    support: float
+    # Other texts that some crop gave.
+    rivals: tuple[str, ...] = ()
 
 
 def read_parts_again(parts: tuple[Part, ...]) -> Reading:
-    readings = [
-        Reading(part, is_certain=True) if isinstance(part, str) else read_field_again(part) for part in parts
+    readings = [Reading(part, support=1) if isinstance(part, str) else _read_field(part) for part in parts]
+    texts = [reading.text for reading in readings]
+    rivals = [
+        format_maths("".join([*texts[:index], rival, *texts[index + 1 :]]))
+        for index, reading in enumerate(readings)
+        for rival in reading.rivals
     ]
-    text = format_maths("".join(reading.text for reading in readings))
-    return Reading(text, all(reading.is_certain for reading in readings))
+    return Reading(format_maths("".join(texts)), min(reading.support for reading in readings), tuple(rivals))
 
 
-def read_field_again(field: Field) -> Reading:
+def _read_field(field: Field) -> Reading:
+    stem_positions = field.locate_stems()
     lines = [_read_view(field, view) for view in VIEWS]
     if field.kind.extract_value(field.first_reading).text:
         lines.append(field.first_reading)
-    values = {line: field.kind.extract_value(line) for line in lines}
-    support: dict[str, float] = defaultdict(float)
-    for line, value in values.items():
-        support[value.text] += value.confidence / len(values) * (0.2 if has_unread_ink(field, line) else 1)
-    text = max(support, key=support.__getitem__)
-    if max(value.confidence for value in values.values()) < 0.3:
-        return Reading(
-            "", is_certain=not has_unread_ink(field, Line(())) and not field.first_reading.text.strip("_() .")
+    values = [field.kind.extract_value(line) for line in lines]
+    plausible_counts = Counter(value.text for value in values if value.confidence >= MIN_PLAUSIBLE_CONFIDENCE)
+    if not plausible_counts:
+        return Reading("", support=1 if field.is_blank else 0)
+
+    repeated_texts = [text for text, count in plausible_counts.items() if count > 1]
+    incomplete_texts = {shorter for text in repeated_texts for shorter in list_deletions(text)}
+    support = dict.fromkeys((value.text for value in values), 0.0)
+    for line, value in zip(lines, values, strict=True):
+        is_complete = value.text not in incomplete_texts and _covers_stems(line, stem_positions, field)
+        support[value.text] += (
+            value.confidence * (1 if is_complete else INCOMPLETE_READING_WEIGHT) / len(lines)
         )
-    has_rival = any(
-        value.text != text and value.confidence >= MIN_RIVAL_CONFIDENCE for value in values.values()
-    )
-    return Reading(text, support[text] >= MIN_CERTAIN_SUPPORT and not has_rival)
+    text = max(support, key=support.__getitem__)
+    return Reading(text, support[text], tuple(rival for rival in plausible_counts if rival != text))
 
 
-def has_unread_ink(field: Field, line: Line) -> bool:
-    """Return whether the field holds an upright stroke that no character of `line` accounts for."""
-    box = field.strip.box
-    area = box.with_span(box.left - field.kind.overrun * box.height, box.right).with_margin(
-        0, -box.height / 8
-    )
+def list_deletions(text: str) -> list[str]:
+    """Return `text` without each of its characters in turn."""
+    return [text[:index] + text[index + 1 :] for index in range(len(text))]
+
+
+def _covers_stems(line: Line, stem_positions: list[float], field: Field) -> bool:
+    reach = CHARACTER_REACH * field.strip.box.height
     positions = [character.x for character in line.characters if character.text not in " ="]
-    return any(
-        all(abs(stem.centre_x - x) > CHARACTER_REACH * box.height for x in positions)
-        for stem in find_shapes(field.strip.pixels, area, box.height).stems
-    )
+    return all(any(abs(stem_x - x) <= reach for x in positions) for stem_x in stem_positions)
 
 
 def _read_view(field: Field, view: View) -> Line:
@@ -93,10 +101,5 @@ def _read_view(field: Field, view: View) -> Line:
     strip = Strip(field.strip.pixels, area.with_margin(0, view.vertical_margin * box.height))
     crop = (crop_without_ruling if view.erases_ruling else crop_box)(strip.pixels, strip.box)
     line = place_characters(recognise_text(crop, field.kind.alphabet, view.stretch), strip)
-    return Line(
-        tuple(
-            character
-            for character in line.characters
-            if box.left - 0.1 * box.height <= character.x <= box.right
-        )
-    )
+    left = box.left - POSITION_TOLERANCE * box.height
+    return Line(tuple(character for character in line.characters if left <= character.x <= box.right))

@@ -10,9 +10,8 @@ from leklek.marking.ocr.shapes import find_shapes
 
 # Lengths are in text heights.
 MAX_DIGIT_GAP = 0.55
-MIN_DIGIT_HEIGHT = 0.3
 MAX_OVERHANG = 0.35
-INK_MARGIN = 0.1
+STEM_REACH = 0.3
 SIGN_REACH = 0.2
 
 # Text that cannot be the rest of an answer: another calculation, a word or printed marks.
@@ -28,12 +27,12 @@ def find_answer_strip(equals_sign: PlacedCharacter, answer: Line, obstacles: lis
     limit = min((box.left for box in obstacles if _blocks_row(box, row, end)), default=math.inf)
     area = row.with_span(start, max(min(end + MAX_BLANK_WIDTH * height, limit, pixels.shape[1]), end + 1))
     glyphs: list[Box] = []
-    for glyph in find_shapes(pixels, area, height).glyphs:
-        if (answer.text or glyphs) and glyph.left - end > MAX_DIGIT_GAP * height:
+    shapes = find_shapes(pixels, area, height)
+    for stem in shapes.stems:
+        if (answer.text or glyphs) and stem.left - end > MAX_DIGIT_GAP * height:
             break
-        if glyph.height >= MIN_DIGIT_HEIGHT * height:
-            glyphs.append(glyph)
-            end = max(end, glyph.right + INK_MARGIN * height)
+        glyphs += [glyph for glyph in shapes.glyphs if glyph.contains_centre(stem)] or [stem]
+        end = max(end, min(stem.centre_x + STEM_REACH * height, area.right))
     if not answer.text and not glyphs:
         return Strip(pixels, area)
     box = row.with_span(start, end)

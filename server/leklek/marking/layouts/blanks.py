@@ -1,71 +1,77 @@
-"""Find a blank that comes before the equals sign, as in 79 − □ = 10."""
+"""A calculation whose blank is an operand: "79 − □ = 10" or "12 = ( ) × 3"."""
 
 import re
-from dataclasses import dataclass
 
-from leklek.marking.layouts.fields import NUMBER, Field, create_field
-from leklek.marking.ocr.geometry import Box
+from leklek.marking.layouts.fields import NUMBER, Calculation, Field, Layout, create_field, create_parts
+from leklek.marking.ocr.geometry import Box, enclose_boxes
 from leklek.marking.ocr.lines import Line, Strip
 from leklek.marking.ocr.shapes import find_shapes
 
-# In text heights: how far a blank at the start of a statement is searched to the left.
-LEADING_BLANK_WIDTH = 2
+# In text heights: how far beyond the end of a statement its blank is sought.
+OUTER_BLANK_WIDTH = 2
 
-_VISIBLE_BLANK = re.compile(
+_SIDE = r"[-+×÷\d\s.()\[\]/_□口]"
+_STATEMENT = re.compile(rf"(?=.*[-+×÷])(?=.*\d.*=.*\d){_SIDE}+={_SIDE}+")
+_READ_BLANK = re.compile(
     r"""
-      [(\[_]+ \s* (?P<number>\d[\d .]*?)? \s* [)\]_]+ (?=\s*(?:[-+×÷]|$))
-    | [□口_]
-    | (?<=[-+×÷]) \s* (?=[+×÷]|$)
+      [(\[_]+ \s* (?P<number>\d[\d .]*?)? \s* [)\]_]+ (?=\s*(?:[-+×÷=]|$))
+    | (?<!\d) [□口_]++ (?!\s*\d)
+    | (?<=[-+×÷=]) \s* (?=[+×÷=]|$)     # nothing between two signs
     | ^ (?=[+×÷])
     """,
     re.VERBOSE,
 )
-_NUMBER = re.compile(r"_*(?P<number>\d(?:[\d .]*\d)?)_*")
+_NUMBER = re.compile(r"[_\[]*(?P<number>\d(?:[\d .]*\d)?)[_\]]*")
 
 
-@dataclass(frozen=True)
-class Blank:
-    # Indexes into the text of the statement's left side.
-    start: int
-    end: int
-    field: Field
-
-
-def find_inner_blank(left_side: Line) -> Blank | None:
-    """Return the operand that is missing, bracketed, underlined or boxed, if there is exactly one."""
-    if match := _VISIBLE_BLANK.search(left_side.text):
-        return _create_blank(left_side, match)
-    if "/" in left_side.text:
+def parse_inner_blank(statement: Line) -> Calculation | None:
+    text = statement.text
+    if not _STATEMENT.fullmatch(text):
         return None
-    height = left_side.text_height
-    shapes = find_shapes(
-        left_side.characters[0].strip.pixels, left_side.box.with_margin(3 * height, height / 4), height
+    match = _READ_BLANK.search(text) or _find_marked_number(statement)
+    if not match or not _is_operand(match):
+        return None
+    before, after = statement.slice_text(0, match.start()), statement.slice_text(match.end())
+    if match["number"]:
+        answer = create_field(statement.slice_text(*match.span("number")), NUMBER)
+    else:
+        outer_box = statement.box.with_margin(OUTER_BLANK_WIDTH * statement.text_height, 0)
+        left = before.box.right if before.text else outer_box.left
+        right = after.box.left if after.text else outer_box.right
+        answer = Field(NUMBER, Strip(statement.pixels, statement.box.with_span(left, right)), Line(()))
+    return Calculation(
+        layout=Layout.HORIZONTAL,
+        box=enclose_boxes([statement.box, answer.strip.box]),
+        question=(*create_parts(before), "_", *create_parts(after)),
+        answer=(answer,),
+        is_answer_doubtful=not match["number"] and answer.strip.box.width < statement.text_height / 2,
     )
-    operators = [character.box for character in left_side.characters if character.text in "+-×÷"]
-    underlines = [rule for rule in shapes.rules if rule.centre_y > left_side.box.centre_y]
-    # A table's border or a notebook's ruling also runs under the operators.
-    markers = shapes.frames or underlines
-    if len(markers) != 1 or any(_spans(markers[0], sign) for sign in operators):
+
+
+def _is_operand(match: re.Match[str]) -> bool:
+    """Return whether an operator adjoins the match on its side of the equals sign."""
+    before, after = match.string[: match.start()], match.string[match.end() :]
+    return bool(re.search(r"[\d)] *[-+×÷] *$", before) or re.match(r" *[-+×÷]", after))
+
+
+def _find_marked_number(statement: Line) -> re.Match[str] | None:
+    """Return the number that stands in the statement's only frame, or on its only underline."""
+    height = statement.text_height
+    shapes = find_shapes(
+        statement.pixels, statement.box.with_margin(OUTER_BLANK_WIDTH * height, height / 4), height
+    )
+    markers = shapes.frames or [rule for rule in shapes.rules if rule.centre_y > statement.box.centre_y]
+    signs = [character.box for character in statement.characters if character.text in "+-×÷="]
+    # A table's border or a notebook's ruling also runs under the signs.
+    if len(markers) != 1 or any(_spans(markers[0], sign) for sign in signs):
         return None
     matches = [
         match
-        for match in _NUMBER.finditer(left_side.text)
-        if _spans(markers[0], left_side.slice_text(*match.span("number")).box)
+        for match in _NUMBER.finditer(statement.text)
+        if _spans(markers[0], statement.slice_text(*match.span("number")).box)
     ]
-    return _create_blank(left_side, matches[0]) if operators and len(matches) == 1 else None
+    return matches[0] if len(matches) == 1 else None
 
 
 def _spans(marker: Box, box: Box) -> bool:
     return marker.left <= box.centre_x <= marker.right
-
-
-def _create_blank(left_side: Line, match: re.Match[str]) -> Blank:
-    start, end = match.span()
-    if match["number"]:
-        return Blank(start, end, create_field(left_side.slice_text(*match.span("number")), NUMBER))
-    before, after = left_side.slice_text(0, start), left_side.slice_text(end)
-    reach = LEADING_BLANK_WIDTH * left_side.text_height
-    left = before.box.right if before.text else left_side.box.left - reach
-    right = after.box.left if after.text else left_side.box.right + reach
-    strip = Strip(left_side.characters[0].strip.pixels, left_side.box.with_span(left, right))
-    return Blank(start, end, Field(NUMBER, strip, Line(())))

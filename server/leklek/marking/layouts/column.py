@@ -59,15 +59,17 @@ def _find_operands(rows: list[NumberRow]) -> list[_Operands]:
 
 def _find_distant_operator(row: NumberRow, above: NumberRow) -> Line:
     """Find an operator that stands apart from its operand, over the left end of the rule."""
-    pixels, height = row.number.characters[0].strip.pixels, row.box.height
+    pixels, height = row.number.pixels, row.box.height
     if above.operator.text == "×" or abs(row.box.right - above.box.right) > 2 * MAX_MISALIGNMENT * height:
         return Line(())
     left = min(row.box.left, above.box.left)
-    area = Box(left - MAX_OPERATOR_DISTANCE * height, row.box.top, row.box.right, row.box.bottom + height)
+    area = Box(
+        left - MAX_OPERATOR_DISTANCE * height, above.box.centre_y, row.box.right, row.box.bottom + height
+    )
     shapes = find_shapes(pixels, area, height)
-    rules = [
-        rule for rule in shapes.rules if rule.top > row.box.centre_y and rule.measure_x_overlap(row.box) > 0
-    ]
+    rules = [rule for rule in shapes.rules if rule.measure_x_overlap(row.box) > 0]
+    if any(rule.centre_y < row.box.centre_y for rule in rules):
+        return Line(())
     for glyph in reversed(shapes.glyphs):
         is_in_position = (
             glyph.centre_x < left
@@ -109,8 +111,11 @@ def _create_calculation(stack: _Operands, results: list[NumberRow]) -> Calculati
         box=enclose_boxes([operands, answer.strip.box]),
         question=tuple(question),
         answer=(answer,),
+        # Digits that were crossed out for borrowing are often not read.
+        is_question_doubtful=_has_ink_before(stack.rows[0].number),
         # The last row that was read may be a partial product.
-        is_doubtful=0 < len(results) < full_row_count and (len(results) > 1 or _has_ink_below(answer.strip)),
+        is_answer_doubtful=0 < len(results) < full_row_count
+        and (len(results) > 1 or _has_ink_below(answer.strip)),
     )
 
 
@@ -126,7 +131,13 @@ def _create_unread_answer(stack: _Operands, operands: Box) -> Field:
     box = Box(operands.left, operands.bottom, operands.right, bottom).with_margin(
         last_number.text_height / 2, 0
     )
-    return Field(NUMBER, Strip(last_number.characters[0].strip.pixels, box), Line(()))
+    return Field(NUMBER, Strip(last_number.pixels, box), Line(()))
+
+
+def _has_ink_before(number: Line) -> bool:
+    box = number.box
+    area = box.with_span(box.left - box.height / 2, box.left).with_margin(0, -box.height / 4)
+    return bool(find_shapes(number.pixels, area, box.height).stems)
 
 
 def _has_ink_below(strip: Strip) -> bool:

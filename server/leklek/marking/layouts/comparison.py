@@ -7,7 +7,6 @@ import cv2
 import numpy as np
 
 from leklek.marking.layouts.fields import (
-    EXPRESSION,
     Calculation,
     Layout,
     create_parts,
@@ -27,7 +26,7 @@ def parse_comparison(statement: Line) -> Calculation | None:
     match = _STATEMENT.fullmatch(statement.text)
     if not match:
         return None
-    pixels = statement.characters[0].strip.pixels
+    pixels = statement.pixels
     shapes = find_shapes(pixels, statement.box, statement.text_height)
     if len(shapes.frames) == 1:
         [sign_box] = shapes.frames
@@ -43,9 +42,9 @@ def parse_comparison(statement: Line) -> Calculation | None:
     return Calculation(
         layout=Layout.HORIZONTAL,
         box=statement.box,
-        question=(*create_parts(left_side, EXPRESSION), "_", *create_parts(right_side, EXPRESSION)),
+        question=(*create_parts(left_side), "_", *create_parts(right_side)),
         answer=(sign or "",),
-        is_doubtful=sign is None,
+        is_answer_doubtful=sign is None,
     )
 
 

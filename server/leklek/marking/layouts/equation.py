@@ -2,7 +2,7 @@
 
 import re
 
-from leklek.marking.layouts.fields import EXPRESSION, Calculation, Layout, create_parts
+from leklek.marking.layouts.fields import Calculation, Layout, create_parts
 from leklek.marking.layouts.notation import format_maths
 from leklek.marking.layouts.statements import find_working
 from leklek.marking.ocr.geometry import enclose_boxes
@@ -27,10 +27,8 @@ def parse_equation(statement: Line, statements: list[Line]) -> Calculation | Non
             return Calculation(
                 layout=Layout.HORIZONTAL,
                 box=enclose_boxes(part.box for part in [equation, *working[: index + 1]]),
-                question=create_parts(equation.slice_text(0, equation.text.index("=")), EXPRESSION)
-                + ("=",)
-                + create_parts(equation.slice_text(equation.text.index("=") + 1), EXPRESSION),
-                answer=create_parts(line.slice_text(*solution.span("value")), EXPRESSION),
+                question=create_parts(equation),
+                answer=create_parts(line.slice_text(*solution.span("value"))),
                 working_lines=tuple(format_maths(step.text) for step in working[:index]),
             )
     return None

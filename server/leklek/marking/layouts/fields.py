@@ -7,7 +7,10 @@ from enum import Enum, auto
 from leklek.marking.layouts.notation import format_maths
 from leklek.marking.ocr.geometry import Box
 from leklek.marking.ocr.lines import Line, Strip
-from leklek.marking.ocr.recogniser import DIGITS
+from leklek.marking.ocr.recogniser import DIGITS, replace_lookalikes
+from leklek.marking.ocr.shapes import find_shapes
+
+_TOKEN = re.compile(r"(?P<arithmetic>[-+×÷\d()\[\].%](?: *[-+×÷\d()\[\].%])*)|.")
 
 
 @dataclass(frozen=True)
@@ -21,6 +24,7 @@ class FieldKind:
     def extract_value(self, line: Line) -> Line:
         """Return the characters of the value, or none when `line` is not well formed."""
         compact = Line(tuple(character for character in line.characters if character.text not in " _"))
+        compact = compact.with_text(replace_lookalikes(compact.text, self.alphabet))
         match = self.pattern.fullmatch(compact.text)
         return compact.slice_text(*match.span("value")) if match else Line(())
 
@@ -35,8 +39,10 @@ NUMBER = FieldKind(DIGITS + ".", re.compile(r"\.?(?P<value>\d+(?:\.\d+)?)\.?"))
 EXPRESSION = FieldKind(
     DIGITS + "+-×÷=()[].%", re.compile(r"(?:[.=]|\d{0,2}\)(?=\d))?(?P<value>[^=]+)(?:=.*)?")
 )
-ANSWER = _create_answer_kind("%", r"-?\d+(?:[./]\d+)?%?")
-QUOTIENT = _create_answer_kind("%Rr…餘余", r"-?\d+(?:(?:[./…]+|[Rr餘余])\d+)?%?")
+ANSWER = _create_answer_kind("%", r"-?\d+(?:\.\d+)?%?")
+# Where the answer may be a fraction on one line. Anywhere else, a slash is a slanted 1.
+FRACTION_ANSWER = _create_answer_kind("%/", r"-?\d+(?:[./]\d+)?%?")
+QUOTIENT = _create_answer_kind("%Rr…餘余", r"-?\d+(?:(?:[.…]+|[Rr餘余])\d+)?%?")
 
 
 @dataclass(frozen=True, eq=False)
@@ -45,6 +51,18 @@ class Field:
     strip: Strip
     # What the pass over the whole page read here; empty when it found nothing.
     first_reading: Line
+
+    def locate_stems(self) -> list[float]:
+        """Return the x of each upright stroke, which shows where digits are whether or not they were read."""
+        box = self.strip.box
+        area = box.with_span(box.left - self.kind.overrun * box.height, box.right).with_margin(
+            0, -box.height / 8
+        )
+        return [stem.centre_x for stem in find_shapes(self.strip.pixels, area, box.height).stems]
+
+    @property
+    def is_blank(self) -> bool:
+        return not any(map(str.isalnum, self.first_reading.text)) and not self.locate_stems()
 
 
 Part = str | Field
@@ -62,24 +80,23 @@ class Calculation:
     question: tuple[Part, ...]
     answer: tuple[Part, ...]
     working_lines: tuple[str, ...] = ()
-    # The layout itself is a guess, so a mismatch is no proof of a wrong answer.
-    is_doubtful: bool = False
+    # Set where the layout itself is a guess, so that a mismatch is no proof of a wrong answer.
+    is_question_doubtful: bool = False
+    is_answer_doubtful: bool = False
 
 
 def create_field(line: Line, kind: FieldKind) -> Field:
-    return Field(kind, Strip(line.characters[0].strip.pixels, line.box), line)
+    return Field(kind, Strip(line.pixels, line.box), line)
 
 
-def create_parts(line: Line, kind: FieldKind) -> tuple[Part, ...]:
-    """Return a field for each strip of `line`. Fraction bars, units and unknowns stay as first read."""
+def create_parts(line: Line) -> tuple[Part, ...]:
+    """Return a field for each stretch of arithmetic. Any other character stays as it was first read."""
     parts: list[Part] = []
     for run in line.split_by_strip():
-        for match in re.finditer(
-            rf"(?P<field>[{re.escape(kind.alphabet)}](?: *[{re.escape(kind.alphabet)}])*)|.", run.text
-        ):
-            if match["field"]:
-                is_number = match[0].replace(" ", "").isdecimal()
-                parts.append(create_field(run.slice_text(*match.span()), NUMBER if is_number else kind))
+        for match in _TOKEN.finditer(run.text):
+            if match["arithmetic"]:
+                kind = NUMBER if match[0].replace(" ", "").isdecimal() else EXPRESSION
+                parts.append(create_field(run.slice_text(*match.span()), kind))
             else:
                 parts.append(match[0])
     return tuple(parts)

@@ -4,29 +4,34 @@ import re
 from dataclasses import replace
 
 from leklek.marking.layouts.answer_area import find_answer_strip
-from leklek.marking.layouts.blanks import Blank, find_inner_blank
+from leklek.marking.layouts.baseline import restore_powers
+from leklek.marking.layouts.blanks import parse_inner_blank
 from leklek.marking.layouts.fields import (
     ANSWER,
     EXPRESSION,
+    FRACTION_ANSWER,
+    NUMBER,
     QUOTIENT,
     Calculation,
     Field,
+    FieldKind,
     Layout,
     Part,
+    create_field,
     create_parts,
 )
-from leklek.marking.layouts.notation import UNIT, format_maths
+from leklek.marking.layouts.notation import SUPERSCRIPTS, UNIT, format_maths
 from leklek.marking.layouts.statements import find_working
 from leklek.marking.ocr.geometry import Box, enclose_boxes
 from leklek.marking.ocr.lines import Line, Strip, join_lines, read_strip
 
-# Widening separates an equals sign from handwriting that runs into it.
+# Widening separates a sign from handwriting that runs into it.
 REPAIR_STRETCHES = (1.3, 1.8, 2.4)
 
 _QUESTION = re.compile(
     rf"""
-    (?=.*\d) (?=.*(?:[+×÷/%²³√]|.-|{UNIT}))     # a number, and something to do with it
-    (?:[-+×÷\d\s.()\[\]/%$²³√_□口]|{UNIT})+
+    (?=.*\d) (?=.*(?:[+×÷/%√{SUPERSCRIPTS}]|.-|{UNIT}))     # a number, and something to do with it
+    (?:[-+×÷\d\s.()\[\]/%$√{SUPERSCRIPTS}]|{UNIT})++
     """,
     re.VERBOSE,
 )
@@ -34,80 +39,87 @@ _QUESTION = re.compile(
 _DAMAGED_LABEL = re.compile(r"[^-+×÷=]{0,5}\) *(?=\d)|[^-+×÷\d(\[√$_□口=]{1,2} +(?=\d)")
 _FINAL_VALUE = re.compile(r"=[^-+×÷=]*\d[^-+×÷=]*$")
 _WORKING_LINE = re.compile("=")
-_FRACTION = re.compile(r"[._ ]*(?P<value>-? ?(?:\d+ +)?\d+/\d+)(?P<rest> +[^-+×÷/]*)?")
-_QUANTITY = re.compile(rf"[(_ ]*(?P<number>[\d. ]*?)[)_ ]*(?P<unit>{UNIT})")
+_FRACTION = re.compile(
+    r"[._ ]*(?P<sign>-?) *(?:(?P<whole>[^-+×÷/ ]{1,3}) +)?(?P<fraction>\d+/\d+)(?P<rest>.*)"
+)
+_FINAL_UNIT = re.compile(rf"(?<![\u4e00-\u9fff]){UNIT}$")
 # Digits and signs, and at most a few misread characters.
-_DAMAGED_STATEMENT = re.compile(r"(?=.*\d.*[-+×÷=])(?:[-+×÷=\d\s.()]*[!-~]){1,3}")
+_DAMAGED_STATEMENT = re.compile(r"(?=.*\d.*[-+×÷=])(?:[-+×÷=\d\s.()]*+[!-~]?){1,3}")
 
 
 def parse_horizontal(statement: Line, statements: list[Line], obstacles: list[Box]) -> Calculation | None:
     if _WORKING_LINE.match(statement.text):
         return None
-    is_answered = _FINAL_VALUE.search(statement.text)
-    line = join_lines(
-        [statement, *([] if is_answered else find_working(statement, statements, _WORKING_LINE))]
+    if damaged_label := _DAMAGED_LABEL.match(statement.text):
+        statement = statement.slice_text(damaged_label.end())
+    working = (
+        [] if _FINAL_VALUE.search(statement.text) else find_working(statement, statements, _WORKING_LINE)
     )
-    return _parse_line(line, obstacles) or _repair_statement(statement, obstacles)
+    return (
+        parse_inner_blank(statement)
+        or _parse_line(join_lines([statement, *working]), obstacles)
+        or _repair_statement(statement, obstacles)
+    )
 
 
 def _parse_line(line: Line, obstacles: list[Box]) -> Calculation | None:
-    if "=" not in line.text:
+    sides = line.text.split("=")
+    if len(sides) == 1:
         return None
-    damaged_label = _DAMAGED_LABEL.match(line.text)
-    left_side = line.slice_text(damaged_label.end() if damaged_label else 0, line.text.index("="))
-    if not _QUESTION.fullmatch(left_side.text):
+    question = restore_powers(line.slice_text(0, len(sides[0]) + 1))
+    if question is None or not _QUESTION.fullmatch(question.text.removesuffix("=")):
         return None
-    last_index = line.text.rindex("=")
-    right_side = line.slice_text(last_index + 1)
-    if line.text.count("=") == 1 and right_side.text and (blank := find_inner_blank(left_side)):
-        return _create_with_inner_blank(left_side, blank, right_side)
-
+    equals_sign = line.characters[line.text.rindex("=")]
+    written = line.slice_text(line.text.rindex("=") + 1)
     blank_text = "=_"
-    answer: tuple[Part, ...]
-    quantity = re.search(UNIT, left_side.text) and _QUANTITY.fullmatch(right_side.text)
-    if fraction := _FRACTION.fullmatch(right_side.text):
-        answer = create_parts(right_side.slice_text(*fraction.span("value")), EXPRESSION)
+    if re.search(UNIT, question.text) and (unit := _FINAL_UNIT.search(written.text)):
+        blank_text += unit[0]
+        obstacles = [written.slice_text(unit.start()).box]
+        written = written.slice_text(0, unit.start())
+
+    fraction = _FRACTION.fullmatch(written.text) if len(written.split_by_strip()) > 1 else None
+    if fraction:
+        answer, answer_box = _create_fraction_answer(written, fraction), written.box
     else:
-        if quantity:
-            blank_text += quantity["unit"]
-            obstacles = [right_side.slice_text(quantity.start("unit")).box]
-            right_side = right_side.slice_text(0, quantity.start("unit"))
-        strip = find_answer_strip(line.characters[last_index], right_side, obstacles)
-        answer = (Field(QUOTIENT if "÷" in left_side.text else ANSWER, strip, right_side),)
-    answer_boxes = [part.strip.box for part in answer if isinstance(part, Field)]
+        strip = find_answer_strip(equals_sign, written, obstacles)
+        answer, answer_box = (Field(_choose_answer_kind(question.text), strip, written),), strip.box
+    may_hold_unread_fraction = bool(
+        fraction["rest"].strip(" ._") if fraction else "/" in question.text and written.text
+    )
+    # Working on the question's own row may really be the next question, run together with this one.
+    has_inline_working = (
+        len(sides) > 2 and question.box.measure_y_overlap(equals_sign.box) > question.text_height / 2
+    )
     return Calculation(
         layout=Layout.HORIZONTAL,
-        box=enclose_boxes([line.box, *answer_boxes]),
-        question=(*create_parts(left_side, EXPRESSION), blank_text),
+        box=enclose_boxes([line.box, answer_box]),
+        question=(*create_parts(question.slice_text(0, len(sides[0]))), blank_text),
         answer=answer,
-        is_doubtful=bool(fraction and fraction["rest"]),
-        working_lines=tuple(format_maths(step) for step in line.text.split("=")[1:-1] if step.strip()),
+        working_lines=tuple(format_maths(step) for step in sides[1:-1] if step.strip()),
+        # The text does not show how far a radical extends.
+        is_question_doubtful="√" in question.text,
+        is_answer_doubtful=has_inline_working or may_hold_unread_fraction,
     )
 
 
-def _create_with_inner_blank(left_side: Line, blank: Blank, right_side: Line) -> Calculation:
-    return Calculation(
-        layout=Layout.HORIZONTAL,
-        box=enclose_boxes([left_side.box, blank.field.strip.box, right_side.box]),
-        question=(
-            *create_parts(left_side.slice_text(0, blank.start), EXPRESSION),
-            "_",
-            *create_parts(left_side.slice_text(blank.end), EXPRESSION),
-            "=",
-            *create_parts(right_side, EXPRESSION),
-        ),
-        answer=(blank.field,),
-    )
+def _choose_answer_kind(question_text: str) -> FieldKind:
+    if "/" in question_text:
+        return FRACTION_ANSWER
+    return QUOTIENT if "÷" in question_text else ANSWER
+
+
+def _create_fraction_answer(written: Line, match: re.Match[str]) -> tuple[Part, ...]:
+    whole = [create_field(written.slice_text(*match.span("whole")), NUMBER)] if match["whole"] else []
+    return (match["sign"], *whole, " ", *create_parts(written.slice_text(*match.span("fraction"))))
 
 
 def _repair_statement(statement: Line, obstacles: list[Box]) -> Calculation | None:
     """Read again, with the ink that follows it, a statement that lost its equals sign or an operator."""
     if not _DAMAGED_STATEMENT.fullmatch(statement.text) or len(statement.split_by_strip()) > 1:
         return None
-    strip = find_answer_strip(statement.characters[-1], Line(()), obstacles)
-    box = statement.box.with_span(statement.box.left, strip.box.right)
+    following = find_answer_strip(statement.characters[-1], Line(()), obstacles)
+    strip = Strip(statement.pixels, statement.box.with_span(statement.box.left, following.box.right))
     for stretch in REPAIR_STRETCHES:
-        line = read_strip(Strip(strip.pixels, box), EXPRESSION.alphabet, stretch)
-        if calculation := _parse_line(line, obstacles):
-            return replace(calculation, is_doubtful=True)
+        if calculation := _parse_line(read_strip(strip, EXPRESSION.alphabet, stretch), obstacles):
+            return replace(calculation, is_answer_doubtful=True)
     return None

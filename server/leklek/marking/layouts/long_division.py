@@ -46,20 +46,20 @@ def _parse_division(line: Line, lines: list[Line], rows: list[NumberRow]) -> Cal
         question=(create_field(dividend, NUMBER), "÷", create_field(divisor, NUMBER), "=_"),
         answer=answer,
         # The last row that was read need not be the last that was written.
-        is_doubtful=takes_remainder and (not working or len(working) % 2 == 1),
+        is_answer_doubtful=takes_remainder and (not working or len(working) % 2 == 1),
     )
 
 
 def _find_bar(dividend: Line) -> Box | None:
     box = dividend.box
     area = Box(box.left - box.height, box.top - box.height / 2, box.right + box.height, box.centre_y)
-    rules = find_shapes(dividend.characters[0].strip.pixels, area, BAR_SCALE * box.height).rules
+    rules = find_shapes(dividend.pixels, area, BAR_SCALE * box.height).rules
     bars = [rule for rule in rules if rule.measure_x_overlap(box) >= box.width / 2]
     return max(bars, key=lambda bar: bar.width, default=None)
 
 
 def _find_quotient(dividend: Line, bar: Box, lines: list[Line]) -> Field:
-    pixels, height = dividend.characters[0].strip.pixels, dividend.text_height
+    pixels, height = dividend.pixels, dividend.text_height
     space = Box(bar.left, bar.top - QUOTIENT_SPACE_HEIGHT * height, bar.right + height / 2, bar.top)
     written = [line for line in lines if space.contains_centre(line.characters[0].box)]
     first_reading = max(written, key=lambda line: line.box.bottom, default=Line(()))

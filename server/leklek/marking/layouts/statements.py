@@ -2,6 +2,7 @@
 
 import re
 
+from leklek.marking.layouts.notation import UNIT
 from leklek.marking.ocr.lines import Line, join_lines
 
 # Lengths are in text heights. A gap from which two numbers belong to different statements:
@@ -13,6 +14,8 @@ MAX_STEP_GAP = 1.2
 MAX_WORKING_GAP = 1.2
 MAX_WORKING_OUTDENT = 2.5
 
+_QUANTITY = re.compile(rf"[\d._) ]*{UNIT}")
+_NEXT_QUESTION = re.compile(r"= *\d+(?= +\d+ *[-+×÷] *\d+ *=)")
 _OPEN_END = re.compile(r"[-+×÷=<>(][ _]*$")
 _OPEN_START = re.compile(r"[ _]*[-+×÷=<>)]")
 
@@ -51,12 +54,12 @@ def find_working(statement: Line, statements: list[Line], pattern: re.Pattern[st
 
 def _split_at_gaps(line: Line) -> list[Line]:
     min_gap = MIN_SEPARATING_GAP * line.text_height
-    characters = line.characters
-    return line.split_at(
+    gap_indexes = [
         match.start()
         for match in re.finditer(r"(?<=\S) +(?=\S)", line.text)
-        if characters[match.end()].left - characters[match.start() - 1].right > min_gap
-    )
+        if line.characters[match.end()].left - line.characters[match.start() - 1].right > min_gap
+    ]
+    return line.split_at(gap_indexes + [match.end() for match in _NEXT_QUESTION.finditer(line.text)])
 
 
 def _continues_statement(statement: Line, piece: Line) -> bool:
@@ -65,7 +68,8 @@ def _continues_statement(statement: Line, piece: Line) -> bool:
         return False
     # Once there is an answer, only another equals sign continues it: "+65" beside it is scratch working.
     starts_open = piece.text.startswith("=") if "=" in statement.text else _OPEN_START.match(piece.text)
-    if not starts_open and not _OPEN_END.search(statement.text):
+    is_final_unit = _QUANTITY.fullmatch(piece.text) and re.search(rf"{UNIT} *=", statement.text)
+    if not starts_open and not is_final_unit and not _OPEN_END.search(statement.text):
         return False
     # A second equals sign after a wide gap belongs to the next column's question.
     max_gap = MAX_STEP_GAP if "=" in statement.text and "=" in piece.text else MAX_BLANK_WIDTH

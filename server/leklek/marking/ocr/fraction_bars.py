@@ -89,6 +89,18 @@ def _find_number(strokes: Strokes, bar: Box, area: Box) -> Box | None:
     if not digits:
         return None
     number = enclose_boxes(digits)
+    # Add the detached strokes of a digit, such as the top of a 5.
+    fragments = strokes.find_within(number.with_margin(number.height / 4, number.height / 3))
+    number = enclose_boxes(
+        [
+            number,
+            *(
+                box
+                for box in fragments
+                if area.contains_centre(box) and box.width < bar.width and box.height < number.height
+            ),
+        ]
+    )
     number = number.with_span(min(number.left, bar.left), max(number.right, bar.right))
     neighbours = [
         box

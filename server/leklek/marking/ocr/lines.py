@@ -60,6 +60,13 @@ class Line:
         return boxes[0] if len(boxes) == 1 else enclose_boxes(boxes)
 
     @property
+    def pixels(self) -> Pixels:
+        """The page image from which most of the line's width was read."""
+        return max(
+            (character.strip for character in self.characters), key=lambda strip: strip.box.width
+        ).pixels
+
+    @property
     def text_height(self) -> float:
         """The height of the line's strip, which a stacked fraction or a second row does not increase."""
         return median(character.strip.box.height for character in self.characters)

@@ -2,7 +2,8 @@
 
 import math
 from dataclasses import dataclass
-from statistics import fmean, median
+from heapq import nlargest
+from statistics import median
 
 import cv2
 import numpy as np
@@ -10,16 +11,17 @@ from numpy.typing import NDArray
 
 from leklek.marking.ocr.detector import TextRegion
 from leklek.marking.ocr.geometry import Box, Pixels
-from leklek.marking.ocr.recogniser import map_concurrently, recognise_text
+from leklek.marking.ocr.recogniser import LEGIBLE_CONFIDENCE, map_concurrently, recognise_text
 from leklek.marking.types import BoundingBox
 
 # Length over thickness from which a region shows the direction of its text.
 MIN_LINE_ELONGATION = 2
-# The longest lines, cut to this many heights, are read both ways up.
-SAMPLE_LINE_COUNT = 6
+# The longest lines, cut to this many heights, are read in each rotation.
+SAMPLE_LINE_COUNT = 4
 SAMPLE_LINE_HEIGHTS = 4
-# A mean confidence that upside-down text does not reach, so the other way up need not be read.
-CERTAIN_LEGIBILITY = 0.95
+# Only upright text gives this many legible characters, so the other rotations need not be read.
+CERTAIN_CHARACTER_COUNT = 12
+CERTAIN_SHARE = 0.8
 # Below this tilt the page is not resampled, which would only blur it.
 MIN_TILT_DEGREES = 1.5
 
@@ -72,21 +74,28 @@ class Rotation:
 
 def find_rotation_degrees(pixels: Pixels, regions: list[TextRegion]) -> int:
     """Return the clockwise rotation (0, 90, 180 or 270) that makes the text upright."""
-    horizontal_length = sum(region.width for region in regions if _is_line(region))
-    vertical_length = sum(
-        region.height for region in regions if region.height > MIN_LINE_ELONGATION * region.width
-    )
-    degrees = 90 if vertical_length > horizontal_length else 0
-    crops = sorted(
-        (np.rot90(_crop_region(pixels, region), -degrees // 90) for region in regions),
-        key=lambda crop: -crop.shape[1],
-    )
-    samples = [crop[:, : SAMPLE_LINE_HEIGHTS * crop.shape[0]] for crop in crops[:SAMPLE_LINE_COUNT]]
-    upright_score = fmean(map_concurrently(_score_legibility, samples))
-    if upright_score >= CERTAIN_LEGIBILITY:
-        return degrees
-    inverted_score = fmean(map_concurrently(_score_legibility, [np.rot90(sample, 2) for sample in samples]))
-    return degrees + 180 if inverted_score > upright_score else degrees
+    widest = nlargest(SAMPLE_LINE_COUNT, regions, key=lambda region: region.width - region.height)
+    tallest = nlargest(SAMPLE_LINE_COUNT, regions, key=lambda region: region.height - region.width)
+    is_sideways = sum(region.height - region.width for region in widest + tallest) > 0
+    scores = {}
+    for degrees in (90, 270, 0, 180) if is_sideways else (0, 180, 90, 270):
+        samples = [
+            np.rot90(_crop_region(pixels, region), -degrees // 90)
+            for region in (tallest if degrees % 180 else widest)
+        ]
+        recognitions = map_concurrently(
+            recognise_text, [crop[:, : SAMPLE_LINE_HEIGHTS * len(crop)] for crop in samples]
+        )
+        confidences = [
+            character.confidence
+            for recognition in recognitions
+            for character in recognition.characters
+            if character.text.isalnum()
+        ]
+        scores[degrees] = sum(confidence >= LEGIBLE_CONFIDENCE for confidence in confidences)
+        if scores[degrees] >= max(CERTAIN_CHARACTER_COUNT, CERTAIN_SHARE * len(confidences)):
+            break
+    return max(scores, key=scores.__getitem__)
 
 
 def measure_tilt_degrees(regions: list[TextRegion]) -> float:
@@ -106,7 +115,3 @@ def _crop_region(pixels: Pixels, region: TextRegion) -> Pixels:
     shift = [[0, 0, region.width / 2 - region.centre_x], [0, 0, region.height / 2 - region.centre_y]]
     size = (math.ceil(region.width), math.ceil(region.height))
     return cv2.warpAffine(pixels, matrix + np.array(shift), size, borderMode=cv2.BORDER_REPLICATE)
-
-
-def _score_legibility(crop: Pixels) -> float:
-    return fmean([character.confidence for character in recognise_text(crop).characters] or [0])

@@ -17,13 +17,12 @@ from leklek.marking.ocr.geometry import Pixels, sort_by_rows
 from leklek.marking.ocr.ink import erase_red_ink
 from leklek.marking.ocr.lines import Line, Strip, read_strip
 from leklek.marking.ocr.orientation import Rotation, find_rotation_degrees, measure_tilt_degrees
-from leklek.marking.ocr.recogniser import load_recogniser, map_concurrently
+from leklek.marking.ocr.recogniser import LEGIBLE_CONFIDENCE, load_recogniser, map_concurrently
 from leklek.marking.ocr.rows import convert_region, join_rows
 from leklek.marking.types import BoundingBox
 
 # A page is legible when it has as many confident characters as the shortest sum, "1+1=2",
 # and they are a fair share of all that was read.
-LEGIBLE_CONFIDENCE = 0.9
 MIN_LEGIBLE_CHARACTER_COUNT = 5
 MIN_LEGIBLE_SHARE = 0.4
 

@@ -15,6 +15,8 @@ from leklek.marking.ocr.geometry import Pixels
 from leklek.marking.ocr.sessions import THREAD_COUNT, InferenceSession, load_session
 
 DIGITS = "0123456789"
+# Sharp, upright characters are read with more confidence than this; noise seldom is.
+LEGIBLE_CONFIDENCE = 0.9
 # Pixels: the network's fixed input height and stride, and the bounds that keep one run short.
 INPUT_HEIGHT = 48
 FRAME_WIDTH = 8
@@ -25,7 +27,7 @@ MAX_INPUT_WIDTH = 1920
 LOOKALIKES = {
     "0": "OoD〇○",
     "1": "lI|/\\丨",
-    "2": "Zz",
+    "2": "Zz∂",
     "4": "uy",
     "5": "Ss",
     "6": "bG",
@@ -105,6 +107,14 @@ def recognise_text(crop: Pixels, alphabet: str | None = None, stretch: float = 1
         [probabilities[:, group].sum(axis=1) for group in _find_class_indexes(alphabet)], axis=1
     )
     return _decode_frames(allowed, ["", *alphabet], crop.shape[1])
+
+
+def replace_lookalikes(text: str, alphabet: str) -> str:
+    """Replace each character outside `alphabet` with the one in it that it resembles, if there is one."""
+    replacements = {other: character for character in alphabet for other in LOOKALIKES.get(character, "")}
+    return "".join(
+        character if character in alphabet else replacements.get(character, character) for character in text
+    )
 
 
 def map_concurrently(function: Callable[[Input], Output], inputs: Iterable[Input]) -> list[Output]:

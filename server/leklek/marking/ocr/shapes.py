@@ -13,6 +13,7 @@ MAX_STROKE_WIDTH = 0.35
 MIN_RULE_LENGTH = 1.1
 MIN_GLYPH_SIZE = 0.16
 MIN_STEM_HEIGHT = 0.22
+STEM_SWAY = 0.07
 MIN_CROSSING_HEIGHT = 1.3
 MIN_FRAME_SIZE = 0.55
 FRAME_OUTLINE_WIDTH = 0.18
@@ -53,9 +54,7 @@ def find_shapes(pixels: Pixels, area: Box, text_height: float) -> Shapes:
     writing = cv2.subtract(ink, _draw_ruling(rules, frames, text_height))
     return Shapes(
         glyphs=locate_rectangles(_list_rectangles(writing)),
-        stems=locate_rectangles(
-            _list_rectangles(_find_upright_lines(writing, MIN_STEM_HEIGHT * text_height))
-        ),
+        stems=locate_rectangles(_list_rectangles(_find_upright_lines(writing, text_height, MIN_STEM_HEIGHT))),
         rules=locate_rectangles(_list_rectangles(rules)),
         frames=locate_rectangles([list(cv2.boundingRect(frame)) for frame in frames]),
     )
@@ -67,7 +66,7 @@ def crop_without_ruling(pixels: Pixels, box: Box) -> Pixels:
     darkness = _measure_crop_darkness(crop_box(pixels, box.with_margin(margin, margin)), box.height)
     ink = find_ink(darkness)
     darkness[_draw_ruling(_find_rules(ink, box.height), _find_frames(ink, box.height), box.height) > 0] = 0
-    darkness[_find_upright_lines(ink, MIN_CROSSING_HEIGHT * box.height) > 0] = 0
+    darkness[_find_upright_lines(ink, box.height, MIN_CROSSING_HEIGHT) > 0] = 0
     writing = darkness[margin : darkness.shape[0] - margin, margin : darkness.shape[1] - margin]
     return cv2.bitwise_not(
         cv2.convertScaleAbs(writing, alpha=255 / max(float(np.percentile(writing, 99)), 60))
@@ -89,9 +88,11 @@ def _find_rules(ink: Pixels, text_height: float) -> Pixels:
     return cv2.morphologyEx(thickened, cv2.MORPH_OPEN, kernel)
 
 
-def _find_upright_lines(ink: Pixels, min_length: float) -> Pixels:
-    thickened = cv2.dilate(ink, np.ones((1, 3), np.uint8))
-    return cv2.morphologyEx(thickened, cv2.MORPH_OPEN, np.ones((round(min_length) | 1, 1), np.uint8))
+def _find_upright_lines(ink: Pixels, text_height: float, min_length: float) -> Pixels:
+    thickened = cv2.dilate(ink, np.ones((1, max(round(STEM_SWAY * text_height) | 1, 3)), np.uint8))
+    return cv2.morphologyEx(
+        thickened, cv2.MORPH_OPEN, np.ones((round(min_length * text_height) | 1, 1), np.uint8)
+    )
 
 
 def _find_frames(ink: Pixels, text_height: float) -> list[Pixels]:

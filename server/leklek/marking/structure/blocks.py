@@ -63,6 +63,10 @@ def divide_page(labels: list[Label], lines: list[Line], calculations: list[Calcu
 def find_owner(box: Box, blocks: list[Block]) -> Block:
     """Return the block of the nearest anchor above `box`, in the nearest column to its left."""
     x, y = box.left + min(box.width, box.height) / 2, box.get_y_at(box.left)
+    for block in reversed(blocks):
+        anchor = block.anchor
+        if block.label and abs(box.left - anchor.right) < anchor.height and anchor.top < y < anchor.bottom:
+            return block
     owner = blocks[0]
     for block in sorted(blocks, key=lambda block: block.anchor.top):
         anchor = block.anchor

@@ -151,12 +151,12 @@ def _attach_distant_answer(calculation: Calculation, block: Block) -> Calculatio
     if (
         calculation.layout is Layout.VERTICAL
         or not numbers
-        or any(isinstance(part, Field) and part.first_reading.text for part in calculation.answer)
+        or any(isinstance(part, Field) and not part.is_blank for part in calculation.answer)
     ):
         return calculation
     return replace(
         calculation,
         box=enclose_boxes([calculation.box, numbers[-1].box]),
         answer=(create_field(numbers[-1], QUOTIENT),),
-        is_doubtful=len(numbers) > 1 or calculation.box.measure_y_overlap(numbers[-1].box) <= 0,
+        is_answer_doubtful=len(numbers) > 1 or calculation.box.measure_y_overlap(numbers[-1].box) <= 0,
     )

@@ -1,0 +1,60 @@
+"""Check a question's digits against its ink. The recogniser flattens 4² to 42, and ½ to 1 or 2."""
+
+from itertools import pairwise
+
+from leklek.marking.layouts.notation import SUPERSCRIPTS
+from leklek.marking.ocr.geometry import Box
+from leklek.marking.ocr.lines import Line
+from leklek.marking.ocr.shapes import MIN_DASH_ELONGATION, find_shapes
+
+# In heights of its base: an exponent is smaller than this, and its foot is raised by at least this.
+MAX_EXPONENT_HEIGHT = 0.85
+MIN_EXPONENT_RISE = 0.35
+
+
+def restore_powers(line: Line) -> Line | None:
+    """Return `line` with its raised digits as superscripts, or None if it holds an unread fraction."""
+    text = ""
+    for run in line.split_by_strip():
+        # A stacked fraction that was read has its own strips, which hold no operator.
+        if not any(character in "+-×÷=" for character in run.text):
+            text += run.text
+            continue
+        glyphs = find_shapes(run.pixels, run.box, run.box.height).glyphs
+        if _has_fraction_bar(glyphs):
+            return None
+        text += _raise_exponents(run, glyphs)
+    return line.with_text(text)
+
+
+def _has_fraction_bar(glyphs: list[Box]) -> bool:
+    for bar in (glyph for glyph in glyphs if glyph.width >= MIN_DASH_ELONGATION * glyph.height):
+        digits = [
+            glyph
+            for glyph in glyphs
+            if bar.left < glyph.centre_x < bar.right and glyph.height > bar.width / 2
+        ]
+        if {digit.centre_y < bar.centre_y for digit in digits} == {True, False}:
+            return True
+    return False
+
+
+def _raise_exponents(run: Line, glyphs: list[Box]) -> str:
+    if not glyphs:
+        return run.text
+    texts = list(run.text)
+    glyph_by_index = {
+        index: min(glyphs, key=lambda glyph: abs(glyph.centre_x - character.x))
+        for index, character in enumerate(run.characters)
+        if character.text != " "
+    }
+    for (base_index, base), (index, glyph) in pairwise(glyph_by_index.items()):
+        if (
+            texts[index].isdecimal()
+            and (texts[base_index].isalnum() or texts[base_index] == ")")
+            and base.height / 3 <= glyph.height <= MAX_EXPONENT_HEIGHT * base.height
+            and glyph.top < base.top
+            and base.bottom - glyph.bottom >= MIN_EXPONENT_RISE * base.height
+        ):
+            texts[index] = SUPERSCRIPTS[int(texts[index])]
+    return "".join(texts)
