@@ -53,9 +53,7 @@ def normalize_page(file: BinaryIO, page_index: int) -> Jpeg:
         image = Image.open(file, formats=["JPEG"])
         if image.width * image.height > MAX_PIXEL_COUNT:
             raise Image.DecompressionBombError
-        image = shrink_image(image, PAGE_LONG_EDGE_PX)
-        ImageOps.exif_transpose(image, in_place=True)
-        return encode_jpeg(image)
+        return encode_jpeg(ImageOps.exif_transpose(shrink_image(image, PAGE_LONG_EDGE_PX)))
     except Image.DecompressionBombError:
         message = f"pages[{page_index}] has more than {MAX_PIXEL_COUNT} pixels"
         raise ApiError(ErrorCode.IMAGE_TOO_LARGE, message, details) from None

@@ -8,6 +8,7 @@ from leklek.core.errors import ApiError, ErrorCode
 from leklek.core.school import Subject
 from leklek.llm.client import ModelError
 from leklek.marking.calculation import mark_calculation
+from leklek.marking.model.judge import judge_typed_answer
 from leklek.marking.types import MarkedItem, MarkingOptions, NotMarkedReason, Verdict, VerdictSource
 from leklek.scans.images import decode_image
 from leklek.scans.models import QuestionItem
@@ -59,8 +60,6 @@ def mark_with_model(
     if model_client is None:
         unmarked_item = apply_verdict(item, answer, Verdict.NOT_MARKED)
         return replace(unmarked_item, marks_available=0, not_marked_reason=NotMarkedReason.NO_MODEL)
-    from leklek.marking.pipeline import judge_typed_answer
-
     page_image = decode_image(read_page(context.media, question.scan, question.page_index))
     try:
         return judge_typed_answer(item, answer, page_image, options, model_client)

@@ -10,6 +10,7 @@ import pytest
 from sqlalchemy import event
 
 from leklek.marking.types import Verdict
+from leklek.scans.leases import MARK_SCAN_TASK
 from tests.fixtures.factories import create_question, create_scan
 from tests.fixtures.scans import add_used_scans, fetch_scan, fetch_scan_usage, list_media_files, upload_scan
 
@@ -31,7 +32,7 @@ def test_50_parallel_uploads_with_3_scans_left_mark_exactly_3(client, session, a
     def upload_and_mark(_index):
         response = upload_scan(client, child)
         if response.is_success:
-            task_queue.run_task("scans.mark_scan", response.json()["id"])
+            task_queue.run_task(MARK_SCAN_TASK, response.json()["id"])
         return response
 
     statuses = count_statuses(upload_and_mark, 50)
