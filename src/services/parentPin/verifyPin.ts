@@ -1,12 +1,14 @@
 import { type LocalPin, matchesLocalPin, readLocalPin, saveAcceptedPin, writeLocalPin } from './localPin';
 import { ApiError } from '../api/ApiError';
-import { type ApiClient, unwrapResponse } from '../api/client';
+import { createTimedFetch, unwrapResponse } from '../api/client';
 import type { AppServices } from '../ServicesProvider';
 
 // The server's limits, repeated because it cannot count offline attempts.
 const MAX_ATTEMPT_COUNT = 5;
 const LOCKOUT_MINUTES = [1, 5, 15, 60];
 const MAX_LOCKOUT_MINUTES = 24 * 60;
+// On a weak signal, the parent waits this long before the phone's hash decides.
+const VERIFY_TIMEOUT_MS = 5_000;
 
 export type PinVerdict =
   | { status: 'correct' }
@@ -15,9 +17,10 @@ export type PinVerdict =
   /** The server is unreachable and this phone has no hash to compare with. */
   | { status: 'unverifiable' };
 
-async function fetchServerVerdict(api: ApiClient, pin: string): Promise<PinVerdict> {
+async function fetchServerVerdict(services: AppServices, pin: string): Promise<PinVerdict> {
+  const fetch = createTimedFetch(services.fetch, VERIFY_TIMEOUT_MS);
   try {
-    await unwrapResponse(api.POST('/parent-pin/verify', { body: { pin } }));
+    await unwrapResponse(services.api.POST('/parent-pin/verify', { body: { pin }, fetch }));
     return { status: 'correct' };
   } catch (error) {
     if (!(error instanceof ApiError)) {
@@ -59,16 +62,13 @@ function getFailureVerdict({ failureCount, lockedUntilMs }: LocalPin): PinVerdic
 }
 
 /** Checks `pin` with the server, or with the phone's hash when the server is unreachable. */
-export async function verifyPin(
-  { api, secureStorage }: Pick<AppServices, 'api' | 'secureStorage'>,
-  accountId: string,
-  pin: string,
-): Promise<PinVerdict> {
+export async function verifyPin(services: AppServices, accountId: string, pin: string): Promise<PinVerdict> {
+  const { secureStorage } = services;
   const localPin = await readLocalPin(secureStorage, accountId);
   if (localPin.lockedUntilMs > Date.now()) {
     return getFailureVerdict(localPin);
   }
-  const serverVerdict = await fetchServerVerdict(api, pin);
+  const serverVerdict = await fetchServerVerdict(services, pin);
   const isOffline = serverVerdict.status === 'unverifiable';
   if (isOffline && localPin.saltedHash === null) {
     return serverVerdict;

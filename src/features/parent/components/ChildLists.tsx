@@ -1,20 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ListGroup, Sheet, Text } from '@/design-system';
-import type { Child, Plan } from '@/services/api/types';
+import { ListGroup, Stack, Text } from '@/design-system';
+import type { Child } from '@/services/api/types';
 
-import { ActiveChildrenForm } from './ActiveChildrenForm';
 import { ChildRow } from './ChildRow';
 
-/** The active children and, when the plan is too small, the archived ones and the way to swap them. */
-export function ChildLists({ profiles, plan }: { profiles: Child[]; plan: Plan }): ReactElement {
+/** The active children, then the archived ones. A row opens the child's form. */
+export function ChildLists({ profiles }: { profiles: Child[] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [isChoosing, setIsChoosing] = useState(false);
+  const activeProfiles = profiles.filter(({ archived }) => !archived);
   const archivedProfiles = profiles.filter(({ archived }) => archived);
-  const closeSheet = (): void => setIsChoosing(false);
 
   function renderRow(child: Child): ReactElement {
     const openForm = (): void => navigation.navigate('ChildForm', { childId: child.id });
@@ -23,29 +21,15 @@ export function ChildLists({ profiles, plan }: { profiles: Child[]; plan: Plan }
 
   return (
     <>
-      <Text isSecondary>
-        {t('parent.children.covered', { tier: t(`common.tier.${plan.tier}`), count: plan.childLimit })}
-      </Text>
-      {profiles.length > 0 && (
-        <ListGroup>{profiles.filter(({ archived }) => !archived).map(renderRow)}</ListGroup>
-      )}
+      {activeProfiles.length > 0 && <ListGroup>{activeProfiles.map(renderRow)}</ListGroup>}
       {archivedProfiles.length > 0 && (
-        <>
+        <Stack gap="xs">
           <ListGroup title={t('children.picker.readOnly')}>{archivedProfiles.map(renderRow)}</ListGroup>
           <Text variant="caption" isSecondary>
             {t('parent.children.overLimit')}
           </Text>
-          <Button variant="tinted" label={t('parent.children.choose')} onPress={() => setIsChoosing(true)} />
-        </>
+        </Stack>
       )}
-      <Sheet
-        isVisible={isChoosing}
-        title={t('parent.children.choose')}
-        closeLabel={t('common.close')}
-        onClose={closeSheet}
-      >
-        <ActiveChildrenForm profiles={profiles} childLimit={plan.childLimit} onSaved={closeSheet} />
-      </Sheet>
     </>
   );
 }

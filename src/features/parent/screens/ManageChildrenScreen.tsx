@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryFallback } from '@/components/QueryFallback';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { Button, Screen } from '@/design-system';
+import { Button, Screen, Text } from '@/design-system';
 import { useChildrenQuery } from '@/services/children/queries';
 import { useAddChild } from '@/services/children/useAddChild';
 import { usePlanQuery } from '@/services/plan/queries';
 import { useOpenPaywall } from '@/services/plan/useOpenPaywall';
 
 import { ChildLists } from '../components/ChildLists';
+import { ChooseActiveChildrenButton } from '../components/ChooseActiveChildrenButton';
 
 export function ManageChildrenScreen(): ReactElement {
   const { t } = useTranslation();
@@ -28,14 +29,21 @@ export function ManageChildrenScreen(): ReactElement {
       </Screen>
     );
   }
+  const { tier, childLimit } = planQuery.data;
   const footer = childrenQuery.data.some(({ archived }) => archived) ? (
-    <Button label={t('parent.children.upgrade')} onPress={upgradePlan} />
+    <>
+      <ChooseActiveChildrenButton profiles={childrenQuery.data} childLimit={childLimit} />
+      <Button label={t('parent.children.upgrade')} onPress={upgradePlan} />
+    </>
   ) : (
     <Button icon={UserPlus} label={t('children.picker.add')} onPress={addChild} />
   );
   return (
     <Screen header={header} footer={footer}>
-      <ChildLists profiles={childrenQuery.data} plan={planQuery.data} />
+      <Text isSecondary>
+        {t('parent.children.covered', { plan: t(`billing.planName.${tier}`), count: childLimit })}
+      </Text>
+      <ChildLists profiles={childrenQuery.data} />
     </Screen>
   );
 }
