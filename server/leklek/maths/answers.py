@@ -65,11 +65,14 @@ def read_number(answer: str) -> Number | None:
     """Return the number that the normalised `answer` ends in, ignoring its unit."""
     stage = get_final_stage(answer)
     match = _NUMBER_WITH_UNIT.fullmatch(stage)
-    return parse_literal(match["number"] if match else stage)
+    return parse_literal(match["number"] if match else stage) if stage else None
 
 
 def read_numbers(answer: str, count: int) -> list[Fraction]:
     """Return the values written in `count` blanks; raise NotComputableError if there are more or fewer."""
+    if count > 1 and answer.isascii() and answer.isdigit():
+        # The normaliser took "700,400" for one number with a thousands separator.
+        answer = f"{int(answer):,}"
     parts = [answer] if count == 1 else re.split(" ?[,;→] ?| (?![0-9]+/)", answer)
     values = [number.value for part in parts if (number := read_number(part))]
     if not len(values) == len(parts) == count:
@@ -107,10 +110,8 @@ def check_number(answer: str, expected: Fraction, grade: Grade) -> AnswerCheck:
 
 def is_rounded_from(number: Number, exact: Fraction) -> bool:
     """Tell whether `number` is the decimal that `exact` rounds to at its written precision."""
-    if number.form is not NumberForm.DECIMAL:
-        return False
-    decimal_places = len(number.text.partition(".")[2])
-    return abs(number.value - exact) < Fraction(1, 2 * 10**decimal_places)
+    tolerance = Fraction(1, 2 * 10**number.decimal_places)
+    return number.form is NumberForm.DECIMAL and abs(number.value - exact) < tolerance
 
 
 def _convert_chinese_number(match: re.Match[str]) -> str:

@@ -77,11 +77,11 @@ _WRONG_LINE = LocalizedText("Your working first goes wrong at “{line}”.", "�
 def diagnose_mistake(
     question_text: str, student_answer: str, grade: Grade, locale: Locale, working_lines: Sequence[str] = ()
 ) -> Diagnosis | None:
-    """Return the slip that reproduces `student_answer` and the first wrong line, or None if neither is found."""
+    """Return the slip that reproduces `student_answer` and the first wrong line; None if neither exists."""
     result = check_answer(question_text, student_answer, grade)
     if result not in (AnswerCheck.INCORRECT, AnswerCheck.WRONG_FORM):
         return None
-    question = parse_question(question_text)
+    question = parse_question(question_text, grade)
     cause = (
         MistakeCause.NOT_SIMPLIFIED
         if result is AnswerCheck.WRONG_FORM

@@ -33,8 +33,9 @@ def evaluate_expression(text: str) -> Fraction | None:
 
 
 def are_equivalent(first: str, second: str) -> bool:
-    """Tell whether two answers have the same value: 1/2 and 0.5, 7…1 and 7 R 1, x = 3 and 3, 2x + 2 and 2 + 2x.
+    """Tell whether two answers have the same value.
 
+    Equivalent pairs include 1/2 and 0.5, 7…1 and 7 R 1, x = 3 and 3, and 2x + 2 and 2(x + 1).
     A calculation that is left undone, such as 6 + 7, is not equivalent to its result.
     """
     try:

@@ -21,7 +21,9 @@ def solve_question(
     and otherwise `grade` does.
     """
     try:
-        return render_solution(_build_working(parse_question(question_text), grade, student_answer), locale)
+        return render_solution(
+            _build_working(parse_question(question_text, grade), grade, student_answer), locale
+        )
     except NotComputableError:
         return None
 
@@ -29,7 +31,7 @@ def solve_question(
 def check_answer(question_text: str, student_answer: str, grade: Grade) -> AnswerCheck:
     """Judge `student_answer` as a teacher of `grade` would."""
     try:
-        question = parse_question(question_text)
+        question = parse_question(question_text, grade)
         _build_working(question, grade, student_answer)
     except NotComputableError:
         return AnswerCheck.NOT_COMPUTABLE

@@ -35,6 +35,8 @@ SIGN_NAMES = {
 }
 
 _ALTERNATIVES = re.compile(r"\[(?P<specific>[^|\]]*)\|(?P<general>[^\]]*)\]")
+_OPERATION = re.compile(" [+−×÷] ")
+_ANSWER_SEPARATOR = re.compile(" or |[或,…]|[a-z] [=<>≤≥]")
 _TERM = re.compile(r"[0-9a-z√^]+(?:[./][0-9]+)?")
 
 
@@ -94,9 +96,12 @@ def _render_step(step: Step, locale: Locale, question: str, final_answer: str, i
     fields = {name: _translate_value(value, locale) for name, value in step.fields.items()} | {
         "answer": answer
     }
-    withheld = _list_withheld_terms(question, answer, final_answer)
+    final_values = _list_withheld_values(question, final_answer)
+    own_values = [] if answer in question else _list_withheld_values(question, answer)
 
     def choose_alternative(match: re.Match[str]) -> str:
+        # "10 − 5" sets a calculation; it does not state that the result is 5.
+        withheld = final_values if _OPERATION.search(match["specific"]) else final_values + own_values
         shown_terms = set(_TERM.findall(match["specific"]))
         return match["general"] if any(terms <= shown_terms for terms in withheld) else match["specific"]
 
@@ -114,12 +119,10 @@ def _render_step(step: Step, locale: Locale, question: str, final_answer: str, i
     )
 
 
-def _list_withheld_terms(question: str, *answers: str) -> list[set[str]]:
-    """Return the terms of each value in `answers`, except for values that `question` already shows."""
+def _list_withheld_values(question: str, answer: str) -> list[set[str]]:
+    """Return the terms of each value in `answer`, except for values that `question` already shows."""
     question_terms = set(_TERM.findall(question))
-    values = [
-        re.split("[=<>≤≥]", part)[-1] for answer in answers for part in re.split(" or | 或 |,|…", answer)
-    ]
+    values = _ANSWER_SEPARATOR.split(answer)
     return [terms for value in values if not (terms := set(_TERM.findall(value))) <= question_terms]
 
 

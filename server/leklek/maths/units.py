@@ -21,7 +21,7 @@ class Unit:
 
     def format_amount(self, number_text: str) -> LocalizedText:
         english = f"${number_text}" if self is DOLLAR else f"{number_text} {self.name.en}"
-        return LocalizedText(english, f"{number_text} {self.name.zh}")
+        return LocalizedText(english, number_text + self.name.zh)
 
 
 @dataclass(frozen=True)
@@ -75,5 +75,7 @@ def convert_amounts(amounts: Sequence[Amount], unit: Unit) -> Fraction:
 
 
 def format_amounts(amounts: Sequence[Amount]) -> LocalizedText:
-    texts = [amount.unit.format_amount(amount.number.text) for amount in amounts]
-    return LocalizedText(" ".join(text.en for text in texts), " ".join(text.zh for text in texts))
+    if len(amounts) == 1:
+        return amounts[0].unit.format_amount(amounts[0].number.text)
+    english = " ".join(f"{amount.number} {amount.unit.name.en}" for amount in amounts)
+    return LocalizedText(english, "".join(amount.number.text + amount.unit.name.zh for amount in amounts))

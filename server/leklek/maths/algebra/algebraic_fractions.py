@@ -61,7 +61,7 @@ def combine_fractions(node: Node) -> AlgebraicFraction:
 
 
 def list_lowest_forms(expression: Expr) -> list[Node]:
-    """Return `expression` in lowest terms with each of its two parts factorised or expanded, factorised first."""
+    """Return `expression` in lowest terms, from both parts factorised to both parts expanded."""
     numerator, denominator = sympy.cancel(expression).as_numer_denom()
     rewrites = (factorise_polynomial, sympy.expand)
     return [

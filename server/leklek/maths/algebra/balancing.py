@@ -99,7 +99,14 @@ class Balance:
             [part for term in side for part in list_terms(sympy.cancel(term * multiplier))]
             for side in self.sides
         ]
-        yield build_step("equations.clear_fractions", str(self), format_expression(multiplier))
+        multiplier_text = format_expression(multiplier)
+        yield build_step("equations.choose_multiplier", None, multiplier_text)
+        yield build_step(
+            "equations.clear_fractions",
+            str(self),
+            format_terms(self.sides[1], self.form),
+            multiplier=multiplier_text,
+        )
 
     def _explain_removal(self, part: Expr, asked_side_index: int) -> Iterator[Step]:
         if part.could_extract_minus_sign():

@@ -15,7 +15,7 @@ from leklek.maths.algebra.polynomial_equations import (
     is_zero_product,
     list_real_roots,
 )
-from leklek.maths.algebra.printing import choose_number_form, format_expression
+from leklek.maths.algebra.printing import choose_number_form, format_expression, format_terms
 from leklek.maths.algebra.roots import check_roots, is_finished_value, matches_root, read_roots
 from leklek.maths.algebra.simultaneous import build_simultaneous_equations
 from leklek.maths.algebra.slips import list_slips
@@ -52,6 +52,9 @@ class Equation(Question):
 
         if sympy.degree(polynomial, self.unknown) == 1:
             steps += balance.explain_isolating()
+            root = format_terms(balance.sides[1], form)
+            if steps and steps[-1].answer != root:
+                steps.append(build_step("equations.read_root", str(balance), root, unknown=self.unknown))
             topic_code = "maths.simple_equations" if grade < Grade.S1 else "maths.linear_equations"
         else:
             topic_code = "maths.quadratic_equations"
@@ -113,7 +116,7 @@ class Inequality(Question):
         steps = [*balance.explain_tidying(self.relation), *balance.explain_isolating()]
         if steps:
             steps.append(
-                build_step("equations.inequality_sign", str(balance), self.sign, unknown=self.unknown)
+                build_step("equations.write_inequality", str(balance), str(balance), unknown=self.unknown)
             )
         return Working(
             LocalizedText(f"Solve {self.relation}", f"解不等式 {self.relation}"),

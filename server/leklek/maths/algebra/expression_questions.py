@@ -50,7 +50,7 @@ class _ExpressionQuestion(Question):
     verb: LocalizedText
 
     def find_cause(self, answer: str) -> MistakeCause | None:
-        student_value = convert_to_sympy(_parse_answer(answer))
+        student_value = convert_to_sympy(self.parse_answer(answer))
         return next(
             (slip.cause for slip in list_slips(self.node) if are_equal(slip.result, student_value)), None
         )
@@ -61,6 +61,12 @@ class _ExpressionQuestion(Question):
         return any(
             not are_equal(value, self.value if line.startswith("=") else values[0]) for value in values
         )
+
+    def parse_answer(self, answer: str) -> Node:
+        stage = get_final_stage(answer)
+        if not set(filter(str.isalpha, stage)) <= set(format_node(self.node)):
+            raise NotComputableError("answer has a letter that the question lacks")
+        return strip_groups(parse_expression(stage))
 
     def format_question(self) -> LocalizedText:
         written = format_node(self.node)
@@ -78,7 +84,7 @@ class Factorisation(_ExpressionQuestion):
         )
 
     def check_answer(self, answer: str, grade: Grade) -> AnswerCheck:
-        node = _parse_answer(answer)
+        node = self.parse_answer(answer)
         if not are_equal(convert_to_sympy(node), self.value):
             return AnswerCheck.INCORRECT
         return AnswerCheck.CORRECT if is_fully_factorised(node) else AnswerCheck.WRONG_FORM
@@ -107,7 +113,7 @@ class Simplification(_ExpressionQuestion):
         )
 
     def check_answer(self, answer: str, grade: Grade) -> AnswerCheck:
-        node, expected = _parse_answer(answer), self._build_answer()
+        node, expected = self.parse_answer(answer), self._build_answer()
         value = convert_to_sympy(expected)
         accepted = [expected, build_node(sympy.expand(value))]
         if not self.must_expand:
@@ -162,10 +168,6 @@ def build_expression_question(expression: Node, instruction: Instruction | None)
     if instruction is Instruction.EXPAND:
         return Simplification(node, value, LocalizedText("Expand", "展開"), must_expand=True)
     return Simplification(node, value, LocalizedText("Simplify", "化簡"), must_expand=False)
-
-
-def _parse_answer(answer: str) -> Node:
-    return strip_groups(parse_expression(get_final_stage(answer)))
 
 
 def _count_symbols(node: Node) -> Counter[object]:

@@ -50,7 +50,8 @@ def explain_factorisation(polynomial: Expr) -> Iterator[Step]:
     written, result = format_expression(polynomial), format_expression(factorise_polynomial(polynomial))
     if common != 1:
         common_text = format_expression(common)
-        taken_out = f"{'−' if common == -1 else common_text}({format_expression(rest)})"
+        prefix = f"({common_text})" if "/" in common_text else "−" if common == -1 else common_text
+        taken_out = f"{prefix}({format_expression(rest)})"
         yield build_step("factorising.common_factor", None, common_text, expression=written)
         yield build_step(
             "factorising.take_out", f"{written} = {taken_out}", format_expression(rest), common=common_text
@@ -73,22 +74,19 @@ def _explain_brackets(polynomial: Expr, factors: list[Expr]) -> Iterator[Step]:
             )
         case [[first, last], [other_first, other_last]] if len(terms) == 3:
             brackets = f"({format_expression(first)} …)({format_expression(other_first)} …)"
-            middle, ending = format_expression(terms[1]), format_expression(terms[2])
             product = format_operation(Operator.MULTIPLY, build_node(last), build_node(other_last))
+            ending = format_expression(last * other_last)
             yield build_step(
                 "factorising.last_terms",
-                f"{product} = {format_expression(last * other_last)}",
+                f"{product} = {ending}",
                 ending,
                 expression=written,
                 brackets=brackets,
             )
+            cross_products = [first * other_last, other_first * last]
+            middle = format_expression(sympy.Add(*cross_products))
             yield build_step(
-                "factorising.cross_check",
-                f"{format_terms([first * other_last, other_first * last])} = {format_expression(first * other_last + other_first * last)}",
-                format_expression(factors[1]),
-                factor=format_expression(factors[0]),
-                middle=middle,
-                ending=ending,
+                "factorising.cross_products", f"{format_terms(cross_products)} = {middle}", middle
             )
         case _:
             factor = min(factors, key=sympy.total_degree)

@@ -50,8 +50,10 @@ def is_zero_product(relation: Relation) -> bool:
 
 
 def explain_zero_product(polynomial: Expr, unknown: Symbol) -> Iterator[Step]:
-    for factor in _list_factors(polynomial):
-        written, roots = format_expression(factor), list_real_roots(factor, unknown)
+    """Solve each factor in turn, from the smallest root up."""
+    roots_by_factor = {factor: list_real_roots(factor, unknown) for factor in _list_factors(polynomial)}
+    for factor, roots in sorted(roots_by_factor.items(), key=lambda item: list(map(float, item[1]))):
+        written = format_expression(factor)
         if sympy.degree(factor, unknown) == 1:
             root = format_expression(roots[0])
             yield build_step(

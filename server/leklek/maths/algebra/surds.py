@@ -72,7 +72,8 @@ def _explain_root(root: Root) -> Iterator[Step]:
         yield build_step(
             "surds.square_factor", f"{radicand} = {square} × {surd**2}", square, radicand=radicand
         )
-    yield build_step("surds.simplify_root", f"{written} = {result}", result, expression=written)
+    template_key = "surds.simplify_root" if outside.is_Integer else "surds.fraction_root"
+    yield build_step(template_key, f"{written} = {result}", result, expression=written)
 
 
 def _find_rationalising_factor(summand: Node) -> str | None:

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 
 from leklek.core.locale import LocalizedText
 from leklek.maths.notation.nodes import Operator
-from leklek.maths.notation.numbers import Number, NumberForm, build_decimal, count_decimal_places
+from leklek.maths.notation.numbers import Number, NumberForm, build_decimal
 from leklek.maths.steps import Step, build_step
 
 _COLUMN_NAMES = {
@@ -42,7 +42,7 @@ def get_column_name(exponent: int) -> LocalizedText:
 
 
 def build_layout(numbers: Sequence[Number]) -> ColumnLayout:
-    decimal_places = max(count_decimal_places(number.value) for number in numbers)
+    decimal_places = max(number.decimal_places for number in numbers)
     texts = [str(number.value * 10**decimal_places).zfill(decimal_places + 1) for number in numbers]
     return ColumnLayout([[int(digit) for digit in reversed(text)] for text in texts], decimal_places)
 

@@ -4,7 +4,13 @@ from collections.abc import Iterator
 from fractions import Fraction
 
 from leklek.maths.arithmetic.columns import get_column_name
-from leklek.maths.notation.numbers import Number, build_fraction, build_number, count_decimal_places
+from leklek.maths.notation.numbers import (
+    Number,
+    build_decimal,
+    build_fraction,
+    build_number,
+    count_decimal_places,
+)
 from leklek.maths.steps import Step, build_step
 
 
@@ -64,9 +70,10 @@ def explain_decimal_division(dividend: Number, divisor: Number) -> Iterator[Step
         yield build_step("decimals.count_shift", None, len(str(whole_divisor)) - 1, power=whole_divisor)
         yield build_step("decimals.shift_left", calculation, quotient)
     else:
-        yield from _explain_long_division(
-            scaled_dividend, whole_divisor, count_decimal_places(quotient.value)
-        )
+        if quotient.decimal_places > count_decimal_places(scaled_dividend):
+            padded = build_decimal(scaled_dividend, quotient.decimal_places)
+            yield build_step("decimals.pad_dividend", f"{build_number(scaled_dividend)} = {padded}", 0)
+        yield from _explain_long_division(scaled_dividend, whole_divisor, quotient.decimal_places)
         yield build_step("decimals.read_quotient", calculation, quotient)
 
 

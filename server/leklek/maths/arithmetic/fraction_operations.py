@@ -4,7 +4,7 @@ import math
 from collections.abc import Iterator, Sequence
 
 from leklek.maths.notation.nodes import ADDITIVE_OPERATORS, Operator
-from leklek.maths.notation.numbers import Number, NumberForm, build_fraction, build_mixed_number
+from leklek.maths.notation.numbers import Number, NumberForm, build_fraction, build_mixed_number, build_number
 from leklek.maths.steps import Step, build_step
 
 
@@ -113,14 +113,36 @@ def _explain_product(operator: Operator, left: Number, right: Number) -> Iterato
         yield build_step(
             "fractions.invert", f"{first} ÷ {divisor} = {first} × {second}", second, divisor=divisor
         )
+    yield from _explain_multiplication([first, second])
+
+
+def _explain_multiplication(fractions: list[Number]) -> Iterator[Step]:
+    """Cancel across the two `fractions` (先約簡), then multiply."""
+    for top_index, bottom_index in ((0, 1), (1, 0)):
+        top, bottom = fractions[top_index], fractions[bottom_index]
+        if (factor := math.gcd(top.numerator, bottom.denominator)) > 1:
+            before = " × ".join(map(str, fractions))
+            fractions[top_index] = build_fraction(top.numerator // factor, top.denominator)
+            fractions[bottom_index] = build_fraction(bottom.numerator, bottom.denominator // factor)
+            calculation = f"{before} = {' × '.join(map(str, fractions))}"
+            yield build_step(
+                "fractions.cancel",
+                calculation,
+                factor,
+                numerator=top.numerator,
+                denominator=bottom.denominator,
+            )
+    first, second = fractions
     numerators = f"{first.numerator} × {second.numerator}"
     product = build_fraction(first.numerator * second.numerator, first.denominator * second.denominator)
     yield build_step(
         "fractions.multiply_numerators",
         f"{numerators} = {product.numerator}",
-        product.numerator,
+        build_number(product.numerator),
         expression=numerators,
     )
+    if product.denominator == 1:
+        return
     yield build_step(
         "fractions.multiply_denominators",
         f"{first} × {second} = {product}",

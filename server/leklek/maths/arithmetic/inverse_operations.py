@@ -70,7 +70,7 @@ def explain_equivalent_fraction(fraction: Operation, known: Number) -> Iterator[
             source, other = known.numerator, known.denominator
         case _:
             return
-    if min(source, target) <= 0:
+    if source <= 0 or target <= 0:
         return
     operator, factor = (
         (Operator.MULTIPLY, target / source) if target >= source else (Operator.DIVIDE, source / target)

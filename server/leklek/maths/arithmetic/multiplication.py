@@ -13,7 +13,8 @@ from leklek.maths.steps import Step, build_step
 
 
 def explain_multiplication(left: Number, right: Number) -> Iterator[Step]:
-    calculation = f"{left} × {right} = {(product := build_number(left.value * right.value))}"
+    product = build_number(left.value * right.value)
+    calculation = f"{left} × {right} = {product}"
     smaller, larger = sorted((left.numerator, right.numerator))
     if product.value == 0:
         yield build_step("multiplication.zero", calculation, product)
@@ -22,7 +23,9 @@ def explain_multiplication(left: Number, right: Number) -> Iterator[Step]:
     elif left.value.denominator > 1 or right.value.denominator > 1:
         yield from _explain_decimals(left, right)
     elif larger < 10:
-        yield from _explain_table_fact(larger, smaller)
+        # Doubling and counting in fives are easier with the factors swapped.
+        size, count = (right, left) if left.value == 2 or right.value == 5 else (left, right)
+        yield from _explain_table_fact(size.numerator, count.numerator)
     elif _strip_zeros(smaller) == 1 or _strip_zeros(larger) == 1:
         yield from _explain_power_of_ten(left.numerator, right.numerator)
     elif _strip_zeros(smaller) < 10 and (smaller >= 10 or _strip_zeros(larger) < 10):

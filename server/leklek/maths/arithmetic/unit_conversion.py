@@ -4,7 +4,7 @@ from collections.abc import Iterator, Sequence
 
 from leklek.maths.notation.numbers import Number, build_number
 from leklek.maths.steps import Step, build_step
-from leklek.maths.units import Amount, Unit, convert_amounts
+from leklek.maths.units import Amount, Unit, convert_amounts, format_amounts
 
 
 def explain_unit_conversion(amounts: Sequence[Amount], unit: Unit) -> Iterator[Step]:
@@ -48,6 +48,7 @@ def explain_unit_split(total: Number, larger: Amount, smaller: Amount) -> Iterat
         expression=expression,
         unit=smaller.unit.name,
     )
+    yield build_step("measures.write_both", None, format_amounts([larger, smaller]))
 
 
 def _build_rate_step(larger: Unit, smaller: Unit) -> Step:

@@ -42,7 +42,7 @@ def generate_simple_equation(grade: Grade, random: Random) -> str:
 
 
 def generate_like_terms(grade: Grade, random: Random) -> str:
-    letter, other = random.choice(["ab", "mn", "xy"])
+    letter, other = random.choice([("a", "b"), ("p", "q"), ("x", "y")])
     smaller, larger = sorted(random.sample(range(2, 10), 2))
     if grade < Grade.S1:
         return f"Simplify {larger}{letter} {random.choice('+−')} {smaller}{letter}"
@@ -54,14 +54,15 @@ def generate_like_terms(grade: Grade, random: Random) -> str:
 def generate_linear_relation(grade: Grade, random: Random, signs: str) -> str:
     root, constant = _choose_signed(random), _choose_signed(random)
     first, second = random.sample(range(2, 9), 2)
-    sign = random.choice(signs)
-    relations = [
-        f"{_format_linear(first, constant)} {sign} {_format_linear(0, first * root + constant)}",
-        f"{_format_linear(first, constant)} {sign} {_format_linear(second, (first - second) * root + constant)}",
-        f"{first}({_format_linear(1, constant)}) {sign} {_format_linear(second, first * (root + constant) - second * root)}",
-        f"({_format_linear(first, (second - first) * root + second * constant)})/{second} {sign} {_format_linear(1, constant)}",
+    bracket, gap = _format_linear(1, constant), (first - second) * root
+    sides = [
+        (_format_linear(first, constant), _format_linear(0, first * root + constant)),
+        (_format_linear(first, constant), _format_linear(second, gap + constant)),
+        (f"{first}({bracket})", _format_linear(second, gap + first * constant)),
+        (f"({_format_linear(first, second * constant - gap)})/{second}", bracket),
     ]
-    return f"Solve {random.choice(relations[:3] if grade <= Grade.S1 else relations[1:])}"
+    left, right = random.choice(sides[:3] if grade <= Grade.S1 else sides[1:])
+    return f"Solve {left} {random.choice(signs)} {right}"
 
 
 def generate_simultaneous_equations(grade: Grade, random: Random) -> str:

@@ -5,7 +5,7 @@ from random import Random
 from leklek.core.school import Grade
 from leklek.maths.questions.counting import MAX_COUNTED_NUMBER, format_counting_question
 
-# The largest number that a grade counts or compares. K1 goes to 10 so that a worksheet has 10 distinct counts.
+# The largest number that a grade counts or compares. A worksheet needs at least 10 distinct counts.
 _LARGEST_NUMBERS = {Grade.K1: 10, Grade.K2: 12, Grade.K3: 20, Grade.P1: 99, Grade.P2: 999}
 _LARGEST_NUMBER_FROM_P3 = 9999
 

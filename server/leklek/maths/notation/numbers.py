@@ -40,6 +40,11 @@ class Number:
         return int(self.value * self.denominator)
 
     @property
+    def decimal_places(self) -> int:
+        """As written, so 2 for 2.50."""
+        return len(self.text.removesuffix("%").partition(".")[2])
+
+    @property
     def is_fractional(self) -> bool:
         return self.form in (NumberForm.FRACTION, NumberForm.MIXED)
 

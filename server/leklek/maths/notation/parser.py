@@ -106,5 +106,5 @@ def parse_literal(text: str) -> Number | None:
 
 def _contains_word(text: str) -> bool:
     """Tell a word from a product of three or more variables, which is written in alphabetical order."""
-    letter_runs = re.findall("[a-z]{3,}", text.replace("log", " "))
+    letter_runs = re.findall("[a-z]{3,}", text.replace(" ", "").replace("log", " "))
     return any(list(letters) != sorted(set(letters)) for letters in letter_runs)

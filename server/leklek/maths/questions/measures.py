@@ -139,13 +139,18 @@ def parse_measure_question(text: str) -> Question | None:
     if len(blank_units) > 2 or (len(blank_units) == 2 and blank_units[0].size <= blank_units[1].size):
         return None
     unit = min(blank_units or units, key=lambda unit: unit.size)
-    plain = _QUANTITY.sub(
-        lambda match: f"({build_number(convert_amounts(_parse_amounts(match[0]), unit))})", left_side
+    expression = parse_expression(
+        _QUANTITY.sub(lambda match: f"({_convert_quantity(match[0], unit)})", left_side)
     )
-    expression = parse_expression(plain)
     return (
         MeasureQuestion(left_side, blank_units, unit, expression) if evaluate_node(expression) >= 0 else None
     )
+
+
+def _convert_quantity(text: str, unit: Unit) -> Number:
+    """Return the quantity as a number of `unit`, spelt as written if it is in that unit already."""
+    first, *others = amounts = _parse_amounts(text)
+    return first.number if first.unit is unit and not others else build_number(convert_amounts(amounts, unit))
 
 
 def _keeps_dimension(left_side: str) -> bool:

@@ -1,7 +1,7 @@
 """A blank inside a number sentence: `_ + 7 = 15`, `2/3 = _/12`, `_ ÷ 4 = 7…1`. Solved without algebra."""
 
 import re
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from leklek.core.school import Grade
 from leklek.maths.answers import check_number, read_number
@@ -23,7 +23,7 @@ from leklek.maths.notation.numbers import Number, NumberForm
 from leklek.maths.notation.parser import parse_expression
 from leklek.maths.notation.printer import format_node
 from leklek.maths.questions.base import Question
-from leklek.maths.steps import Step, Working
+from leklek.maths.steps import Step, Working, build_step
 from leklek.maths.types import AnswerCheck, MistakeCause
 
 _WITH_REMAINDER = re.compile(
@@ -79,7 +79,12 @@ def _parse_division(match: re.Match[str]) -> Question | None:
     filled_remainder, filled_divisor = (
         int(part.replace("_", question.answer.text)) for part in (remainder, divisor)
     )
-    return question if filled_remainder < filled_divisor else None
+    if filled_remainder >= filled_divisor:
+        return None
+    rewriting = build_step(
+        "blanks.check_division", f"{divisor} × {quotient} + {remainder} = {dividend}", Operator.ADD
+    )
+    return replace(question, steps=[rewriting, *question.steps])
 
 
 def _solve_sentence(text: str, blank_side: Node, known_side: Node) -> MissingNumber | None:

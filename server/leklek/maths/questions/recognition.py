@@ -4,6 +4,7 @@ import re
 from collections.abc import Callable
 from contextlib import suppress
 
+from leklek.core.school import Grade
 from leklek.maths.answers import normalize_input
 from leklek.maths.limits import NotComputableError
 from leklek.maths.notation.nodes import Root, Variable, contains_node
@@ -21,6 +22,13 @@ from leklek.maths.questions.measures import parse_measure_question
 from leklek.maths.questions.missing_number import parse_missing_number
 from leklek.maths.questions.missing_operator import parse_missing_operator
 from leklek.maths.questions.sequences import parse_missing_terms, parse_sequence_formula
+from leklek.maths.units import UNIT_PATTERN
+
+# Letters for numbers are introduced in P5 (unit 5A1).
+FIRST_GRADE_WITH_ALGEBRA = Grade.P5
+
+_MEASURE = re.compile(rf"[0-9_](?: (?:{UNIT_PATTERN})|[ckm]m|kg|ml)(?![a-z])")
+_DIGIT_LOOKALIKE = re.compile("[ilo]")
 
 # A parser that does not recognise the text returns None or raises NotComputableError.
 _NUMERIC_PARSERS: list[Callable[[str], Question | None]] = [
@@ -38,7 +46,7 @@ _NUMERIC_PARSERS: list[Callable[[str], Question | None]] = [
 ]
 
 
-def parse_question(question_text: str) -> Question:
+def parse_question(question_text: str, grade: Grade) -> Question:
     """Return the question that `question_text` asks; raise NotComputableError if it is of no known kind."""
     text = split_instruction(normalize_input(question_text))
     if text.instruction is not Instruction.FACTORISE:
@@ -46,6 +54,10 @@ def parse_question(question_text: str) -> Question:
             with suppress(NotComputableError):
                 if question := parse_kind(text.body):
                     return question
+    if _MEASURE.search(text.body):
+        raise NotComputableError("letters are units of measure, not variables")
+    if text.instruction is None and (grade < FIRST_GRADE_WITH_ALGEBRA or _DIGIT_LOOKALIKE.search(text.body)):
+        raise NotComputableError("letters are more likely misread digits than variables")
     return _parse_algebra(text)
 
 

@@ -88,6 +88,8 @@ class MissingTerms(Question):
                 )
             )
         answer = ", ".join(self.rule.compute_term(index).text for index in indexes)
+        if len(indexes) > 1:
+            steps.append(build_step("sequences.list_terms", None, answer))
         is_counting = self.rule.operator is Operator.ADD and abs(self.rule.change.value) == 1
         question = ", ".join(term.text if term else "_" for term in self.terms)
         return Working(

@@ -97,3 +97,13 @@ fill:
     explanation: 這就是要填的數，可以把它放回算式驗算。
     question: '[{expression}|結果]是多少？'
     hint: 把你的答案放回算式，等號兩邊應該相等。
+
+check_division:
+  en:
+    explanation: 'Turn the division round: divisor × quotient + remainder = dividend.'
+    question: To check a division, you multiply the divisor by the quotient. Which operation then brings in the remainder?
+    hint: The remainder is part of the whole amount too.
+  zh-Hant:
+    explanation: 把除式倒過來想：除數 × 商 + 餘數 = 被除數。
+    question: 驗算除法時，先用除數乘以商，之後要用哪種運算處理餘數？
+    hint: 餘數也是總數的一部分。

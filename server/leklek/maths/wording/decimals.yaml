@@ -97,3 +97,13 @@ read_quotient:
     explanation: 商的小數點要和被除數的小數點對齊。
     question: 把商的小數點和被除數的對齊，商是多少？
     hint: 看清楚每個數字所在的數位，空位要補零。
+
+pad_dividend:
+  en:
+    explanation: The division will not come out exactly yet, so add zeros after the decimal point.
+    question: You will need more digits to finish dividing. Which digit can you add after the decimal point without changing the value?
+    hint: Think of a price, written with and without its cents.
+  zh-Hant:
+    explanation: 被除數的位數不夠除盡，可以在小數點後補0。
+    question: 要除盡便需要更多數位。在小數末尾補上哪個數字，數值不會改變？
+    hint: 想想價錢牌上，小數點後常常補上甚麼數字。

@@ -30,13 +30,13 @@ swap_sides:
 
 clear_fractions:
   en:
-    explanation: Multiply every term on both sides by {answer} to clear the fractions.
-    question: What is the simplest thing to multiply both sides by, to undo the dividing?
-    hint: It must be a multiple of every denominator.
+    explanation: Multiply every term on both sides by {multiplier}.
+    question: Multiply every term[ by {multiplier}| by that]. What does the right-hand side become?
+    hint: Terms without a denominator are multiplied too.
   zh-Hant:
-    explanation: 把兩方的每一項都乘以{answer}，消去分母。
-    question: 左右同時乘以甚麼，最容易消去分母？
-    hint: 它必須是每個分母的倍數。
+    explanation: 把兩方的每一項都乘以{multiplier}。
+    question: 把每項都乘以[{multiplier}|它]，右方會變成甚麼？
+    hint: 沒有分母的項也要乘。
 
 choose_add:
   en:
@@ -118,12 +118,32 @@ divide_reversing:
     question: 左右同時除以[{operand}|係數]，[{expression}|{side}方]是多少？
     hint: 先決定正負號。如果除不盡，可以寫成分數。
 
-inequality_sign:
+choose_multiplier:
   en:
-    explanation: Check the direction of the sign by testing a value in the original inequality.
-    question: With {unknown} alone on the left, which inequality sign follows it?
-    hint: The sign turns round when you swap sides or divide by a negative number.
+    explanation: Multiplying by {answer} will undo the dividing.
+    question: What is the simplest thing to multiply both sides by, to undo the dividing?
+    hint: It must be a multiple of every denominator.
   zh-Hant:
-    explanation: 代入一個數值到原來的不等式，檢查不等號的方向。
-    question: 當左方只剩下{unknown}時，應該用哪個不等號？
-    hint: 左右對調或除以負數時，不等號要改變方向。
+    explanation: 乘以{answer}便可以消去分母。
+    question: 左右同時乘以甚麼，最容易消去分母？
+    hint: 它必須是每個分母的倍數。
+
+read_root:
+  en:
+    explanation: '{unknown} now stands alone. Put its value into the original equation to check.'
+    question: '{unknown} now stands alone. What is its value?'
+    hint: Read the other side of the equation.
+  zh-Hant:
+    explanation: 現在只剩下{unknown}，可以把它的值代入原方程驗算。
+    question: 現在只剩下{unknown}了。它的值是多少？
+    hint: 看看方程的另一邊。
+
+write_inequality:
+  en:
+    explanation: Write the solution. Test a value in the original inequality to check the direction of the sign.
+    question: What is the solution? Write {unknown}, then the sign, then the number.
+    hint: The sign turns round only when you swap sides or divide by a negative number.
+  zh-Hant:
+    explanation: 寫出不等式的解，並代入數值檢查不等號的方向。
+    question: 不等式的解是甚麼？請順序寫出{unknown}、不等號和數值。
+    hint: 只有左右對調或除以負數時，不等號才要改變方向。

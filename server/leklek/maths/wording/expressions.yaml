@@ -152,11 +152,11 @@ write_result:
   en:
     explanation: Put the parts together in simplest form.
     question: Put your results together. What is the whole expression in simplest form?
-    hint: Keep each part’s sign, and write every index as a positive number.
+    hint: Go back through your steps. Write down every part that is left, with its sign.
   zh-Hant:
     explanation: 把各部分合起來，寫成最簡形式。
     question: 把各部分合起來，整個算式的最簡形式是甚麼？
-    hint: 保留各部分的符號，並以正指數表示。
+    hint: 回顧剛才的步驟，把餘下的各部分連同符號寫出來。
 
 tidy:
   en:

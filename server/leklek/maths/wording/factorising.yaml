@@ -58,16 +58,6 @@ last_terms:
     question: 用十字相乘法分解[{expression}|算式]。括號的末項相乘後要等於甚麼？
     hint: 看看算式的末項，連同它的符號。
 
-cross_check:
-  en:
-    explanation: Try pairs until the cross products add up to the middle term, {middle}.
-    question: The cross products must add up to [{middle}|the middle term]. Try [{factor}|a likely factor] as the first bracket. What is the other bracket?
-    hint: The first terms multiply to the first term, and the last terms multiply to [{ending}|the last term].
-  zh-Hant:
-    explanation: 逐對嘗試，直至交叉相乘的和等於中間項{middle}。
-    question: 交叉相乘的和要等於[{middle}|中間項]。試以[{factor}|可能的因式]作前面的括號，後面的括號是甚麼？
-    hint: 首項相乘要等於算式的首項，末項相乘要等於[{ending}|算式的末項]。
-
 divide_by_factor:
   en:
     explanation: Grouping the terms, or an identity, shows that {factor} is a factor. Find the other factor.
@@ -82,8 +72,18 @@ write_product:
   en:
     explanation: Write the factors as a product. Expand it to check.
     question: What is [{expression}|the expression] as a product of all its factors?
-    hint: Write the factors side by side, with any common factor in front.
+    hint: Put any common factor in front. Try a pair of brackets, and expand them to check.
   zh-Hant:
     explanation: 把各因式寫成乘積，可以展開來驗算。
     question: 把[{expression}|算式]寫成所有因式的乘積，是甚麼？
-    hint: 把各因式並排寫出，公因式放在最前。
+    hint: 公因式放在最前。先試寫括號，再展開來驗算。
+
+cross_products:
+  en:
+    explanation: Try pairs until the cross products add up to the middle term, {answer}.
+    question: When you multiply across the cross, what must the products add up to?
+    hint: Look at the middle term of the expression, with its sign.
+  zh-Hant:
+    explanation: 逐對嘗試，直至交叉相乘的和等於中間項{answer}。
+    question: 交叉相乘後，乘積的和要等於甚麼？
+    hint: 看看算式的中間項，連同它的符號。

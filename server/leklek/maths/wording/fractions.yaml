@@ -167,3 +167,13 @@ scale_other_part:
     explanation: 分子和分母要同樣處理，分數的值才不變。
     question: 分子和分母要同樣處理。[{expression}|結果]是多少？
     hint: 分子和分母必須乘以或除以相同的數。
+
+cancel:
+  en:
+    explanation: 'Cancel before you multiply: divide the {numerator} on top and the {denominator} below by {answer}.'
+    question: Cancel before you multiply. What is the biggest number that divides both [{numerator} and {denominator}|a numerator and the other denominator]?
+    hint: List the factors of the smaller number, and try each on the larger.
+  zh-Hant:
+    explanation: 先約簡，後相乘：把分子{numerator}和分母{denominator}同時除以{answer}。
+    question: 先約簡，後相乘。[{numerator}和{denominator}|斜對着的分子和分母]最大可以同時被哪個數整除？
+    hint: 列出較小那個數的因數，再逐個試試能否整除較大的數。

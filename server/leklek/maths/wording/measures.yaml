@@ -57,3 +57,13 @@ rest:
     explanation: 剩下的仍然用{unit}作單位。
     question: 還剩下多少{unit}？
     hint: 減去已經化聚的部分[：{expression}|]。
+
+write_both:
+  en:
+    explanation: 'Write both parts: {answer}.'
+    question: What is the whole amount, written with both units?
+    hint: Write the larger unit first, then what is left over.
+  zh-Hant:
+    explanation: 把兩部分合起來：{answer}。
+    question: 用大小單位合起來，應怎樣寫？
+    hint: 先寫較大的單位，再寫剩下的部分。

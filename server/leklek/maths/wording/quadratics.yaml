@@ -11,12 +11,12 @@ rearrange:
 zero_factor:
   en:
     explanation: A product is 0 when one of its factors is 0, so solve {factor} = 0.
-    question: A product vanishes when any factor does. Which value of {unknown} makes [{factor}|the next factor] vanish?
-    hint: Treat the factor as a small linear equation.
+    question: Each factor gives a root. [Which root comes from {factor}|What is the smallest root that you have not found yet]?
+    hint: Look for the value of {unknown} that makes the factor disappear.
   zh-Hant:
     explanation: 只要其中一個因式是0，乘積便是0，所以解{factor} = 0。
-    question: '{unknown}是多少時，[{factor}|這個因式]的值會令方程成立？'
-    hint: 把這個因式當作簡單的方程來解。
+    question: 每個因式都對應方程的根。[由{factor}可以得到哪個根|還未找到的根之中，最小的是甚麼]？
+    hint: 想想{unknown}是多少時，這個因式會剛好抵消。
 
 discriminant:
   en:

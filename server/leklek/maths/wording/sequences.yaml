@@ -87,3 +87,13 @@ geometric_sum:
     explanation: 這是等比數列，用求和公式S(n) = a(r^n − 1) ÷ (r − 1)。
     question: 運用等比數列的求和公式，[{expression}|S({position})]是多少？
     hint: 先計算乘方，再計算各個括號。
+
+list_terms:
+  en:
+    explanation: 'Fill the blanks in order: {answer}.'
+    question: What are all the missing numbers, from left to right?
+    hint: Write the numbers that you found, with commas in between.
+  zh-Hant:
+    explanation: 按順序填上：{answer}。
+    question: 由左至右，要填的數分別是甚麼？
+    hint: 寫出剛才找到的數，中間用逗號分開。

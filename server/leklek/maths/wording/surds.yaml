@@ -47,3 +47,13 @@ multiply:
     explanation: 根號外的數相乘，根號內的數相乘，然後化簡。
     question: '{expression}化簡後是甚麼？'
     hint: 根號內外分別相乘，再找找有沒有平方因數。
+
+fraction_root:
+  en:
+    explanation: Take the roots of the top and the bottom, and leave no surd in the denominator.
+    question: What is {expression} with no surd in its denominator?
+    hint: Multiply top and bottom by the same number to make the denominator a square.
+  zh-Hant:
+    explanation: 把分子和分母分別開方，並使分母不含根號。
+    question: 把{expression}化簡，使分母不含根號，結果是甚麼？
+    hint: 把分子和分母乘以相同的數，使分母成為平方數。
