@@ -11,7 +11,7 @@ QUANTITY_PATTERN = re.compile(
     r"""
     (?<![√^\d])                                     # not a radicand or an exponent
     (?P<number>
-        [-−]?
+        (?: (?<![A-Za-z]) [-−] )?                   # a minus sign, not a hyphen
         (?: (?:\d+[ ])? \d+/\d+                     # a fraction or a mixed number
           | \d+ (?:[, ]\d{3}(?!\d))* (?:\.\d+)? %?  # thousands may be grouped
         )
@@ -22,12 +22,13 @@ QUANTITY_PATTERN = re.compile(
 )
 PROSE_PATTERN = re.compile(
     r"""
-      [(（] [^\W\d]+ [)）]                                          # a unit in brackets
-    | (?<![A-Za-z]) (?!(?:sin|cos|tan|log|ln|of)(?![a-z])) [A-Za-z]{2,}  # a word that is not an operator
-    | [\u4e00-\u9fff]+
-    | [.,:] (?!\d)
-    | [;?!，。；：？！≈]
-    | \n (?![ ]*=)                                                  # a line starting with = continues
+      [(（] [^\W\d]+ [)）]                      # a unit in brackets
+    | (?<![A-Za-z])
+      (?! (?:sin|cos|tan|log|ln|of) (?![a-z]) )
+      [A-Za-z]{2,}                              # a word that is not an operator
+    | [\u4e00-\u9fff]+                          # Chinese words
+    | [.,:] (?!\d) | [;?!，。；：？！≈]          # punctuation outside a number
+    | \n (?![ ]*=)                              # a line break, unless "=" continues the line
     """,
     re.VERBOSE,
 )

@@ -1,6 +1,6 @@
 """Combine the model's ratings of an answer with what code can decide exactly."""
 
-from statistics import mean
+from fractions import Fraction
 
 from leklek import maths
 from leklek.marking.model.answer_key import AnswerKey
@@ -31,12 +31,12 @@ def assess_answer(question: Question, judgement: Judgement, key: AnswerKey) -> A
         and is_correct is True
         and has_operation_with_value(question.working, key.exact_value)
     )
+    # A slip that led to a wrong answer has already cost the answer mark.
+    has_false_working = all(is_each_part_correct) and find_false_equation(question.working) is not None
     return Assessment(
-        answer_ratio=mean(is_each_part_correct),
+        answer_ratio=Fraction(sum(is_each_part_correct), len(is_each_part_correct)),
         is_method_correct=judgement.is_method_correct or has_exact_method,
-        is_presentation_correct=judgement.is_presentation_correct
-        # A slip that led to a wrong answer has already cost the answer mark.
-        and not (all(is_each_part_correct) and find_false_equation(question.working)),
+        is_presentation_correct=judgement.is_presentation_correct and not has_false_working,
     )
 
 
@@ -62,7 +62,9 @@ def _compare_with_exact_value(student_answer: str, key: AnswerKey) -> bool | Non
     if actual.unit not in ("", expected.unit) or is_rounding_of(actual.number_text, key.exact_value):
         return None
     if actual.value != key.exact_value:
-        return False
+        # Before a printed % sign, the answer 25 means 25%.
+        may_be_percentage = expected.number_text.endswith("%") and actual.value == 100 * key.exact_value
+        return None if may_be_percentage else False
     # Whether 2/4 or 0.5 will do for 1/2 depends on the question's wording.
     has_same_form = maths.normalize_text(actual.number_text) == maths.normalize_text(expected.number_text)
     return True if has_same_form else None

@@ -35,7 +35,9 @@ def mark_without_model(question: Question, options: MarkingOptions) -> MarkedIte
     """Return None if `question` needs the model's judgement."""
     if question.kind is QuestionKind.OPEN_ENDED:
         return create_unmarked_item(question, NotMarkedReason.OPEN_ENDED)
-    if options.subject is not Subject.MATHS or question.kind in NON_COMPUTABLE_KINDS:
+    # The subject defaults to the child's last one, so a calculation can arrive under any subject.
+    is_maths = options.subject is Subject.MATHS or question.kind is QuestionKind.CALCULATION
+    if not is_maths or question.kind in NON_COMPUTABLE_KINDS:
         return None
     item = mark_calculation(
         question.text,

@@ -2,6 +2,7 @@
 
 import math
 from dataclasses import dataclass
+from fractions import Fraction
 
 from leklek.marking.model.types import Question, QuestionKind
 
@@ -15,7 +16,7 @@ WORKED_PROBLEM_COMPONENT_COUNT = 3
 @dataclass(frozen=True)
 class Assessment:
     # The share (0 to 1) of the answer's parts that are right.
-    answer_ratio: float
+    answer_ratio: Fraction
     is_method_correct: bool
     is_presentation_correct: bool
 
@@ -29,8 +30,8 @@ def choose_marks_available(kind: QuestionKind, printed_marks: float | None) -> f
 def calculate_marks(question: Question, assessment: Assessment) -> float:
     component_marks = _round_down(question.marks_available / WORKED_PROBLEM_COMPONENT_COUNT)
     if question.kind is not QuestionKind.WORKED_PROBLEM or component_marks == 0:
-        return _round_down(question.marks_available * assessment.answer_ratio)
-    answer_marks = _round_down(component_marks * assessment.answer_ratio)
+        return _round_down(Fraction(question.marks_available) * assessment.answer_ratio)
+    answer_marks = _round_down(Fraction(component_marks) * assessment.answer_ratio)
     if not question.working_lines:
         return answer_marks
     # In Hong Kong schools a wrong expression also loses the answer and presentation marks.
@@ -40,5 +41,5 @@ def calculate_marks(question: Question, assessment: Assessment) -> float:
     return method_marks + answer_marks + (component_marks if assessment.is_presentation_correct else 0)
 
 
-def _round_down(marks: float) -> float:
+def _round_down(marks: float | Fraction) -> float:
     return math.floor(marks / MARK_INCREMENT) * MARK_INCREMENT

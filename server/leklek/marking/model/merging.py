@@ -5,7 +5,7 @@ from dataclasses import replace
 
 from leklek import maths
 from leklek.core.answer_text import normalize_answer_text
-from leklek.marking.model.boxes import are_overlapping, contains_centre, measure_distance_to_centre
+from leklek.marking.model.boxes import are_overlapping, measure_distance_to_centre
 from leklek.marking.model.text import normalize_characters
 from leklek.marking.model.types import Question, ScanPage
 from leklek.marking.types import MarkedItem, MarkingOptions, NotMarkedReason
@@ -22,9 +22,7 @@ def select_questions(
         index = next((i for i, other in enumerate(selected) if _is_same_question(question, other)), None)
         if index is None:
             selected.append(question)
-        elif normalize_characters(question.student_answer) != normalize_characters(
-            selected[index].student_answer
-        ):
+        elif not _have_same_answer(question, selected[index]):
             selected[index] = replace(selected[index], is_reading_doubtful=True)
     return selected
 
@@ -39,7 +37,7 @@ def merge_items(
         if item.not_marked_reason is NotMarkedReason.NO_MODEL
         else item
         for item in page.items
-        if not any(_is_replaced_by(item, question) for question in questions)
+        if not any(_is_replaced_by(item, question, page) for question in questions)
     ]
     return sorted([*kept_items, *model_items], key=lambda item: _find_position(item, page))
 
@@ -59,11 +57,13 @@ def _is_same_question(first: Question, second: Question) -> bool:
     return bool(first.number_label) or normalize_answer_text(first.text) == normalize_answer_text(second.text)
 
 
-def _is_replaced_by(item: MarkedItem, question: Question) -> bool:
-    if item.not_marked_reason is NotMarkedReason.NO_MODEL:
-        return are_overlapping(question.bbox, item.bbox)
-    # A calculation inside a question is its working, an option or an example, and earns no tick alone.
-    return contains_centre(question.bbox, item.bbox)
+def _have_same_answer(first: Question, second: Question) -> bool:
+    return normalize_characters(first.student_answer) == normalize_characters(second.student_answer)
+
+
+def _is_replaced_by(item: MarkedItem, question: Question, page: ScanPage) -> bool:
+    """A calculation on a question's lines is its working, an option or an example, and earns no tick."""
+    return any(are_overlapping(page.lines[index].bbox, item.bbox) for index in question.line_indexes)
 
 
 def _find_position(item: MarkedItem, page: ScanPage) -> float:

@@ -56,6 +56,7 @@ def test_true_or_uncheckable_equation_is_not_reported(text):
         ("24 cm^2", 24, "cm"),
         ("25%", Fraction(1, 4), ""),
         ("x = −3", -3, ""),
+        ("Ans-83", 83, ""),
     ],
 )
 def test_single_quantity_is_parsed(text, value, unit):

@@ -3,7 +3,7 @@ import pytest
 from leklek.marking.types import Verdict, VerdictSource
 from leklek.maths.types import MistakeCause
 from tests.fixtures.model_replies import create_judgement, create_step, create_transcribed_question
-from tests.fixtures.scan_pages import MATHS
+from tests.fixtures.scan_pages import ENGLISH, MATHS
 
 
 def create_problem(working_lines, student_answer, **overrides):
@@ -97,6 +97,7 @@ def test_false_arithmetic_that_code_cannot_redo_is_not_marked(mark_question):
         ("29 ÷ 4", "8 boxes", "8 boxes"),
         ("150 + 250", "400 cm", "4 m"),
         ("5 − 2.5", "$2.50", "2元5角"),
+        ("15 ÷ 60 × 100%", "25%", "25"),
         ("10 ÷ 3", "3 1/3", "3.33"),
         ("36 + 47", "83個", "八十三個"),
     ],
@@ -128,6 +129,14 @@ def test_model_never_judges_a_calculation_that_code_can_solve(mark_question, kin
     item = mark_question(transcribed, create_solution(), MATHS)
 
     assert (item.verdict, item.verdict_source) == (Verdict.INCORRECT, VerdictSource.MATHS)
+
+
+def test_calculation_is_marked_by_code_under_another_subject(mark_question):
+    transcribed = create_transcribed_question(
+        kind="calculation", question_text="36 + 47 = _", student_answer="73"
+    )
+
+    assert mark_question(transcribed, create_solution(), ENGLISH).verdict_source is VerdictSource.MATHS
 
 
 def test_doubtful_reading_of_a_calculation_is_unsure(mark_question):

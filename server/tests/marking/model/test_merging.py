@@ -112,5 +112,15 @@ def test_calculation_under_a_word_problem_earns_no_tick_alone(merge_page):
     assert [item.verdict_source for item in items] == [VerdictSource.MODEL]
 
 
+def test_calculation_between_the_cited_lines_is_kept(merge_page):
+    calculation = create_calculation_item(1)
+
+    items = merge_page(
+        [calculation, create_listed_item(2)], [create_transcribed_question(line_indexes=[0, 2])]
+    )
+
+    assert calculation in items
+
+
 def test_printed_example_is_not_listed(merge_page):
     assert merge_page([create_listed_item(0)], [create_transcribed_question(kind="not_a_question")]) == []
