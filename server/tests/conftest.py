@@ -46,10 +46,16 @@ def task_queue():
     return RecordingTaskQueue()
 
 
-@pytest.fixture
-def fake_model():
+@pytest.fixture(scope="session")
+def running_fake_model():
     with serve_fake_model() as fake_model:
         yield fake_model
+
+
+@pytest.fixture
+def fake_model(running_fake_model):
+    running_fake_model.reset_state()
+    return running_fake_model
 
 
 @pytest.fixture
