@@ -8,7 +8,7 @@ from leklek.accounts.service import lock_account
 from leklek.context import AppContext
 from leklek.core.clock import get_utc_now
 from leklek.core.media import MediaStore
-from leklek.marking.types import PageResult, Verdict
+from leklek.marking.types import PageResult
 from leklek.quotas.service import add_usage
 from leklek.quotas.tiers import Quota
 from leklek.scans.images import Jpeg
@@ -39,11 +39,9 @@ def complete_scan(context: AppContext, lease: Lease, account_id: UUID, pages: Se
             scan.status = ScanStatus.MARKED
             scan.marked_at = get_utc_now()
             add_items(session, scan, [page.result for page in pages])
-            scan.is_counted = any(item.verdict is not Verdict.NOT_MARKED for item in scan.items)
+            add_usage(session, account_id, Quota.SCANS, scan.accepted_at)
         else:
             scan.status = ScanStatus.UNREADABLE
-        if scan.is_counted:
-            add_usage(session, account_id, Quota.SCANS, scan.accepted_at)
     for replaced_key in uploaded_keys.difference(scan.page_image_keys):
         context.media.get_path(replaced_key).unlink(missing_ok=True)
 

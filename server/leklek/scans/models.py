@@ -69,7 +69,6 @@ class Scan(Base):
     marked_at: Mapped[datetime | None]
     # When the upload or the latest retry took a quota slot; the scan counts in that month.
     accepted_at: Mapped[datetime] = mapped_column(default=get_utc_now)
-    is_counted: Mapped[bool] = mapped_column(default=False)
     # The state of a `processing` scan in the queue, which leases.py describes.
     attempt_count: Mapped[int] = mapped_column(default=0)
     lease_id: Mapped[UUID | None]

@@ -91,7 +91,6 @@ def create_scan_summaries(session: Session, scans: Sequence[Scan]) -> list[ScanS
             score_available=scan.score_available,
             created_at=scan.created_at,
             marked_at=scan.marked_at,
-            is_counted=scan.is_counted,
             pages=create_page_responses(scan),
             verdict_counts=VerdictCounts.model_validate(verdict_counts[scan.id]),
             open_mistake_count=open_mistake_counts[scan.id],

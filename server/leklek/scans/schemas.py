@@ -99,7 +99,6 @@ class ScanSummary(ApiModel):
     score_available: float
     created_at: datetime
     marked_at: datetime | None
-    is_counted: bool
     pages: list[PageResponse]
     verdict_counts: VerdictCounts
     open_mistake_count: int

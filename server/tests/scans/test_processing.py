@@ -91,15 +91,14 @@ def test_scan_with_one_readable_page_is_marked(mark_scan):
         pytest.param(create_page_result(Verdict.INCORRECT, Verdict.NOT_MARKED), 1, id="one marked"),
         pytest.param(create_page_result(Verdict.UNANSWERED), 1, id="unanswered"),
         pytest.param(create_page_result(Verdict.UNSURE), 1, id="unsure"),
-        pytest.param(create_page_result(Verdict.NOT_MARKED), 0, id="none marked"),
-        pytest.param(create_page_result(), 0, id="no question"),
+        pytest.param(create_page_result(Verdict.NOT_MARKED), 1, id="none marked"),
+        pytest.param(create_page_result(), 1, id="no question"),
         pytest.param(UNREADABLE_PAGE, 0, id="unreadable"),
     ],
 )
-def test_scan_counts_only_if_a_question_was_checked(client, mark_scan, result, expected_used_count):
-    scan = mark_scan(result)
+def test_scan_counts_once_it_is_marked(client, mark_scan, result, expected_used_count):
+    mark_scan(result)
 
-    assert scan["isCounted"] is bool(expected_used_count)
     assert fetch_scan_usage(client)["used"] == expected_used_count
 
 

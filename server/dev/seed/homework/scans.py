@@ -12,7 +12,7 @@ from dev.seed.homework.types import DemoPage
 from leklek.children.models import Child
 from leklek.context import AppContext
 from leklek.core.school import Subject
-from leklek.marking.types import MarkingOptions, PageResult, Verdict
+from leklek.marking.types import MarkingOptions, PageResult
 from leklek.quotas.service import add_usage
 from leklek.quotas.tiers import Quota
 from leklek.scans.models import Scan, ScanStatus
@@ -61,7 +61,5 @@ def add_marked_scan(
         scan.pages += (replace(stored_page, is_readable=page.is_readable),)
         results.append(mark_demo_page(page, photo, scan.marking_options))
     add_items(session, scan, results)
-    scan.is_counted = any(item.verdict is not Verdict.NOT_MARKED for item in scan.items)
-    if scan.is_counted:
-        add_usage(session, child.account_id, Quota.SCANS, created_at)
+    add_usage(session, child.account_id, Quota.SCANS, created_at)
     return scan
