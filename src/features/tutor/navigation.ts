@@ -1,3 +1,7 @@
 import type { FeatureRoutes } from '@/navigation/types';
 
-export const tutorRoutes: FeatureRoutes = {};
+import { TutorScreen } from './screens/TutorScreen';
+
+export const tutorRoutes: FeatureRoutes = {
+  signedIn: [{ name: 'Tutor', component: TutorScreen, requiresChild: true }],
+};

@@ -1,0 +1,1 @@
+"""Reads English, Chinese and Cantonese text."""

@@ -1,0 +1,47 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { type RefObject, useEffect, useRef } from 'react';
+import type { ScrollViewProps } from 'react-native';
+
+// Within this distance of the end, the child is still reading the latest message.
+const END_THRESHOLD_POINTS = 48;
+
+interface FollowEndProps<Item> extends Pick<
+  ScrollViewProps,
+  'onScroll' | 'onLayout' | 'onContentSizeChange'
+> {
+  ref: RefObject<FlashListRef<Item> | null>;
+}
+
+/**
+ * Returns list props that keep the end in view while text streams in or the keyboard opens.
+ * Scrolling back stops this until the next item is added.
+ */
+export function useFollowEnd<Item>(itemCount: number): FollowEndProps<Item> {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const isFollowingRef = useRef(true);
+  const lastOffsetRef = useRef(0);
+
+  useEffect(() => {
+    isFollowingRef.current = true;
+  }, [itemCount]);
+
+  function followEnd(): void {
+    if (isFollowingRef.current) {
+      // Opening a long thread shows its end at once.
+      listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: lastOffsetRef.current > 0 });
+    }
+  }
+
+  return {
+    ref: listRef,
+    onLayout: followEnd,
+    onContentSizeChange: followEnd,
+    onScroll: ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+      const isNearEnd =
+        contentSize.height - layoutMeasurement.height - contentOffset.y < END_THRESHOLD_POINTS;
+      isFollowingRef.current =
+        isNearEnd || (isFollowingRef.current && contentOffset.y >= lastOffsetRef.current);
+      lastOffsetRef.current = contentOffset.y;
+    },
+  };
+}

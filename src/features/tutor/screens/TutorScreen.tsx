@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryFallback } from '@/components/QueryFallback';
+import { Screen, StateView } from '@/design-system';
+import type { ScreenProps } from '@/navigation/types';
+import { getErrorCode } from '@/services/api/ApiError';
+import { useScanQuery } from '@/services/scans/queries';
+
+import { Chat } from '../components/Chat';
+import { TutorHeader } from '../components/TutorHeader';
+import { useThreadQuery } from '../hooks/useThread';
+
+export function TutorScreen({ route }: ScreenProps<'Tutor'>): ReactElement {
+  const { t } = useTranslation();
+  const { scanId, questionId } = route.params;
+  const scanQuery = useScanQuery(scanId);
+  const threadQuery = useThreadQuery(questionId);
+  const question = scanQuery.data?.questions.find(({ id }) => id === questionId);
+  const isDeleted = getErrorCode(threadQuery.error) === 'not_found';
+
+  if (question && threadQuery.data && !isDeleted) {
+    return <Chat key={questionId} question={question} thread={threadQuery.data} />;
+  }
+  return (
+    <Screen header={<TutorHeader />}>
+      {isDeleted ? (
+        <StateView expression="think" title={t('results.deleted.title')} hint={t('results.deleted.hint')} />
+      ) : (
+        <QueryFallback query={question ? threadQuery : scanQuery} skeletonHeights={[48, 112, 112]} />
+      )}
+    </Screen>
+  );
+}
