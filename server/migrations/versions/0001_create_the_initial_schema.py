@@ -206,7 +206,6 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(), nullable=False),
         sa.Column("marked_at", sa.DateTime(), nullable=True),
         sa.Column("accepted_at", sa.DateTime(), nullable=False),
-        sa.Column("is_counted", sa.Boolean(), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("lease_id", sa.Uuid(), nullable=True),
         sa.Column("requeue_at", sa.DateTime(), nullable=True),
