@@ -1,4 +1,4 @@
-import { test } from '../support/fakeCamera';
+import { takePhoto, test } from '../support/fakeCamera';
 import { expectScore, openCapture, submitPages } from '../support/scans';
 
 test.use({ permissions: ['camera'] });
@@ -7,7 +7,7 @@ test('a worksheet photographed with the camera is marked', async ({ page, t, ope
   await openFamily('free', 'Amy');
   await openCapture(page, t);
 
-  await page.getByRole('button', { name: t('capture.shutter') }).click();
+  await takePhoto(page, t);
   await submitPages(page, t);
 
   await expectScore(page, '8/10');

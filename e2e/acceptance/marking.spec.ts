@@ -1,4 +1,5 @@
 import { setAirplaneMode } from '../support/airplaneMode';
+import { buyTier, unlockPaywall } from '../support/billing';
 import { expect, test } from '../support/fixtures';
 import {
   BLANK_WALL_PHOTO,
@@ -96,5 +97,20 @@ test('acceptance 12: without camera permission, Capture explains and the library
 
   await pickPhotos(page, t, [WORKSHEET_PHOTO]);
   await submitPages(page, t);
+  await expectScore(page, '8/10');
+});
+
+test('a scan that the quota refuses is marked after an upgrade', async ({ page, t, openFamily }) => {
+  // Without a plan, the app cannot know that the quota is used up.
+  await page.route('**/plan', (route) => route.abort());
+  await openFamily('limit', 'Amy');
+  await openCapture(page, t);
+  await pickPhotos(page, t, [WORKSHEET_PHOTO]);
+  await page.unroute('**/plan');
+  await submitPages(page, t);
+
+  await unlockPaywall(page, t);
+  await buyTier(page, t, 'Basic');
+
   await expectScore(page, '8/10');
 });

@@ -1,4 +1,4 @@
-import { test } from '../support/fakeCamera';
+import { takePhoto, test } from '../support/fakeCamera';
 import { expect } from '../support/fixtures';
 import { denyCameraPermission, getSamplePath, openCapture, pickPhotos } from '../support/scans';
 
@@ -11,7 +11,7 @@ test('camera and pages', async ({ page, t, openFamily, captureScreen }) => {
   await page.getByRole('button', { name: t('capture.torchOn') }).click();
   await captureScreen('capture/camera');
 
-  await page.getByRole('button', { name: t('capture.shutter') }).click();
+  await takePhoto(page, t);
   await page.getByRole('button', { name: t('capture.page.open', { pageNumber: 1 }) }).click();
   await captureScreen('capture/page-preview');
 

@@ -48,8 +48,11 @@ test('home and history', async ({ page, t, openFamily, captureScreen }) => {
   }).toPass({ timeout: 20_000 });
   await captureScreen('home/history-page-error');
 
-  await page.getByRole('button', { name: t('common.back'), exact: true }).click();
   await setAirplaneMode(page, true);
+  await page.getByText(t('home.history.offline')).scrollIntoViewIfNeeded();
+  await captureScreen('home/history-offline');
+
+  await page.getByRole('button', { name: t('common.back'), exact: true }).click();
   await submitPhotos(page, t, [WORKSHEET_PHOTO], 'chinese');
   await page.getByRole('button', { name: t('capture.backHome') }).click();
   await captureScreen('home/offline');

@@ -77,3 +77,18 @@ test('an upload that the quota blocks', async ({ page, t, openFamily, captureScr
   await expectStage(page, t, 'quotaUsedUp');
   await captureScreen('processing/quota-blocked');
 });
+
+for (const { status, code, stage, screenName } of [
+  { status: 403, code: 'child_archived', stage: 'childArchived', screenName: 'child-archived' },
+  { status: 422, code: 'invalid_image', stage: 'invalidPhoto', screenName: 'invalid-photo' },
+]) {
+  test(`an upload refused with ${code}`, async ({ page, t, openFamily, captureScreen }) => {
+    // The real plan would contradict the refusal and cause a retry.
+    await page.route('**/plan', (route) => route.abort());
+    await refuseUploads(page, status, code);
+    await openFamily('free', 'Amy');
+    await submitPhotos(page, t, [WORKSHEET_PHOTO]);
+    await expectStage(page, t, stage);
+    await captureScreen(`processing/${screenName}`);
+  });
+}

@@ -1,7 +1,7 @@
 import { copyFile, mkdir } from 'node:fs/promises';
 import path from 'node:path';
 
-import { test as appTest } from './fixtures';
+import { test as appTest, expect } from './fixtures';
 import { WORKSHEET_PHOTO } from './scans';
 
 /** Runs in a browser whose camera shows the sample worksheet. */
@@ -29,3 +29,9 @@ export const test = appTest.extend({
     await provide(page);
   },
 });
+
+export async function takePhoto(page, t) {
+  // In a browser, expo-camera reports ready before the first frame. 4 is HAVE_ENOUGH_DATA.
+  await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
+  await page.getByRole('button', { name: t('capture.shutter') }).click();
+}

@@ -23,7 +23,11 @@ function describeMarks(t: TFunction, { verdictCounts, openMistakeCount }: ScanSu
 
 export function describeSentScan(t: TFunction, scan: ScanSummary): string {
   const date = formatRelativeDate(t, scan.createdAt);
-  return scan.status === 'marked' ? `${date} · ${describeMarks(t, scan)}` : date;
+  if (scan.status !== 'marked') {
+    return date;
+  }
+  // Non-breaking spaces make a narrow row wrap after the date.
+  return `${date} · ${describeMarks(t, scan).replaceAll(' ', '\u00A0')}`;
 }
 
 export function describeUnsentScan(t: TFunction, { status }: UnsentScan, isOnline: boolean): string {

@@ -46,11 +46,17 @@ function usePlanPollingWhileBlocked(): void {
 /** Retries an active child's blocked scans each time that the server reports scans left. */
 function useBlockedScanRetry(): void {
   const queue = useScanQueue();
-  const { data: plan, dataUpdatedAt: planUpdatedAt } = usePlanQuery();
-  const children = useChildrenQuery().data;
+  const planQuery = usePlanQuery();
+  const childrenQuery = useChildrenQuery();
+  // Data from before the refusal would retry the scan in a loop.
+  const isUpToDate = [planQuery, childrenQuery].every(
+    ({ isSuccess, isFetching }) => isSuccess && !isFetching,
+  );
+  const hasScansLeft = isUpToDate && planQuery.data?.scans.remaining !== 0;
+  const children = childrenQuery.data;
 
   useEffect(() => {
-    if (!plan || plan.scans.remaining === 0) {
+    if (!hasScansLeft) {
       return;
     }
     for (const scan of queue.scans) {
@@ -59,7 +65,7 @@ function useBlockedScanRetry(): void {
         queue.retryScan(scan.id);
       }
     }
-  }, [queue, plan, planUpdatedAt, children]);
+  }, [queue, hasScansLeft, planQuery.dataUpdatedAt, children]);
 }
 
 /** Deleting a child deletes their photos, the unsent ones too. */

@@ -25,7 +25,7 @@ export function SnapCard(): ReactElement {
           </Text>
           <View style={styles.mascot}>
             <Mascot expression={isOnline ? 'smile' : 'asleep'} size={isCompact ? 96 : 130} isAnimated />
-            <Sparkle color={palette.white} size={20} top="14%" left={-6} />
+            <Sparkle color={palette.white} size={20} top="6%" left={-8} />
             <Sparkle color={palette.coral} size={13} bottom="30%" right={-4} />
           </View>
         </Row>
