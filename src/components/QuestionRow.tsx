@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, Row, spacing, Stack, Text, tones, useTheme } from '@/design-system';
+import { Card, Row, spacing, Stack, Text, tones, useIsCompact, useTheme } from '@/design-system';
 import { useLocale } from '@/services/i18n/useLocale';
 import { getQuestionNumber, isChecked } from '@/services/scans/questions';
 import type { Question } from '@/services/scans/types';
@@ -37,6 +37,7 @@ interface QuestionRowProps {
 export function QuestionRow({ question, onPress }: QuestionRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
   const locale = useLocale();
   const verdict = getDisplayVerdict(question);
   const number = getQuestionNumber(question);
@@ -77,7 +78,7 @@ export function QuestionRow({ question, onPress }: QuestionRowProps): ReactEleme
             {question.marksEarned}/{question.marksAvailable}
           </Text>
         )}
-        <ChevronRight color={colors.secondaryText} size={18} />
+        {!isCompact && <ChevronRight color={colors.secondaryText} size={18} />}
       </Row>
     </Card>
   );
@@ -85,5 +86,5 @@ export function QuestionRow({ question, onPress }: QuestionRowProps): ReactEleme
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.sm },
-  number: { minWidth: 24, maxWidth: 64 },
+  number: { minWidth: 28, maxWidth: 64 },
 });

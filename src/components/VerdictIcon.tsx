@@ -23,8 +23,8 @@ const TICK_PATH = 'M10.5 16.5l3.8 3.8 7.2-8';
 const GLYPHS: Record<DisplayVerdict, { path: string; isOutlined: boolean }> = {
   correct: { path: TICK_PATH, isOutlined: false },
   incorrect: { path: 'M11.5 11.5l9 9m0-9l-9 9', isOutlined: false },
-  // A teacher's half tick: a tick with a stroke across its tail.
-  partial: { path: 'M9 17.5l4 4L22.5 10M16.5 11.5l5.5 4.5', isOutlined: false },
+  // A half-filled circle.
+  partial: { path: 'M16 9a7 7 0 0 1 0 14a7 7 0 0 1 0-14v14M13.5 10v12M11 12v8', isOutlined: false },
   unsure: { path: 'M12.3 12.5a3.8 3.8 0 0 1 7.4 1c0 2.4-3.7 2.4-3.7 4.5m0 4.7v.1', isOutlined: false },
   corrected: { path: TICK_PATH, isOutlined: true },
   unanswered: { path: 'M10.5 16v.1M16 16v.1M21.5 16v.1', isOutlined: true },

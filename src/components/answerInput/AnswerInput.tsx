@@ -39,7 +39,7 @@ export function AnswerInput({
   const { t } = useTranslation();
   const [initialValue] = useState(value);
   const isNumeric =
-    subject === 'maths' && /\d/.test(questionText + initialValue) && !detectLocale(initialValue);
+    subject === 'maths' && /[\d=]/.test(questionText + initialValue) && !detectLocale(initialValue);
   const [isKeypadShown, setIsKeypadShown] = useState(isNumeric);
 
   if (isKeypadShown) {

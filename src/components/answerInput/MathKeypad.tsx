@@ -58,7 +58,9 @@ export function MathKeypad({ questionText, grade, onInput }: MathKeypadProps): R
   const symbolKeys = [
     ...findVariables(questionText).map((letter) => ({ input: letter, face: letter, label: letter })),
     ...selectSymbolKeys(questionText, grade).map((name) => ({
-      ...SYMBOL_KEYS[name],
+      input: SYMBOL_KEYS[name].input,
+      // The dots alone look like the decimal point beside them.
+      face: name === 'remainder' ? t('results.answerInput.remainderKey') : SYMBOL_KEYS[name].face,
       label: t(`results.keys.${name}`),
     })),
   ];

@@ -23,6 +23,7 @@ test.each([
   ['2ab − b^2', ['a', 'b']],
   ['y ÷ 4 = 3', ['y']],
   ['3 m + 40 cm = _', []],
+  ['6 × 4 = _ cm^2', []],
   ['Tom has a bag of 12 sweets.', []],
 ])('the variables of %s are %j', (questionText, expected) => {
   expect(findVariables(questionText)).toEqual(expected);

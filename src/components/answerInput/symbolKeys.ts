@@ -24,8 +24,8 @@ export type SymbolKeyName = keyof typeof SYMBOL_KEYS;
 
 const VARIABLES = new RegExp(
   [
-    // Letters after a coefficient or before an exponent: "3xy", "ab^2".
-    String.raw`(?<=\d)[a-z]{1,3}\b|\b[a-z]{1,3}(?=\^)`,
+    // Letters after a coefficient or before an exponent: "3xy" and "ab^2", but not "cm^2".
+    String.raw`(?![ckm]m|kg)(?:(?<=\d)[a-z]{1,3}\b|\b[a-z]{1,3}(?=\^))`,
     // One letter beside an operator, unless it is a unit as in "3 m + 4 m".
     String.raw`(?<!\d )\b[a-z](?= ?[+−×÷=<>/])|(?<=[+−×÷=<>] ?)[a-z]\b`,
   ].join('|'),

@@ -5,6 +5,7 @@ import { convertToUtterance } from './convertToUtterance';
 test.each([
   ['36 + 47 = _', 'en', '36 plus 47 equals blank'],
   ['29 ÷ 4 = 7…1', 'en', '29 divided by 4 equals 7 remainder 1'],
+  ['●● = _', 'en', 'dot dot equals blank'],
   ['5 − −3', 'en', '5 minus negative 3'],
   ['x^2 + √9', 'en', 'x squared plus the square root of 9'],
   ['2 × (3 + 4)', 'en', '2 times open bracket 3 plus 4 close bracket'],

@@ -7,6 +7,8 @@ import type { Utterance } from '@/services/speech/useSpeech';
 import { isOperand, parseMath } from './parseMath';
 import type { FractionNode, MathNode } from './types';
 
+const COUNTING_DOT = '●';
+
 const OPERATOR_NAMES = {
   '+': 'plus',
   '−': 'minus',
@@ -61,7 +63,7 @@ function describeNode(t: TFunction, node: MathNode, canBeSign: boolean): string 
       return isExpression ? ` ${t('results.maths.brackets', { content })} ` : `(${content})`;
     }
     default:
-      return node.text;
+      return node.text === COUNTING_DOT ? ` ${t('results.maths.dot')} ` : node.text;
   }
 }
 

@@ -7,6 +7,7 @@ type Term = MathNode[];
 /** A word or a whole expression. It breaks between its terms only when it is wider than a line. */
 type Phrase = Term[];
 
+const FUNCTION_NAMES = ['log', 'sin', 'cos', 'tan'];
 const OPENING_PUNCTUATION = /[(（「『《“$]$/;
 const CLOSING_PUNCTUATION = /^[)）」』》”，。、；：？！…,.;:?!%]/;
 
@@ -41,6 +42,7 @@ function isPhraseStart(nodes: MathNode[], index: number): boolean {
     isWordStart &&
     node?.kind !== 'space' &&
     !isBesideOperator &&
+    !FUNCTION_NAMES.includes(getText(getPreviousNonSpace(nodes, index))) &&
     !OPENING_PUNCTUATION.test(getText(previous)) &&
     !CLOSING_PUNCTUATION.test(getText(node))
   );

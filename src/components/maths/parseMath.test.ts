@@ -36,6 +36,8 @@ describe('parseMath', () => {
     ['2^(n + 1)', '2sup{n + 1}'],
     ['(1/2)^2', '({1|2})sup{2}'],
     ['√(9 + 16)', 'root{9 + 16}'],
+    ['√(1/5)', 'root{{1|5}}'],
+    ['12 cm^2', '12 cmsup{2}'],
     ['3*4-2', '3×4−2'],
     ['x - y', 'x − y'],
     ['吃了3/8個薄餅', '吃了{3|8}個薄餅'],
@@ -76,6 +78,7 @@ describe('parseMath', () => {
 describe('splitIntoPhrases', () => {
   test.each([
     ['Work out 36 + 47 = _ now.', ['Work ', 'out ', '36 + 47 = □ ', 'now.']],
+    ['Find log 100 + 1', ['Find ', 'log 100 + 1']],
     ['So (3 + 4) × 2, then stop', ['So ', '(3 + 4) × 2, ', 'then ', 'stop']],
     ['先算「6 + 7」，再進位。', ['先', '算', '「6 + 7」，', '再', '進', '位。']],
   ])('breaks %s only outside expressions', (source, expected) => {

@@ -29,11 +29,15 @@ const MIN_ICON_SIZE = 0.034;
 const MAX_ICON_SIZE = 0.07;
 // In icon sizes.
 const FRAME_PADDING = 0.14;
+// In icon sizes: a taller box holds several lines.
+const MAX_LINE_HEIGHT = 1.8;
 // In page widths: enough of the surroundings to recognise the sheet.
 const CONTENT_MARGIN = 0.05;
 // In page widths: a page with one short question is not enlarged beyond recognition.
 const MIN_CONTENT_WIDTH = 0.7;
 const MIN_CONTENT_HEIGHT = 0.4;
+// Height over width: a narrow column of questions is not enlarged until it fills the screen.
+const MAX_CONTENT_ASPECT_RATIO = 1.1;
 
 export function getWidth({ left, right }: Rectangle): number {
   return right - left;
@@ -79,22 +83,27 @@ function chooseIconSize(boxes: Rectangle[]): number {
 function layOutMark(question: Question, box: Rectangle, iconSize: number): MarkLayout {
   const padding = iconSize * FRAME_PADDING;
   const left = box.right + padding;
-  const top = Math.max(box.bottom - iconSize, (box.top + box.bottom - iconSize) / 2);
+  const lastLineHeight = Math.min(getHeight(box), iconSize * MAX_LINE_HEIGHT);
+  const top = box.bottom - (lastLineHeight + iconSize) / 2;
   const icon = { left, top, right: left + iconSize, bottom: top + iconSize };
   return { question, icon, frame: addPadding(getUnion([box, icon]), padding) };
 }
 
 function getContentRegion(frames: Rectangle[], fullRegion: Rectangle): Rectangle {
   const content = getUnion(frames);
+  const minWidth = Math.max(MIN_CONTENT_WIDTH, getHeight(content) / MAX_CONTENT_ASPECT_RATIO);
   const padded = addPadding(
     content,
-    Math.max(CONTENT_MARGIN, (MIN_CONTENT_WIDTH - getWidth(content)) / 2),
+    Math.max(CONTENT_MARGIN, (minWidth - getWidth(content)) / 2),
     Math.max(CONTENT_MARGIN, (MIN_CONTENT_HEIGHT - getHeight(content)) / 2),
   );
+  // Width that one edge of the page cuts off is added on the other side.
+  const left = Math.min(padded.left, fullRegion.right - getWidth(padded));
+  const right = Math.max(padded.right, fullRegion.left + getWidth(padded));
   return {
-    left: Math.max(padded.left, fullRegion.left),
+    left: Math.max(left, fullRegion.left),
     top: Math.max(padded.top, fullRegion.top),
-    right: Math.min(padded.right, fullRegion.right),
+    right: Math.min(right, fullRegion.right),
     bottom: Math.min(padded.bottom, fullRegion.bottom),
   };
 }
@@ -109,7 +118,10 @@ export function layOutPage(page: ScanPage, questions: Question[]): PageLayout {
   const iconSize = chooseIconSize(questions.map(getBox));
   const marks = questions.map((question) => layOutMark(question, getBox(question), iconSize));
   const frames = marks.map(({ frame }) => frame);
-  const fullRegion = getUnion([{ left: 0, top: 0, right: 1, bottom: pageHeight }, ...frames]);
+  const fullRegion = getUnion([
+    { left: 0, top: 0, right: 1, bottom: pageHeight },
+    ...frames.map((frame) => addPadding(frame, iconSize * FRAME_PADDING)),
+  ]);
   const contentRegion = frames.length > 0 ? getContentRegion(frames, fullRegion) : fullRegion;
   return { pageHeight, marks, fullRegion, contentRegion };
 }

@@ -13,7 +13,7 @@ def create_past_tense_question(text: str, verb: str, past_form: str, student_ans
         ),
         DemoStep(
             LocalizedText(
-                f"“{verb}” is irregular: it does not take -ed.", f"{verb} 是不規則動詞，過去式不加 -ed。"
+                f"“{verb}” is irregular: it does not take -ed.", f"{verb} 是不規則動詞，過去式不加 ed。"
             ),
             LocalizedText(f"What is the past form of “{verb}”?", f"{verb} 的過去式是什麼？"),
             LocalizedText("The whole word changes its spelling.", "整個字的串法都會改變。"),
@@ -22,7 +22,7 @@ def create_past_tense_question(text: str, verb: str, past_form: str, student_ans
         ),
     )
     mistake_explanation = LocalizedText(
-        "Not every verb takes -ed in the past.", "不是每個動詞的過去式都加 -ed。"
+        "Not every verb takes -ed in the past.", "不是每個動詞的過去式都加 ed。"
     )
     has_regular_ending = student_answer != past_form and student_answer.endswith("ed")
     solution = DemoSolution(

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { MathText } from '@/components/maths/MathText';
 import { VERDICT_TONES, VerdictIcon } from '@/components/VerdictIcon';
-import { Row, spacing, Stack, Text, tones, useTheme } from '@/design-system';
+import { Row, spacing, Stack, Text, tones, useIsCompact, useTheme } from '@/design-system';
 import type { Question, Verdict } from '@/services/scans/types';
 
 import { chooseTextVariant } from '../textSize';
@@ -18,12 +18,13 @@ interface AnswerTileProps {
 
 function AnswerTile({ label, answer, verdict, testID }: AnswerTileProps): ReactElement {
   const { card } = useTheme();
+  const variant = chooseTextVariant(answer, useIsCompact());
   const backgroundColor = tones[VERDICT_TONES[verdict]].tint;
   return (
     <Stack testID={testID} style={[styles.tile, { backgroundColor, borderRadius: card.rowRadius }]}>
       <Text variant="caption">{label}</Text>
       <Row gap="xxs" justify="space-between" style={styles.answer}>
-        <MathText variant={chooseTextVariant(answer)}>{answer}</MathText>
+        <MathText variant={variant}>{answer}</MathText>
         <VerdictIcon verdict={verdict} size={28} />
       </Row>
     </Stack>

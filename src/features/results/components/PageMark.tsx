@@ -16,6 +16,7 @@ const POP_IN = {
   animationFillMode: 'backwards',
   animationTimingFunction: 'ease-out',
 } as const;
+const FADE_IN = { ...POP_IN, animationName: { from: { opacity: 0 } } } as const;
 
 interface PageMarkProps {
   mark: MarkLayout;
@@ -51,7 +52,9 @@ export function PageMark({ mark, region, scale, delayMs, onPress }: PageMarkProp
       style={[styles.positioned, frameStyle]}
     >
       {(isOpenMistake(question) || verdict === 'unsure') && (
-        <>
+        <Animated.View
+          style={[StyleSheet.absoluteFill, isAnimated && { ...FADE_IN, animationDelay: delayMs }]}
+        >
           <View style={[StyleSheet.absoluteFill, styles.tint, { borderRadius, backgroundColor: color }]} />
           <View
             style={[
@@ -59,7 +62,7 @@ export function PageMark({ mark, region, scale, delayMs, onPress }: PageMarkProp
               { borderRadius, borderColor: color, borderWidth: iconSize / 13 },
             ]}
           />
-        </>
+        </Animated.View>
       )}
       <Animated.View
         style={[styles.positioned, iconStyle, isAnimated && { ...POP_IN, animationDelay: delayMs }]}

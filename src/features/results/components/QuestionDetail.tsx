@@ -37,4 +37,4 @@ export function QuestionDetail(props: QuestionViewProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: spacing.sm, paddingTop: spacing.sm } });
+const styles = StyleSheet.create({ card: { gap: spacing.sm } });

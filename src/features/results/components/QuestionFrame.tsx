@@ -20,8 +20,8 @@ interface QuestionFrameProps extends QuestionViewProps {
   children: ReactNode;
   /** The main action, between the previous and next buttons. */
   action?: ReactElement;
-  /** Stays in view above the action. */
-  notice?: ReactNode;
+  /** Stays in view above the action and the keyboard. */
+  controls?: ReactNode;
 }
 
 /** The header and footer that a question has in every state. */
@@ -31,7 +31,7 @@ export function QuestionFrame({
   onOpenQuestion,
   children,
   action,
-  notice,
+  controls,
 }: QuestionFrameProps): ReactElement {
   const { t } = useTranslation();
   const index = scan.questions.indexOf(question);
@@ -46,7 +46,7 @@ export function QuestionFrame({
   );
   const footer = (
     <>
-      {notice}
+      {controls}
       <Row gap="xs">
         <IconButton
           icon={ChevronLeft}

@@ -3,13 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { MathText } from '@/components/maths/MathText';
 import { ReadAloudButton } from '@/components/ReadAloudButton';
-import { Badge, Row, Stack, subjectColors, Text } from '@/design-system';
+import { Badge, Row, Stack, subjectColors, Text, useIsCompact } from '@/design-system';
 import type { Schemas } from '@/services/api/types';
 import { isChecked } from '@/services/scans/questions';
 import type { Question } from '@/services/scans/types';
 import { useTopicName } from '@/services/scans/useTopicName';
 
 import { chooseTextVariant } from '../textSize';
+
+// In characters. A longer question takes the card's whole width, with the read-aloud button above it.
+const MAX_SHORT_LENGTH = 15;
 
 interface QuestionPromptProps {
   question: Question;
@@ -21,31 +24,39 @@ export function QuestionPrompt({ question, subject }: QuestionPromptProps): Reac
   const { t } = useTranslation();
   const getTopicName = useTopicName();
   const { topic, instruction, questionText } = question;
+  const variant = chooseTextVariant(questionText, useIsCompact());
+  const isLong = instruction !== null || questionText.length > MAX_SHORT_LENGTH;
+  const readAloudButton = (
+    <ReadAloudButton label={t('results.readAloud.question')} text={[instruction, questionText].join('\n')} />
+  );
   return (
     <Stack gap="xs">
       <Row gap="xs">
-        <Row flex={1} gap="xs" canWrap>
+        <Row flex={1} gap="xs" canWrap={isLong} justify={isLong ? 'flex-start' : 'space-between'}>
           <Badge
             label={topic ? getTopicName(topic) : t(`common.subject.${subject}`)}
             backgroundColor={subjectColors[subject].tint}
           />
-          <Text variant="caption" isSecondary>
-            {isChecked(question)
-              ? t('results.question.marks', { earned: question.marksEarned, count: question.marksAvailable })
-              : t('results.verdict.not_marked')}
-          </Text>
+          <Stack>
+            <Text variant="caption" isSecondary>
+              {isChecked(question)
+                ? t('results.question.marks', {
+                    earned: question.marksEarned,
+                    count: question.marksAvailable,
+                  })
+                : t('results.verdict.not_marked')}
+            </Text>
+          </Stack>
         </Row>
-        <ReadAloudButton
-          label={t('results.readAloud.question')}
-          text={[instruction, questionText].join('\n')}
-        />
+        {isLong && readAloudButton}
       </Row>
       {instruction !== null && <MathText isSecondary>{instruction}</MathText>}
-      {questionText !== '' && (
-        <MathText variant={chooseTextVariant(questionText)} testID="question-text">
-          {questionText}
-        </MathText>
-      )}
+      <Row gap="xxs">
+        <Stack flex={1}>
+          <MathText variant={variant}>{questionText}</MathText>
+        </Stack>
+        {!isLong && readAloudButton}
+      </Row>
     </Stack>
   );
 }

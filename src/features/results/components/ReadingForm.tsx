@@ -11,6 +11,7 @@ import { Button, Card, Notice, Row, spacing, Stack, Text, useIsCompact } from '@
 import { useActiveChild } from '@/services/children/activeChild';
 import type { Question, Scan } from '@/services/scans/types';
 
+import { MascotSpacer } from './MascotSpacer';
 import { QuestionFrame, type QuestionViewProps } from './QuestionFrame';
 import { useConfirmReadingMutation } from '../hooks/useQuestionMutations';
 import { describeVerdict } from '../verdictLabel';
@@ -58,6 +59,22 @@ export function ReadingForm({
     confirmMutation.mutate(answer.trim(), { onSuccess: onConfirmed });
   }
 
+  const controls = archived ? (
+    <Notice tone="neutral" message={t('common.archivedChild')} />
+  ) : (
+    <>
+      <ErrorNotice error={confirmMutation.error} />
+      <AnswerInput
+        label={t('results.reading.label')}
+        subject={scan.subject}
+        grade={grade}
+        questionText={question.questionText}
+        value={answer}
+        onChange={setAnswer}
+        onSubmit={() => !isBlank && confirmReading()}
+      />
+    </>
+  );
   const confirmButton = (
     <Button
       variant={isBlank ? 'secondary' : 'primary'}
@@ -67,12 +84,9 @@ export function ReadingForm({
     />
   );
   return (
-    <QuestionFrame
-      {...viewProps}
-      action={archived ? undefined : confirmButton}
-      notice={<ErrorNotice error={confirmMutation.error} />}
-    >
+    <QuestionFrame {...viewProps} action={archived ? undefined : confirmButton} controls={controls}>
       {confirmedQuestion && <ConfirmedVerdict question={confirmedQuestion} />}
+      {!isCompact && <MascotSpacer />}
       <Card isRow={isCompact} style={styles.card}>
         <Row gap="xs">
           <Stack flex={1}>
@@ -87,19 +101,6 @@ export function ReadingForm({
         </Row>
         <QuestionCrop cropPath={question.cropPath} maxHeight={isCompact ? COMPACT_CROP_HEIGHT : undefined} />
       </Card>
-      {archived ? (
-        <Notice tone="neutral" message={t('common.archivedChild')} />
-      ) : (
-        <AnswerInput
-          label={t('results.reading.label')}
-          subject={scan.subject}
-          grade={grade}
-          questionText={question.questionText}
-          value={answer}
-          onChange={setAnswer}
-          onSubmit={() => !isBlank && confirmReading()}
-        />
-      )}
     </QuestionFrame>
   );
 }

@@ -27,7 +27,7 @@ export function SolutionSteps({ steps }: Pick<Question, 'steps'>): ReactElement 
               </Text>
             </Stack>
             <Stack flex={1} style={styles.step}>
-              <MathText isSecondary={calculation !== null}>{explanation}</MathText>
+              <MathText isSecondary>{explanation}</MathText>
               {calculation !== null && <MathText variant="heading">{calculation}</MathText>}
             </Stack>
           </Row>

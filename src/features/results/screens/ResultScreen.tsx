@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +8,7 @@ import type { ScreenProps } from '@/navigation/types';
 import { useActiveChild } from '@/services/children/activeChild';
 import { formatRelativeDate } from '@/services/i18n/dates';
 import { isScanDeleted, useScanQuery } from '@/services/scans/queries';
-import type { Question } from '@/services/scans/types';
+import type { Question, Scan } from '@/services/scans/types';
 
 import { PageSection } from '../components/PageSection';
 import { QuestionList } from '../components/QuestionList';
@@ -16,6 +17,12 @@ import { ResultAction } from '../components/ResultAction';
 import { ResultNotices } from '../components/ResultNotices';
 import { ScanFallback } from '../components/ScanFallback';
 import { ScoreCard } from '../components/ScoreCard';
+
+/** A date with a year gets its own line, because a Chinese date would otherwise break in the middle. */
+function formatTitle(t: TFunction, { subject, createdAt }: Scan): string {
+  const date = formatRelativeDate(t, createdAt);
+  return [t(`common.subject.${subject}`), date].join(/\d{4}/.test(date) ? '\n' : ' · ');
+}
 
 export function ResultScreen({ navigation, route }: ScreenProps<'Result'>): ReactElement {
   const { t } = useTranslation();
@@ -32,14 +39,12 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>): Reac
   if (scan?.status !== 'marked' || isScanDeleted(scanQuery)) {
     return <ScanFallback query={scanQuery} skeletonHeights={[96, 320, 56, 56]} />;
   }
-  const title = t('results.title', {
-    subject: t(`common.subject.${scan.subject}`),
-    date: formatRelativeDate(t, scan.createdAt),
-  });
   return (
     <Screen
       isScrollable={false}
-      header={<ScreenHeader title={title} trailing={<ReportButton questions={scan.questions} />} />}
+      header={
+        <ScreenHeader title={formatTitle(t, scan)} trailing={<ReportButton questions={scan.questions} />} />
+      }
       footer={!archived && <ResultAction scan={scan} />}
     >
       <QuestionList scan={scan} onOpenQuestion={openQuestion}>
