@@ -52,9 +52,15 @@ function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs:
   );
 }
 
-export function TabNavigator({ tabs }: { tabs: TabRoute[] }): ReactElement {
+interface TabNavigatorProps {
+  tabs: TabRoute[];
+  initialRouteName?: string;
+}
+
+export function TabNavigator({ tabs, initialRouteName }: TabNavigatorProps): ReactElement {
   return (
     <Tabs.Navigator
+      initialRouteName={initialRouteName}
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar tabs={tabs} {...props} />}
     >
