@@ -16,6 +16,7 @@ from leklek.scans.leases import Lease, renew_lease
 from leklek.scans.models import FailureReason, Scan, ScanPage, ScanStatus
 from leklek.scans.scoring import add_items
 from leklek.scans.storage import write_page
+from leklek.worksheets.scan_back import WorksheetPage, link_worksheet_pages
 
 
 @dataclass(frozen=True)
@@ -23,6 +24,8 @@ class MarkedPage:
     result: PageResult
     # None if the uploaded image is upright already.
     rotated_jpeg: Jpeg | None
+    # None for ordinary homework.
+    worksheet_page: WorksheetPage | None
 
 
 def complete_scan(context: AppContext, lease: Lease, account_id: UUID, pages: Sequence[MarkedPage]) -> None:
@@ -38,6 +41,7 @@ def complete_scan(context: AppContext, lease: Lease, account_id: UUID, pages: Se
         if any(page.is_readable for page in scan.pages):
             scan.status = ScanStatus.MARKED
             scan.marked_at = get_utc_now()
+            link_worksheet_pages(session, scan, [page.worksheet_page for page in pages])
             add_items(session, scan, [page.result for page in pages])
             add_usage(session, account_id, Quota.SCANS, scan.accepted_at)
         else:

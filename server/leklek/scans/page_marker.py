@@ -7,6 +7,8 @@ from typing import Protocol
 from PIL.Image import Image
 
 from leklek.llm.client import ModelClient
+from leklek.marking.practice_sheet.codes import PageCode
+from leklek.marking.practice_sheet.types import PageLayout, SheetQuestion
 from leklek.marking.types import MarkingOptions, PageResult
 
 
@@ -16,6 +18,14 @@ class PageMarker(Protocol):
 
     def mark_pages(self, images: Sequence[Image], options: MarkingOptions) -> list[PageResult]:
         """Return one result per image, or raise `ModelError`."""
+
+    def read_page_code(self, image: Image) -> PageCode | None:
+        """Return the code of the practice worksheet page that `image` shows, if it shows one."""
+
+    def mark_sheet_page(
+        self, image: Image, layout: PageLayout, questions: Sequence[SheetQuestion], options: MarkingOptions
+    ) -> PageResult:
+        """Mark a page of a practice worksheet against its key."""
 
 
 @dataclass(frozen=True)
@@ -33,3 +43,15 @@ class PipelinePageMarker:
         from leklek.marking.pipeline import mark_pages
 
         return mark_pages(images, options, self.model_client)
+
+    def read_page_code(self, image: Image) -> PageCode | None:
+        from leklek.marking.practice_sheet.alignment import read_page_code
+
+        return read_page_code(image)
+
+    def mark_sheet_page(
+        self, image: Image, layout: PageLayout, questions: Sequence[SheetQuestion], options: MarkingOptions
+    ) -> PageResult:
+        from leklek.marking.practice_sheet.page import mark_sheet_page
+
+        return mark_sheet_page(image, layout, questions, options)

@@ -14,6 +14,7 @@ from leklek.scans.images import decode_image, encode_jpeg
 from leklek.scans.leases import Lease, acquire_lease, release_lease, run_heartbeat
 from leklek.scans.models import FailureReason, Scan
 from leklek.scans.storage import read_page
+from leklek.worksheets.scan_back import WorksheetPage, mark_scan_pages, recognise_worksheet_page
 
 # Long enough for a busy model to recover, and short enough for a child who is waiting.
 RETRY_DELAYS_SECONDS = (2, 5, 15)
@@ -48,16 +49,19 @@ def mark_leased_scan(context: AppContext, lease: Lease) -> None:
         scan = session.get_one(Scan, lease.scan_id)
         options = scan.marking_options
     images = [decode_image(read_page(context.media, scan, index)) for index in range(len(scan.pages))]
-    results = context.services.page_marker.mark_pages(images, options)
-    pages = [create_marked_page(image, result) for image, result in zip(images, results, strict=True)]
+    worksheet_pages = [recognise_worksheet_page(context, scan, image) for image in images]
+    results = mark_scan_pages(context.services.page_marker, images, worksheet_pages, options)
+    pages = list(map(create_marked_page, images, results, worksheet_pages))
     complete_scan(context, lease, scan.child.account_id, pages)
 
 
-def create_marked_page(image: Image, result: PageResult) -> MarkedPage:
+def create_marked_page(image: Image, result: PageResult, worksheet_page: WorksheetPage | None) -> MarkedPage:
     if result.rotation_degrees == 0:
-        return MarkedPage(result, rotated_jpeg=None)
+        return MarkedPage(result, rotated_jpeg=None, worksheet_page=worksheet_page)
     # Pillow measures angles anticlockwise.
-    return MarkedPage(result, encode_jpeg(image.rotate(-result.rotation_degrees, expand=True)))
+    return MarkedPage(
+        result, encode_jpeg(image.rotate(-result.rotation_degrees, expand=True)), worksheet_page
+    )
 
 
 def retry_or_fail_scan(context: AppContext, lease: Lease, reason: FailureReason) -> None:

@@ -1,0 +1,1 @@
+"""Marks a photo of one of our own worksheets against its key."""

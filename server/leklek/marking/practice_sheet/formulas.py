@@ -1,0 +1,104 @@
+"""Split handwritten maths into runs of one line each, which is all that the recogniser can read."""
+
+from collections.abc import Sequence
+from itertools import permutations
+
+import cv2
+import numpy as np
+
+from leklek.marking.practice_sheet.boxes import Stroke, enclose_strokes, find_strokes
+
+# Strokes to recognise, or notation that their positions stand for, such as "/" and "^".
+Segment = list[Stroke] | str
+
+# In heights of a column of strokes: a numerator or denominator is at least the first, and a stroke
+# as tall as the second makes the column one symbol, such as %.
+MIN_TERM_HEIGHT = 0.2
+MAX_TERM_HEIGHT = 0.72
+# In widths of the column.
+MIN_BAR_WIDTH = 0.7
+MIN_BAR_ELONGATION = 2.5
+# Pixels by which a hand-drawn bar strays from the horizontal.
+BAR_TOLERANCE = 3
+# In heights of the symbol before it: how far an exponent's foot is above that symbol's, and its least height.
+MIN_EXPONENT_RISE = 0.4
+MIN_EXPONENT_HEIGHT = 0.35
+
+
+def split_formula(strokes: Sequence[Stroke], has_exponents: bool) -> list[Segment]:
+    segments: list[Segment] = []
+    base: list[Stroke] = []
+    is_in_exponent = False
+    for column in group_columns(strokes):
+        if fraction := _split_fraction(column, has_exponents):
+            segments += fraction
+            base = []
+            continue
+        is_exponent = has_exponents and bool(base) and _is_raised(column, base)
+        if is_exponent != is_in_exponent:
+            segments.append("^" if is_exponent else " ")
+        is_in_exponent = is_exponent
+        base = base if is_exponent else column
+        if segments and isinstance(segments[-1], list):
+            segments[-1] = segments[-1] + column
+        else:
+            segments.append(column)
+    return segments
+
+
+def group_columns(strokes: Sequence[Stroke]) -> list[list[Stroke]]:
+    """Group the strokes that are above one another, from left to right."""
+    columns: list[list[Stroke]] = []
+    for stroke in sorted(strokes, key=lambda stroke: -stroke.box.width):
+        for column in columns:
+            if enclose_strokes(column).measure_x_overlap(stroke.box) >= stroke.box.width / 2:
+                column.append(stroke)
+                break
+        else:
+            columns.append([stroke])
+    return sorted(columns, key=lambda column: enclose_strokes(column).centre_x)
+
+
+def _is_raised(column: list[Stroke], base: list[Stroke]) -> bool:
+    box, base_box = enclose_strokes(column), enclose_strokes(base)
+    return (
+        base_box.bottom - box.bottom >= MIN_EXPONENT_RISE * base_box.height
+        and box.top < base_box.top
+        and box.height >= MIN_EXPONENT_HEIGHT * base_box.height
+    )
+
+
+def _split_fraction(column: list[Stroke], has_exponents: bool) -> list[Segment] | None:
+    if not _is_stacked(column):
+        return None
+    box = enclose_strokes(column)
+    ink = np.max([stroke.mask for stroke in column], axis=0)
+    row_widths = cv2.dilate(ink, np.ones((BAR_TOLERANCE, 1), np.uint8)).sum(axis=1)
+    first_row, last_row = round(box.top + box.height / 4), round(box.bottom - box.height / 4)
+    middle_widths = row_widths[first_row:last_row]
+    bar_y = first_row + int(np.median(np.flatnonzero(middle_widths == middle_widths.max())))
+    separate_bars = [
+        stroke
+        for stroke in column
+        if stroke.box.width >= max(MIN_BAR_WIDTH * box.width, MIN_BAR_ELONGATION * stroke.box.height)
+        and first_row <= stroke.box.centre_y <= last_row
+    ]
+    if separate_bars:
+        bar_y = round(separate_bars[0].box.centre_y)
+        ink -= separate_bars[0].mask
+    elif middle_widths.max() >= MIN_BAR_WIDTH * box.width:
+        ink[max(bar_y - BAR_TOLERANCE, 0) : bar_y + BAR_TOLERANCE] = 0
+    else:
+        return None
+    terms = find_strokes(ink)
+    numerator = split_formula([stroke for stroke in terms if stroke.box.centre_y < bar_y], has_exponents)
+    denominator = split_formula([stroke for stroke in terms if stroke.box.centre_y >= bar_y], has_exponents)
+    return [" (", *numerator, ")/(", *denominator, ")"]
+
+
+def _is_stacked(column: list[Stroke]) -> bool:
+    height = enclose_strokes(column).height
+    terms = [stroke.box for stroke in column if stroke.box.height >= MIN_TERM_HEIGHT * height]
+    return all(term.height <= MAX_TERM_HEIGHT * height for term in terms) and any(
+        upper.bottom <= lower.top for upper, lower in permutations(terms, 2)
+    )

@@ -1,0 +1,1 @@
+"""Where a worksheet's questions come from."""
