@@ -234,6 +234,80 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("child_id", "topic_code", name=op.f("pk_topic_masteries")),
     )
     op.create_table(
+        "worksheets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("child_id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.String(), nullable=False),
+        sa.Column(
+            "subject",
+            sa.Enum("maths", "english", "chinese", name="subject", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "grade",
+            sa.Enum(
+                "K1",
+                "K2",
+                "K3",
+                "P1",
+                "P2",
+                "P3",
+                "P4",
+                "P5",
+                "P6",
+                "S1",
+                "S2",
+                "S3",
+                "S4",
+                "S5",
+                "S6",
+                name="grade",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("topic_codes", sa.JSON(), nullable=False),
+        sa.Column("questions", sa.JSON(), nullable=False),
+        sa.Column("pages", sa.JSON(), nullable=False),
+        sa.Column("pdf_key", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_worksheets_account_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["child_id"], ["children.id"], name=op.f("fk_worksheets_child_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_worksheets")),
+        sa.UniqueConstraint("account_id", "code", name=op.f("uq_worksheets_account_id_code")),
+    )
+    with op.batch_alter_table("worksheets", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_worksheets_child_id_created_at"), ["child_id", "created_at"], unique=False
+        )
+
+    op.create_table(
+        "answered_pages",
+        sa.Column("scan_id", sa.Uuid(), nullable=False),
+        sa.Column("scan_page_index", sa.Integer(), nullable=False),
+        sa.Column("worksheet_id", sa.Uuid(), nullable=False),
+        sa.Column("worksheet_page_index", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["scan_id"], ["scans.id"], name=op.f("fk_answered_pages_scan_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["worksheet_id"],
+            ["worksheets.id"],
+            name=op.f("fk_answered_pages_worksheet_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("scan_id", "scan_page_index", name=op.f("pk_answered_pages")),
+    )
+    with op.batch_alter_table("answered_pages", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_answered_pages_worksheet_id"), ["worksheet_id"], unique=False)
+
+    op.create_table(
         "question_items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("scan_id", sa.Uuid(), nullable=False),
@@ -392,6 +466,14 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_question_items_scan_id_topic_code_verdict"))
 
     op.drop_table("question_items")
+    with op.batch_alter_table("answered_pages", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_answered_pages_worksheet_id"))
+
+    op.drop_table("answered_pages")
+    with op.batch_alter_table("worksheets", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_worksheets_child_id_created_at"))
+
+    op.drop_table("worksheets")
     op.drop_table("topic_masteries")
     with op.batch_alter_table("scans", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_scans_status_child_id"))
