@@ -8,7 +8,7 @@ import type { Schemas } from '../api/types';
  * - `failed`: the automatic retries are used up.
  * - `rejected`: the server will never accept these pages.
  */
-export type UploadStatus = 'queued' | 'uploading' | 'blocked' | 'failed' | 'rejected';
+type UploadStatus = 'queued' | 'uploading' | 'blocked' | 'failed' | 'rejected';
 
 /** A scan that exists only on this phone. */
 export interface UnsentScan {

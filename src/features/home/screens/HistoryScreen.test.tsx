@@ -8,14 +8,14 @@ import { createScanSummary } from '../../../../test-support/scanFixtures';
 const FIRST_PAGE = { scans: [createScanSummary()], nextCursor: 'page-2' };
 const SECOND_PAGE = { scans: [createScanSummary({ id: 'scan-2', subject: 'english' })], nextCursor: null };
 
-async function scrollToSecondPage(getSecondPage) {
+/** The first page has one row, so the end of the list is in view at once. */
+function renderHistory(getSecondPage) {
   const listScans = ({ url }) => (url.includes('cursor=page-2') ? getSecondPage() : FIRST_PAGE);
   renderScanScreen(HistoryScreen, { routes: { 'GET /children/child-1/scans': listScans } });
-  fireEvent(await screen.findByText('Maths'), 'endReached');
 }
 
 test('loads the next page at the end of the list', async () => {
-  await scrollToSecondPage(() => SECOND_PAGE);
+  renderHistory(() => SECOND_PAGE);
 
   expect(await screen.findByText('English')).toBeOnTheScreen();
 });
@@ -24,7 +24,7 @@ test('a page that fails loads again only on request', async () => {
   const getSecondPage = jest
     .fn(() => SECOND_PAGE)
     .mockReturnValueOnce(createErrorResponse(500, 'internal_error'));
-  await scrollToSecondPage(getSecondPage);
+  renderHistory(getSecondPage);
   const retryButton = await screen.findByText('Try again');
   expect(getSecondPage).toHaveBeenCalledTimes(1);
 

@@ -36,7 +36,9 @@ export function HistoryScreen(): ReactElement {
         data={scans}
         keyExtractor={({ id }) => id}
         renderItem={renderScan}
-        onEndReached={canLoadNextPage ? historyQuery.fetchNextPage : undefined}
+        onEndReached={
+          canLoadNextPage ? () => historyQuery.fetchNextPage({ cancelRefetch: false }) : undefined
+        }
         // A new scan must come into view at the top, not be inserted above the viewport.
         maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={historyQuery.data && <EmptyHistory />}
