@@ -65,7 +65,7 @@ export function MathKeypad({ questionText, grade, onInput }: MathKeypadProps): R
     })),
   ];
   return (
-    <Stack style={styles.keys}>
+    <Stack style={[styles.keys, styles.keypad]}>
       <Row canWrap style={styles.keys}>
         {DIGITS.map((digit) => (
           <Key key={digit} face={digit} label={digit} onPress={() => onInput(digit)} />
@@ -83,6 +83,8 @@ export function MathKeypad({ questionText, grade, onInput }: MathKeypadProps): R
 }
 
 const styles = StyleSheet.create({
+  // Keeps a slip on the last row from hitting the submit button below it.
+  keypad: { paddingBottom: KEY_GAP },
   keys: { gap: KEY_GAP },
   key: {
     flexBasis: '17%',

@@ -1,5 +1,5 @@
 /** A node that is drawn as its `text`. `other` is one character of punctuation or Chinese, or a date. */
-export interface TextNode {
+interface TextNode {
   kind: 'number' | 'word' | 'operator' | 'space' | 'other';
   text: string;
 }

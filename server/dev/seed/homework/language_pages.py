@@ -15,7 +15,7 @@ def create_past_tense_question(text: str, verb: str, past_form: str, student_ans
             LocalizedText(
                 f"“{verb}” is irregular: it does not take -ed.", f"{verb} 是不規則動詞，過去式不加 ed。"
             ),
-            LocalizedText(f"What is the past form of “{verb}”?", f"{verb} 的過去式是什麼？"),
+            LocalizedText(f"What is the past form of “{verb}”?", f"{verb} 的過去式是甚麼？"),
             LocalizedText("The whole word changes its spelling.", "整個字的串法都會改變。"),
             accepted_answers=(past_form,),
             calculation=f"{verb} → {past_form}",
@@ -37,7 +37,7 @@ def create_measure_word_question(
     steps = (
         DemoStep(
             LocalizedText(f"The thing being counted is {noun}.", f"要數的東西是「{noun}」。"),
-            LocalizedText("What is being counted in this sentence?", "句子中要數的是什麼東西？"),
+            LocalizedText("What is being counted in this sentence?", "句子中要數的是甚麼東西？"),
             LocalizedText("Look just after the blank.", "看看空格後面的詞語。"),
             accepted_answers=(noun,),
         ),
@@ -47,7 +47,7 @@ def create_measure_word_question(
             ),
             LocalizedText(f"Which measure word goes with {noun}?", f"「{noun}」應該配哪一個量詞？"),
             LocalizedText(
-                "Think of its shape, and of things like it.", "想想它的形狀，同類的東西用什麼量詞？"
+                "Think of its shape, and of things like it.", "想想它的形狀，同類的東西用甚麼量詞？"
             ),
             accepted_answers=(measure_word, f"一{measure_word}", f"一{measure_word}{noun}"),
             calculation=f"一{measure_word}{noun}",

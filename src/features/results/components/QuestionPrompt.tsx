@@ -32,7 +32,7 @@ export function QuestionPrompt({ question, subject }: QuestionPromptProps): Reac
   return (
     <Stack gap="xs">
       <Row gap="xs">
-        <Row flex={1} gap="xs" canWrap={isLong} justify={isLong ? 'flex-start' : 'space-between'}>
+        <Row flex={1} gap="xs" canWrap justify={isLong ? 'flex-start' : 'space-between'}>
           <Badge
             label={topic ? getTopicName(topic) : t(`common.subject.${subject}`)}
             backgroundColor={subjectColors[subject].tint}

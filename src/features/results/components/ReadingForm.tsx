@@ -86,7 +86,7 @@ export function ReadingForm({
   return (
     <QuestionFrame {...viewProps} action={archived ? undefined : confirmButton} controls={controls}>
       {confirmedQuestion && <ConfirmedVerdict question={confirmedQuestion} />}
-      {!isCompact && <MascotSpacer />}
+      <MascotSpacer />
       <Card isRow={isCompact} style={styles.card}>
         <Row gap="xs">
           <Stack flex={1}>

@@ -15,7 +15,6 @@ export function ResultNotices({ scan }: { scan: Scan }): ReactElement {
   return (
     <>
       {archived && <Notice tone="neutral" message={t('common.archivedChild')} />}
-      {!scan.isCounted && <Notice tone="correct" message={t('results.summary.notCounted')} />}
       {unreadableNumbers.length > 0 && (
         <Notice
           icon={ImageOff}
