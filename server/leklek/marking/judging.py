@@ -8,8 +8,9 @@ import re
 from dataclasses import replace
 
 from leklek.marking.calculation import judge_answer, mark_calculation
-from leklek.marking.layouts.fields import Calculation, format_first_reading
+from leklek.marking.layouts.fields import Calculation, Layout, format_first_reading
 from leklek.marking.second_reading import Reading, list_deletions, read_parts_again
+from leklek.marking.structure.questions import Question
 from leklek.marking.types import MarkedItem, MarkingOptions, Verdict
 
 # The support that a reading needs for a cross.
@@ -17,49 +18,62 @@ MIN_QUESTION_SUPPORT = 0.7
 MIN_ANSWER_SUPPORT = 0.5
 # One misread digit would explain an answer that is one digit from the right one, so it needs more.
 MIN_NEAR_MISS_SUPPORT = 0.85
-# What each digit is taken for in some styles of handwriting, such as a crossed 7 or a closed 4.
-SIMILAR_DIGITS = {"0": "6", "1": "7", "4": "9", "5": "3", "6": "0", "7": "12", "9": "47"}
+# What a character is taken for in some handwriting: a crossed 7, a closed 4, an R for the remainder.
+SIMILAR_CHARACTERS = {
+    "0": "6",
+    "1": "7",
+    "3": "5",
+    "4": "9",
+    "5": "3",
+    "6": "0",
+    "7": "12",
+    "9": "47",
+    "…": ".128",
+}
 
 
 def judge_calculation(
-    calculation: Calculation, unmarked_item: MarkedItem, marks_available: float, options: MarkingOptions
+    calculation: Calculation, question: Question, unmarked_item: MarkedItem, options: MarkingOptions
 ) -> MarkedItem:
     """Return the marked item, or `unmarked_item` when the question cannot be read or solved."""
 
     def is_correct(question_text: str, answer_text: str) -> bool:
         return judge_answer(question_text, answer_text, options) is Verdict.CORRECT
 
-    question = Reading(format_first_reading(calculation.question), support=0)
+    expression = Reading(format_first_reading(calculation.question), support=0)
     answer = Reading(format_first_reading(calculation.answer), support=0)
-    if not is_correct(question.text, answer.text):
+    if not is_correct(expression.text, answer.text):
         answer = read_parts_again(calculation.answer)
-    if not is_correct(question.text, answer.text):
-        question = read_parts_again(calculation.question)
+    if not is_correct(expression.text, answer.text):
+        expression = read_parts_again(calculation.question)
     item = mark_calculation(
-        question.text,
+        expression.text,
         answer.text,
         unmarked_item.bbox,
         options,
         number_label=unmarked_item.number_label,
         instruction=unmarked_item.instruction,
-        marks_available=marks_available,
+        marks_available=question.marks,
         working_lines=calculation.working_lines,
     )
     if item is None or item.verdict is Verdict.CORRECT:
         return item or unmarked_item
 
     # The child can confirm only the answer, so a doubtful question must not become an unsure item.
-    other_questions = [*question.rivals, *_list_label_confusions(question.text, item.number_label)]
+    other_questions = [
+        *expression.rivals,
+        *_list_layout_confusions(expression.text, question, calculation.layout),
+    ]
     if (
         calculation.is_question_doubtful
-        or question.support < MIN_QUESTION_SUPPORT
+        or expression.support < MIN_QUESTION_SUPPORT
         or any(is_correct(other, answer.text) for other in other_questions)
     ):
         return unmarked_item
     if (
         calculation.is_answer_doubtful
         or not is_surely_wrong(answer, item.correct_answer)
-        or any(is_correct(question.text, rival) for rival in answer.rivals)
+        or any(is_correct(expression.text, rival) for rival in answer.rivals)
     ):
         return replace(item, verdict=Verdict.UNSURE, mistake_cause=None, mistake_explanation=None)
     return item
@@ -76,16 +90,21 @@ def is_surely_wrong(answer: Reading, correct_answer: str) -> bool:
 def _list_systematic_misreadings(text: str) -> list[str]:
     """Return the misreadings that can recur in every crop alike, so that no vote rules them out."""
     with_frame_edge = [f"1{text}", f"{text}1"]
-    with_similar_digit = [
+    with_similar_character = [
         text[:index] + other + text[index + 1 :]
         for index, character in enumerate(text)
-        for other in SIMILAR_DIGITS.get(character, "")
+        for other in SIMILAR_CHARACTERS.get(character, "")
     ]
-    return list_deletions(text) + with_frame_edge + with_similar_digit
+    return list_deletions(text) + with_frame_edge + with_similar_character
 
 
-def _list_label_confusions(question_text: str, number_label: str | None) -> list[str]:
-    """Return what the question is if its number was taken for part of an operand, or the reverse."""
-    if number_label:
-        return [f"{number_label}.{question_text}"]
-    return [re.sub(rf"^\d{{{digit_count}}}[. ]?(?=\d)", "", question_text) for digit_count in (1, 2)]
+def _list_layout_confusions(text: str, question: Question, layout: Layout) -> list[str]:
+    """Return what the question really is if a question number, a carry or a power was mistaken."""
+    confusions = [text.replace("^", ""), re.sub(r"^\d{1,2}[. ](?=\d)", "", text)]
+    if question.number_label:
+        confusions.append(f"{question.number_label}.{text}")
+    elif question.numbers:
+        confusions += [text[1:], text[2:]]
+    if layout is Layout.VERTICAL:
+        confusions.append(re.sub(r"(?<= )\d(?=\d+ =)", "", text))
+    return confusions

@@ -24,6 +24,6 @@ def mark_page(page: Page, options: MarkingOptions) -> list[MarkedItem]:
         )
         if question.calculation is None:
             return unmarked_item
-        return judge_calculation(question.calculation, unmarked_item, question.marks, options)
+        return judge_calculation(question.calculation, question, unmarked_item, options)
 
     return map_concurrently(mark_question, sort_questions(find_questions(list(page.lines))))

@@ -20,10 +20,10 @@ def restore_powers(line: Line) -> Line | None:
         if not any(character in "+-×÷=" for character in run.text):
             text += run.text
             continue
-        glyphs = find_shapes(run.pixels, run.box, run.box.height).glyphs
+        glyphs = find_shapes(run.pixels, run.box.with_margin(0, run.box.height / 2), run.box.height).glyphs
         if _has_fraction_bar(glyphs):
             return None
-        text += _raise_exponents(run, glyphs)
+        text += _raise_exponents(run, [glyph for glyph in glyphs if run.box.contains_centre(glyph)])
     return line.with_text(text)
 
 
@@ -32,7 +32,8 @@ def _has_fraction_bar(glyphs: list[Box]) -> bool:
         digits = [
             glyph
             for glyph in glyphs
-            if bar.left < glyph.centre_x < bar.right and glyph.height > bar.width / 2
+            if bar.left < glyph.centre_x < bar.right
+            and glyph.height > max(bar.width / 2, -2 * glyph.measure_y_overlap(bar))
         ]
         if {digit.centre_y < bar.centre_y for digit in digits} == {True, False}:
             return True
@@ -48,12 +49,18 @@ def _raise_exponents(run: Line, glyphs: list[Box]) -> str:
         for index, character in enumerate(run.characters)
         if character.text != " "
     }
+    signs = [glyph for index, glyph in glyph_by_index.items() if texts[index] in "+-×÷="]
     for (base_index, base), (index, glyph) in pairwise(glyph_by_index.items()):
         if (
             texts[index].isdecimal()
             and (texts[base_index].isalnum() or texts[base_index] == ")")
             and base.height / 3 <= glyph.height <= MAX_EXPONENT_HEIGHT * base.height
             and glyph.top < base.top
+            and all(
+                sign.centre_y - glyph.centre_y >= glyph.height / 3
+                for sign in signs
+                if abs(sign.centre_x - glyph.centre_x) < 2 * run.box.height
+            )
             and base.bottom - glyph.bottom >= MIN_EXPONENT_RISE * base.height
         ):
             texts[index] = SUPERSCRIPTS[int(texts[index])]

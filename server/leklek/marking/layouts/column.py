@@ -1,9 +1,9 @@
 """Column form (直式): operands one above the other, then any partial products, then the answer."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from itertools import takewhile
 
-from leklek.marking.layouts.fields import NUMBER, Calculation, Field, Layout, Part, create_field
+from leklek.marking.layouts.fields import NUMBER, Calculation, Field, Layout, Part
 from leklek.marking.layouts.number_rows import NumberRow, find_row_above, list_number_rows, list_rows_below
 from leklek.marking.ocr.geometry import Box, enclose_boxes
 from leklek.marking.ocr.lines import Line, PlacedCharacter, Strip, read_strip
@@ -12,10 +12,13 @@ from leklek.marking.ocr.shapes import MIN_DASH_ELONGATION, find_shapes
 # Lengths are in text heights. How far left of the widest operand its operator may stand:
 MAX_OPERATOR_DISTANCE = 4
 MAX_OPERATOR_SIZE = 0.9
+MAX_OPERAND_GAP = 0.6
+MAX_OPERAND_WIDTH = 2.5
 # Units digits line up within this; a carry is at least one digit further left.
 MAX_MISALIGNMENT = 0.35
 # The height of the space under the rule in which an answer that the detector missed is sought.
 ANSWER_SPACE_HEIGHT = 1.6
+MAX_OPERAND_HEIGHT_RATIO = 1.05
 MIN_OPERATOR_CONFIDENCE = 0.8
 
 
@@ -46,6 +49,10 @@ def _find_operands(rows: list[NumberRow]) -> list[_Operands]:
     stacks: list[_Operands] = []
     for row in rows:
         above = find_row_above(row.box, rows)
+        if row.operator.text and (
+            not above or row.box.top - above.box.bottom > MAX_OPERAND_GAP * row.box.height
+        ):
+            above = _read_row_above(row, row.box.top + row.box.height / 8) or above
         operator = row.operator if row.operator.text or not above else _find_distant_operator(row, above)
         if not above or not operator.text:
             continue
@@ -55,6 +62,17 @@ def _find_operands(rows: list[NumberRow]) -> list[_Operands]:
         stack.rows.append(row)
         stack.operators.append(operator.text)
     return stacks
+
+
+def _read_row_above(row: NumberRow, bottom: float) -> NumberRow | None:
+    """Read the first operand at the size of the second. The detector merges it with the carries over it."""
+    box = row.box
+    area = Box(
+        box.right - MAX_OPERAND_WIDTH * box.height, bottom - box.height, box.right + box.height / 8, bottom
+    )
+    line = read_strip(Strip(row.number.pixels, area), NUMBER.alphabet)
+    number = line.slice_text(line.text.rfind(" ") + 1)
+    return NumberRow(number, Line(())) if number.confidence >= MIN_OPERATOR_CONFIDENCE else None
 
 
 def _find_distant_operator(row: NumberRow, above: NumberRow) -> Line:
@@ -100,29 +118,52 @@ def _add_earlier_addends(stack: _Operands, free_rows: list[NumberRow]) -> None:
 def _create_calculation(stack: _Operands, results: list[NumberRow]) -> Calculation:
     question: list[Part] = []
     for row, operator in zip(stack.rows, [*stack.operators, "=_"], strict=True):
-        question += [create_field(row.number, NUMBER), operator]
+        question += [_create_operand(row, stack), operator]
     operands = enclose_boxes(row.box for row in stack.rows)
     operands = operands.with_span(min(stack.left, operands.left), operands.right)
     full_row_count = _count_result_rows(stack)
     results = results[:full_row_count]
-    answer = create_field(results[-1].number, NUMBER) if results else _create_unread_answer(stack, operands)
+    lacks_partial_products = full_row_count > len(results) == 1 and not stack.rows[-1].number.text.endswith(
+        "0"
+    )
+    answer = _create_answer(results[-1], stack) if results else _create_unread_answer(stack, operands)
     return Calculation(
         layout=Layout.VERTICAL,
         box=enclose_boxes([operands, answer.strip.box]),
         question=tuple(question),
         answer=(answer,),
-        # Digits that were crossed out for borrowing are often not read.
-        is_question_doubtful=_has_ink_before(stack.rows[0].number),
+        # A digit that is crossed out for borrowing may be missed, and a carry may be read as a digit.
+        is_question_doubtful=_has_ink_before(stack.rows[0].number) or lacks_partial_products,
         # The last row that was read may be a partial product.
         is_answer_doubtful=0 < len(results) < full_row_count
         and (len(results) > 1 or _has_ink_below(answer.strip)),
     )
 
 
+def _create_operand(row: NumberRow, stack: _Operands) -> Field:
+    """Return the row's field, cut to the height of the other operands so as to leave out any carries."""
+    height = min(row.box.height, MAX_OPERAND_HEIGHT_RATIO * min(other.box.height for other in stack.rows))
+    margin = (row.box.height - height) / 6
+    box = replace(row.box, top=row.box.bottom - height - margin, bottom=row.box.bottom - margin)
+    return Field(NUMBER, Strip(row.number.pixels, box if row is stack.rows[0] else row.box), row.number)
+
+
 def _count_result_rows(stack: _Operands) -> int:
     """Return the number of rows under the rule when all the working is shown."""
     digit_count = sum(character.isalnum() for character in stack.rows[-1].number.text)
     return digit_count + 1 if stack.operators[-1] == "×" and digit_count > 1 else 1
+
+
+def _create_answer(row: NumberRow, stack: _Operands) -> Field:
+    """Return the row's field, widened to any digits under the operands that the detector missed."""
+    box = row.box
+    columns = enclose_boxes([box, *(operand.box for operand in stack.rows)])
+    area = box.with_span(columns.left, columns.right).with_margin(box.height / 4, -box.height / 4)
+    stems = [
+        stem.with_margin(box.height / 4, 0) for stem in find_shapes(row.number.pixels, area, box.height).stems
+    ]
+    extent = enclose_boxes([box, *stems])
+    return Field(NUMBER, Strip(row.number.pixels, box.with_span(extent.left, extent.right)), row.number)
 
 
 def _create_unread_answer(stack: _Operands, operands: Box) -> Field:

@@ -15,7 +15,7 @@ INK_MARGIN = 0.15
 # The bar over a one-digit dividend is as short as a rule in text of this relative size.
 BAR_SCALE = 0.55
 
-_DIVISION = re.compile(r"(?P<divisor>\d[\d.]*) *[)⟌√厂丿|] *(?P<dividend>\d[\d .]*)")
+_DIVISION = re.compile(r"(?P<divisor>\d[\d.]*) *[)⟌√厂丿| ] *(?P<dividend>\d[\d .]*)")
 
 
 def find_long_divisions(lines: list[Line]) -> list[Calculation]:
@@ -29,11 +29,11 @@ def _parse_division(line: Line, lines: list[Line], rows: list[NumberRow]) -> Cal
         return None
     divisor, dividend = line.slice_text(*match.span("divisor")), line.slice_text(*match.span("dividend"))
     bar = _find_bar(dividend)
-    if bar is None:
+    if bar is None or bar.left < divisor.box.centre_x:
         return None
     quotient = _find_quotient(dividend, bar, lines)
-    # Each digit of the dividend takes at most a product and a difference.
-    working = list_rows_below(dividend.box, rows)[: 2 * len(dividend.text)]
+    # Each digit of the quotient takes a product and a difference.
+    working = list_rows_below(dividend.box, rows)[: 2 * max(len(quotient.first_reading.text), 1)]
     answer: tuple[Part, ...] = (quotient,)
     takes_remainder = _has_remainder(dividend, divisor) and not re.search(
         r"\d *[.…Rr餘余]", quotient.first_reading.text

@@ -1,5 +1,6 @@
 """Find where the text is, with PP-OCR's detector."""
 
+import math
 from dataclasses import dataclass
 from functools import cache
 
@@ -10,8 +11,9 @@ from numpy.typing import NDArray
 from leklek.marking.ocr.geometry import Pixels
 from leklek.marking.ocr.sessions import THREAD_COUNT, InferenceSession, load_session
 
-# Pixels on the longer side: text is still found at this size, four times as fast as at 2,000.
-DETECTION_SIZE = 960
+# The image is scaled to the area of a square of this many pixels a side, which is 960 × 700 for A4.
+# Text is still found at that size, four times as fast as on a 2,000 px page.
+DETECTION_SIZE = 820
 # The network's strides require sides that are multiples of this many pixels.
 SIZE_STEP = 32
 # PP-OCR's published post-processing values.
@@ -52,7 +54,7 @@ def detect_regions(pixels: Pixels) -> list[TextRegion]:
 
 
 def _compute_text_probabilities(pixels: Pixels) -> NDArray[np.float32]:
-    scale = DETECTION_SIZE / max(pixels.shape[:2])
+    scale = DETECTION_SIZE / math.sqrt(pixels.size)
     size = [max(round(side * scale / SIZE_STEP), 1) * SIZE_STEP for side in pixels.shape[1::-1]]
     resized = cv2.cvtColor(cv2.resize(pixels, size), cv2.COLOR_GRAY2BGR)
     tensor = cv2.dnn.blobFromImage(resized, 1 / 127.5, mean=(127.5, 127.5, 127.5))

@@ -24,9 +24,12 @@ TOUCHING_BAR_CONFIDENCE = 0.5
 NUMBER_MARGIN = 0.25
 # Pixels of blur around a stroke.
 HALO_WIDTH = 2
-_OPERATOR = re.compile(r"[-−—一+十×xX÷=二<>]")
 PLACEHOLDER = "8"
 PLACEHOLDER_FONT = cv2.FONT_HERSHEY_SIMPLEX
+
+_ROW_ALPHABET = DIGITS + "+-×÷=<>()%."
+_OPERATOR_BEFORE = re.compile(r"(?:[=<>]|[\d)%] *[-+×÷])[-( \d]*$")
+_OPERATOR_AFTER = re.compile(r"[) ×]*(?:[=<>]|[-+×÷] *[\d(])")
 
 
 @dataclass(frozen=True)
@@ -72,20 +75,19 @@ def read_fractions(pixels: Pixels) -> list[StackedFraction]:
     candidates = [fraction for fraction in map_concurrently(read_fraction, shapes) if fraction]
     painted = paint_placeholders(pixels, candidates)
     rows = map_concurrently(
-        read_strip, [Strip(painted, row) for row in replace_fraction_boxes([], candidates)]
+        lambda strip: read_strip(strip, _ROW_ALPHABET),
+        [Strip(painted, row) for row in replace_fraction_boxes([], candidates)],
     )
     return [fraction for fraction in candidates if any(_is_operand(fraction, row) for row in rows)]
 
 
 def _is_operand(fraction: StackedFraction, row: Line) -> bool:
-    """Return whether the fraction's placeholder was read, in a row that is mostly an expression."""
-    box = fraction.shape.box
-    return (
-        any(
-            character.text == PLACEHOLDER and box.contains_centre(character.box)
-            for character in row.characters
-        )
-        and _OPERATOR.search(row.text) is not None
+    """Return whether the fraction's placeholder was read in `row` as a term of an expression."""
+    return any(
+        fraction.shape.box.contains_centre(character.box)
+        and (_OPERATOR_BEFORE.search(row.text[:index]) or _OPERATOR_AFTER.match(row.text[index + 1 :]))
+        for index, character in enumerate(row.characters)
+        if character.text == PLACEHOLDER
     )
 
 

@@ -8,10 +8,12 @@ from itertools import groupby, pairwise
 from statistics import median
 
 from leklek.marking.ocr.geometry import Box, Pixels, crop_box, enclose_boxes
-from leklek.marking.ocr.recogniser import Recognition, recognise_text
+from leklek.marking.ocr.recogniser import LEGIBLE_CONFIDENCE, Recognition, recognise_text
 
 # In strip heights: no character reaches further from its centre, so the rest of a gap is a space.
 MAX_CHARACTER_REACH = 0.45
+# Even in poor handwriting, this share of the characters is read with confidence.
+MIN_LEGIBLE_SHARE = 0.4
 
 
 @dataclass(frozen=True, eq=False)
@@ -50,6 +52,18 @@ class Line:
     @property
     def confidence(self) -> float:
         return min((character.confidence for character in self.characters), default=0)
+
+    @property
+    def legible_character_count(self) -> int:
+        return sum(
+            character.confidence >= LEGIBLE_CONFIDENCE and character.text != " "
+            for character in self.characters
+        )
+
+    @property
+    def is_legible(self) -> bool:
+        """False for what the recogniser makes of a pattern, a drawing or a blur."""
+        return self.legible_character_count >= MIN_LEGIBLE_SHARE * len(self.text.replace(" ", ""))
 
     @cached_property
     def box(self) -> Box:

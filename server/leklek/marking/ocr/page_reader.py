@@ -15,16 +15,16 @@ from leklek.marking.ocr.fractions import (
 )
 from leklek.marking.ocr.geometry import Pixels, sort_by_rows
 from leklek.marking.ocr.ink import erase_red_ink
-from leklek.marking.ocr.lines import Line, Strip, read_strip
+from leklek.marking.ocr.lines import Line, Strip, join_lines, read_strip
 from leklek.marking.ocr.orientation import Rotation, find_rotation_degrees, measure_tilt_degrees
-from leklek.marking.ocr.recogniser import LEGIBLE_CONFIDENCE, load_recogniser, map_concurrently
+from leklek.marking.ocr.recogniser import load_recogniser, map_concurrently
 from leklek.marking.ocr.rows import convert_region, join_rows
 from leklek.marking.types import BoundingBox
 
-# A page is legible when it has as many confident characters as the shortest sum, "1+1=2",
-# and they are a fair share of all that was read.
+# The length of the shortest sum, "1+1=2".
 MIN_LEGIBLE_CHARACTER_COUNT = 5
-MIN_LEGIBLE_SHARE = 0.4
+# The detector merges and misses rows on a page that is turned further, so it runs again once level.
+MAX_DETECTION_TILT_DEGREES = 10
 
 
 @dataclass(frozen=True, eq=False)
@@ -65,8 +65,13 @@ def _read_grey_page(image: Image.Image, grey: Pixels) -> Page | None:
     quarter_turn = Rotation(rotation_degrees, *image.size)
     tilt_degrees = measure_tilt_degrees([quarter_turn.rotate_region(region) for region in regions])
     rotation = Rotation(rotation_degrees - tilt_degrees, *image.size)
-    lines = _read_lines(rotation.rotate_pixels(grey), [rotation.rotate_region(region) for region in regions])
-    if not _is_legible(lines):
+    levelled = rotation.rotate_pixels(grey)
+    if abs(rotation.degrees) > MAX_DETECTION_TILT_DEGREES:
+        lines = _read_lines(levelled, detect_regions(levelled))
+    else:
+        lines = _read_lines(levelled, [rotation.rotate_region(region) for region in regions])
+    page_text = join_lines(lines)
+    if not page_text.is_legible or page_text.legible_character_count < MIN_LEGIBLE_CHARACTER_COUNT:
         return None
     upright_image = image.rotate(-rotation_degrees, expand=True)
     levelling = Rotation(-tilt_degrees, *upright_image.size)
@@ -80,9 +85,3 @@ def _read_lines(pixels: Pixels, regions: list[TextRegion]) -> list[Line]:
     boxes = join_rows(replace_fraction_boxes([convert_region(region) for region in regions], fractions))
     lines = map_concurrently(read_strip, [Strip(painted, box) for box in boxes])
     return sort_by_rows([restore_fractions(line, fractions) for line in lines if line.text])
-
-
-def _is_legible(lines: list[Line]) -> bool:
-    characters = [character for line in lines for character in line.characters if character.text != " "]
-    confident_count = sum(character.confidence >= LEGIBLE_CONFIDENCE for character in characters)
-    return confident_count >= max(MIN_LEGIBLE_CHARACTER_COUNT, MIN_LEGIBLE_SHARE * len(characters))

@@ -38,6 +38,7 @@ def _is_word_problem(block: Block) -> bool:
         for line in block.free_lines
         if line.box.centre_y < first_box.bottom
         and line.box.left < first_box.right
+        and line.is_legible
         and re.search(r"[^\W\d]{2}", line.text)
     ]
     text = wording.remove_marks(" ".join(line.text for line in lines))
