@@ -10,7 +10,6 @@
   name_zh: 大楷和小楷
   grade_from: K1
   grade_to: P1
-  core_grades: [K1, K2, K3]
 - code: english.phonics
   name_en: First letters and sounds
   name_zh: 字母和發音
@@ -22,6 +21,7 @@
   name_zh: 基礎生字
   grade_from: K1
   grade_to: P1
+  core_grades: [K1, K2, K3]
 
 # Junior primary
 - code: english.articles
