@@ -3,7 +3,7 @@
 import math
 from fractions import Fraction
 
-from leklek.maths.limits import MAX_EXPONENT, MAX_VALUE_BITS, NotComputableError
+from leklek.maths.limits import MAX_EXPONENT, NotComputableError, check_value_size
 from leklek.maths.notation.nodes import Group, Logarithm, Negation, Node, Operation, Operator, Root
 from leklek.maths.notation.numbers import Number
 
@@ -49,8 +49,7 @@ def apply_operator(operator: Operator, left: Fraction, right: Fraction) -> Fract
             result = left / right
         case Operator.POWER:
             result = _compute_power(left, right)
-    if max(result.numerator.bit_length(), result.denominator.bit_length()) > MAX_VALUE_BITS:
-        raise NotComputableError(f"value needs more than {MAX_VALUE_BITS} bits")
+    check_value_size(result)
     return result
 
 

@@ -1,5 +1,7 @@
 """Size limits. They are far above school work and keep every computation short."""
 
+from fractions import Fraction
+
 # Characters in a question, an answer or a line of working; also bounds recursion depth.
 MAX_TEXT_LENGTH = 200
 # Levels of nested brackets; textbooks stop at three.
@@ -14,7 +16,7 @@ MAX_EXPONENT = 64
 MAX_TERM_COUNT = 128
 # Distinct letters in an algebraic expression; factorising by grouping needs four.
 MAX_VARIABLE_COUNT = 4
-# Degree of a polynomial to factorise or solve; the cost grows steeply with it.
+# Degree of a polynomial to factorise, cancel or solve; the cost grows steeply with it.
 MAX_FACTORISATION_DEGREE = 8
 # Numerator times denominator of a number that has to be split into prime factors.
 MAX_FACTORISED_INTEGER = 1_000_000
@@ -24,3 +26,8 @@ MAX_WORKING_LINE_COUNT = 30
 
 class NotComputableError(ValueError):
     """The input is not maths that this package supports, is undefined, or exceeds a limit."""
+
+
+def check_value_size(value: Fraction) -> None:
+    if max(value.numerator.bit_length(), value.denominator.bit_length()) > MAX_VALUE_BITS:
+        raise NotComputableError(f"value needs more than {MAX_VALUE_BITS} bits")

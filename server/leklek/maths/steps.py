@@ -90,12 +90,11 @@ def render_solution(working: Working, locale: Locale) -> Solution:
 
 
 def _render_step(step: Step, locale: Locale, question: str, final_answer: str, is_last: bool) -> SolutionStep:
-    file_stem, name = step.template_key.split(".")
-    template = load_templates(file_stem, locale)[name]
+    file_stem, template_name = step.template_key.split(".")
+    template = load_templates(file_stem, locale)[template_name]
     answer = _translate_value(step.answer, locale)
-    fields = {name: _translate_value(value, locale) for name, value in step.fields.items()} | {
-        "answer": answer
-    }
+    fields = {name: _translate_value(value, locale) for name, value in step.fields.items()}
+    fields["answer"] = answer
     final_values = _list_withheld_values(question, final_answer)
     own_values = [] if answer in question else _list_withheld_values(question, answer)
 

@@ -29,6 +29,7 @@ from leklek.maths import AnswerCheck, check_answer
         ("P6", "1/4 = _%", "25"),
         ("P6", "2x + 3 = 11", "4"),
         ("S1", "Simplify x + x/2", "1.5x"),
+        ("S1", "Simplify x^9 + x^9 + 1", "2x^9 + 1"),
         ("S2", "Expand (x + 1)(x + 2)", "2 + 3X + x²"),
         ("S2", "Solve x + y = 5, x - y = 1", "y = 2, x = 3"),
         ("S3", "Factorise x^2 - 2x + 1", "(1 - x)(1 - x)"),

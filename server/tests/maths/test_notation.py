@@ -25,6 +25,7 @@ from leklek.maths.notation.printer import format_node
         ("5 + ? = 9", "5 + _ = 9"),
         ("[2 * (1 + .5)]", "(2 × (1 + 0.5))"),
         ("log₂8", "log₂ 8"),
+        ("3·5 · 2", "3.5 × 2"),
     ],
 )
 def test_normalize_text(text, expected):

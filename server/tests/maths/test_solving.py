@@ -41,6 +41,7 @@ SOLVED_QUESTIONS = [
     ("P5", "1.2 × 0.03 =", "0.036", "decimal_multiplication"),
     ("P6", "0.25 = _%", "25%", "number_conversion"),
     ("P6", "把3/8化為小數", "0.375", "number_conversion"),
+    ("P6", "6 ÷ 3 = _%", "200%", "percentages"),
     ("P6", "25% of 80 =", "20", "percentages"),
     ("P6", "(3/4)x - 40%x = 1.4, x = _", "x = 4", "simple_equations"),
     ("S1", "5 - (-3) =", "8", "directed_numbers"),
@@ -103,6 +104,10 @@ def test_root_that_makes_a_denominator_zero_is_rejected():
     assert solve_question("Solve x^2/(x - 1) = 1/(x - 1)", Grade.S4, Locale.EN).answer == "x = −1"
 
 
+def test_long_chain_of_fraction_bars_is_solved():
+    assert solve_question("Simplify " + "/".join("x" * 60), Grade.S4, Locale.EN).answer == "1/x^58"
+
+
 def test_instruction_and_answer_follow_the_locale():
     solution = solve_question("solve x^2=4", Grade.S4, Locale.ZH_HANT)
 
@@ -152,6 +157,8 @@ def test_question_that_is_not_computable_has_no_solution(question):
         "Simplify x + 9^9^9",
         "Simplify √999999999999989",
         "Factorise x^60 - y^60",
+        "Simplify 1/(a^60 + b^59) + 1/(b^60 + c^59) + 1/(c^60 + a^59)",
+        "Solve (999999999x)^30 = x^29",
         "Find the H.C.F. of 999999999999989 and 999999999999989",
     ],
 )

@@ -1,7 +1,7 @@
 """Expand, simplify and factorise questions."""
 
 from collections import Counter
-from collections.abc import Iterable
+from collections.abc import Iterator
 from dataclasses import dataclass
 
 import sympy
@@ -20,7 +20,7 @@ from leklek.maths.algebra.printing import build_node, choose_number_form, format
 from leklek.maths.algebra.slips import list_slips
 from leklek.maths.algebra.surds import explain_surds, simplify_surds
 from leklek.maths.algebra.symbolic import are_equal, convert_to_sympy, factorise_polynomial
-from leklek.maths.answers import get_final_stage, judge_answer
+from leklek.maths.answers import get_final_stage
 from leklek.maths.limits import NotComputableError
 from leklek.maths.notation.nodes import (
     ADDITIVE_OPERATORS,
@@ -115,12 +115,18 @@ class Simplification(_ExpressionQuestion):
     def check_answer(self, answer: str, grade: Grade) -> AnswerCheck:
         node, expected = self.parse_answer(answer), self._build_answer()
         value = convert_to_sympy(expected)
-        accepted = [expected, build_node(sympy.expand(value))]
-        if not self.must_expand:
-            accepted += [build_node(sympy.factor_terms(value)), *list_lowest_forms(value)]
+        if not are_equal(convert_to_sympy(node), value):
+            return AnswerCheck.INCORRECT
         is_copy = format_node(node) == format_node(self.node)
-        is_simplest = _count_symbols(node) in map(_count_symbols, accepted)
-        return judge_answer(are_equal(convert_to_sympy(node), value), is_simplest and not is_copy)
+        is_simplest = _count_symbols(node) in map(_count_symbols, self._list_accepted_forms(expected, value))
+        return AnswerCheck.CORRECT if is_simplest and not is_copy else AnswerCheck.WRONG_FORM
+
+    def _list_accepted_forms(self, expected: Node, value: Expr) -> Iterator[Node]:
+        yield expected
+        yield build_node(sympy.expand(value))
+        if not self.must_expand:
+            yield build_node(sympy.factor_terms(value))
+            yield from list_lowest_forms(value)
 
     def _build_answer(self) -> Node:
         if not contains_node(self.node, Variable):
@@ -131,7 +137,7 @@ class Simplification(_ExpressionQuestion):
             ]
         return build_node(sympy.expand(self.value), choose_number_form(self.node))
 
-    def _explain_method(self) -> Iterable[Step]:
+    def _explain_method(self) -> Iterator[Step]:
         if not contains_node(self.node, Variable):
             return explain_surds(self.node)
         return (

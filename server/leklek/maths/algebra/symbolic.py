@@ -14,6 +14,7 @@ from leklek.maths.limits import (
     MAX_TERM_COUNT,
     MAX_VARIABLE_COUNT,
     NotComputableError,
+    check_value_size,
 )
 from leklek.maths.notation.nodes import (
     ADDITIVE_OPERATORS,
@@ -44,8 +45,10 @@ class _Size:
     def __post_init__(self) -> None:
         if max(self.numerator_term_count, self.denominator_term_count) > MAX_TERM_COUNT:
             raise NotComputableError(f"expression expands to more than {MAX_TERM_COUNT} terms")
-        if self.degree > MAX_EXPONENT:
-            raise NotComputableError(f"degree exceeds {MAX_EXPONENT}")
+        # Cancelling against a denominator of several terms costs as much as factorising.
+        max_degree = MAX_EXPONENT if self.denominator_term_count == 1 else MAX_FACTORISATION_DEGREE
+        if self.degree > max_degree:
+            raise NotComputableError(f"degree exceeds {max_degree}")
 
 
 def convert_to_sympy(node: Node) -> Expr:
@@ -56,7 +59,10 @@ def convert_to_sympy(node: Node) -> Expr:
     ):
         raise NotComputableError(f"expression has more than {MAX_VARIABLE_COUNT} variables")
     _measure_node(node)
-    return _convert_node(node)
+    expression = _convert_node(node)
+    for rational in expression.atoms(sympy.Rational):
+        check_value_size(convert_to_fraction(rational))
+    return expression
 
 
 def subtract_sides(relation: Relation) -> Expr:
@@ -134,9 +140,8 @@ def _measure_node(node: Node) -> _Size:
     right = _measure_node(node.right)
     right_top, right_bottom = right.numerator_term_count, right.denominator_term_count
     if node.operator in ADDITIVE_OPERATORS:
-        return _Size(
-            top * right_bottom + right_top * bottom, bottom * right_bottom, max(left.degree, right.degree)
-        )
+        degree = max(left.degree, right.degree) if bottom == right_bottom == 1 else left.degree + right.degree
+        return _Size(top * right_bottom + right_top * bottom, bottom * right_bottom, degree)
     if node.operator in QUOTIENT_OPERATORS:
         right_top, right_bottom = right_bottom, right_top
     return _Size(top * right_top, bottom * right_bottom, left.degree + right.degree)

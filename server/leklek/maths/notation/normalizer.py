@@ -23,6 +23,8 @@ _REWRITES_BEFORE_NFKC = [
     (re.compile(r"[⁻⁰¹²³⁴⁵⁶⁷⁸⁹ⁿ]+"), r"^\g<0>"),
     (re.compile(r"[¼-¾⅐-⅞]"), r" \g<0>"),
     (re.compile(r"[₀-₉]+"), r"_\g<0> "),
+    # A raised dot is a decimal point between digits, and a times sign elsewhere.
+    (re.compile(r"(?<=\d)·(?=\d)"), "."),
 ]
 _REWRITES = [
     (re.compile(r"\s+"), " "),

@@ -25,6 +25,8 @@ from leklek.maths.notation.numbers import Number, NumberForm, build_fraction
 
 @v_args(inline=True)
 class _TreeBuilder(Transformer[Token, Node]):
+    """Lark calls each method for the grammar rule that names it."""
+
     def build_number(self, token: Token) -> Node:
         text = str(token)
         if sum(map(str.isdigit, text)) > MAX_DIGIT_COUNT:

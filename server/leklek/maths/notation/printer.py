@@ -79,9 +79,9 @@ def format_operation(operator: Operator, left: Node, right: Node) -> str:
     precedence = _OPERATOR_PRECEDENCES[operator]
     if operator is Operator.POWER:
         return f"{_format_operand(left, Precedence.ATOM)}^{_format_operand(right, Precedence.ATOM)}"
-    left_text = _format_operand(left, precedence)
     if operator is Operator.FRACTION_BAR:
         return f"{_format_operand(left, Precedence.JUXTAPOSITION)}/{_format_operand(right, Precedence.POWER)}"
+    left_text = _format_operand(left, precedence)
     if operator is Operator.JUXTAPOSE:
         right_text = _format_operand(right, Precedence.POWER)
         if right_text[0].isdigit():

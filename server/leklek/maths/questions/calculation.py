@@ -55,15 +55,11 @@ class Calculation(Question):
         form = self._choose_form(grade, read_number(student_answer))
         answer = build_number(self.value, form)
         steps = list(explain_expression(self.expression, form))
-        result = steps[-1].answer
-        if isinstance(result, Number):
-            if (
-                grade < FIRST_GRADE_TO_SIMPLIFY
-                and answer.form is NumberForm.FRACTION
-                and student_answer != answer.text
-            ):
-                answer = result
-            steps += explain_conversion(result, answer)
+        result = last if isinstance(last := steps[-1].answer, Number) else build_number(self.value)
+        is_reducing_optional = grade < FIRST_GRADE_TO_SIMPLIFY and answer.form is NumberForm.FRACTION
+        if is_reducing_optional and result.form is NumberForm.FRACTION and student_answer != answer.text:
+            answer = result
+        steps += explain_conversion(result, answer)
         question = f"{format_node(self.expression)} = {self.blank}"
         return Working(question, answer.text, steps, classify_expression(self.expression, answer))
 
