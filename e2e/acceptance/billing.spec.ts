@@ -97,7 +97,7 @@ test('an upgrade restores archived children, and expiry archives them again', as
 test('closing the paywall hides its prices again', async ({ page, t, openFamily }) => {
   await openScanPaywall(page, t, openFamily);
   await unlockPaywall(page, t);
-  await expect(page.getByText('HK$48')).toBeVisible();
+  await expect(page.getByText('HK$48', { exact: true })).toBeVisible();
 
   await page.getByRole('button', { name: t('common.close') }).click();
   await page.getByRole('button', { name: t('home.snap') }).click();

@@ -16,7 +16,7 @@ test('paywall from the scan limit', async ({ page, t, openFamily, captureScreen 
   await captureScreen('billing/paywall-child');
 
   await unlockPaywall(page, t);
-  await expect(page.getByText('HK$48')).toBeVisible();
+  await expect(page.getByText('HK$48', { exact: true })).toBeVisible();
   await captureScreen('billing/paywall-parent');
 
   await page.getByRole('button', { name: t('billing.paywall.restore') }).click();

@@ -1,8 +1,6 @@
 import type { Schemas } from '../api/types';
 import type { PaidTier } from '../plan/tiers';
 
-export type Store = Schemas['Store'];
-
 export interface Product {
   tier: PaidTier;
   /** One month's price, as the store formats it. */
@@ -20,7 +18,7 @@ export type PurchaseOutcome =
  * A method rejects with the ApiError `store_unavailable` when the store cannot be reached.
  */
 export interface BillingService {
-  store: Store;
+  store: Schemas['Store'];
   getProducts: () => Promise<Product[]>;
   /** Resolves to the token of the store account's current subscription, without prompting. */
   getEntitlement: () => Promise<string | null>;

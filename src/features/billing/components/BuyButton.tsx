@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorNotice } from '@/components/ErrorNotice';
-import { Button, Notice } from '@/design-system';
+import { Button, Notice, Text } from '@/design-system';
 import { ApiError } from '@/services/api/ApiError';
 import type { Plan } from '@/services/api/types';
 import type { Product } from '@/services/billing/types';
@@ -16,13 +16,14 @@ import type { Checkout } from '../hooks/useCheckout';
 
 interface BuyButtonProps {
   tier: PaidTier;
+  price?: string;
   plan: Plan;
   productsQuery: UseQueryResult<Product[]>;
   checkout: Checkout;
 }
 
 /** The button that buys `tier`, or the reason why it cannot be bought now. */
-export function BuyButton({ tier, plan, productsQuery, checkout }: BuyButtonProps): ReactElement {
+export function BuyButton({ tier, price, plan, productsQuery, checkout }: BuyButtonProps): ReactElement {
   const { t } = useTranslation();
   const { store } = useServices().billing;
   const isOnline = useIsOnline();
@@ -45,9 +46,16 @@ export function BuyButton({ tier, plan, productsQuery, checkout }: BuyButtonProp
   if (!isOnline) {
     return <Notice icon={CloudOff} message={t('billing.paywall.offline')} />;
   }
-  if (productsQuery.data?.some((product) => product.tier === tier)) {
+  if (price !== undefined) {
     const label = t('billing.paywall.buy', { tier: t(`common.tier.${tier}`) });
-    return <Button label={label} isLoading={checkout.isBusy} onPress={buyTier} />;
+    return (
+      <>
+        <Button label={label} isLoading={checkout.isBusy} onPress={buyTier} />
+        <Text variant="caption" isSecondary align="center">
+          {t('billing.paywall.renewal', { price })}
+        </Text>
+      </>
+    );
   }
   if (productsQuery.isFetching) {
     return <Button isLoading label={t('billing.paywall.loadingPrices')} onPress={buyTier} />;

@@ -32,9 +32,8 @@ export function ParentPaywall({ offer, checkout }: { offer: Offer; checkout: Che
     }
   }
 
-  function renderPrice(tier: PaidTier): ReactElement {
-    const price = productsQuery.data?.find((product) => product.tier === tier)?.price;
-    return <TierPrice price={price} isLoading={productsQuery.isFetching} />;
+  function getPrice(tier: PaidTier): string | undefined {
+    return productsQuery.data?.find((product) => product.tier === tier)?.price;
   }
 
   const restoreButton = (
@@ -48,8 +47,15 @@ export function ParentPaywall({ offer, checkout }: { offer: Offer; checkout: Che
   const footer = (
     <>
       <CheckoutNotice checkout={checkout} plan={offer.plan} />
-      <BuyButton tier={selectedTier} plan={offer.plan} productsQuery={productsQuery} checkout={checkout} />
-      <LegalLinks lead={t('billing.paywall.renewal')} />
+      {checkout.result !== 'unconfirmed' && (
+        <BuyButton
+          tier={selectedTier}
+          price={getPrice(selectedTier)}
+          plan={offer.plan}
+          productsQuery={productsQuery}
+          checkout={checkout}
+        />
+      )}
     </>
   );
   return (
@@ -61,7 +67,7 @@ export function ParentPaywall({ offer, checkout }: { offer: Offer; checkout: Che
             <TierCard
               limits={limits}
               isCurrent={limits.tier === offer.plan.tier}
-              price={renderPrice(limits.tier)}
+              price={<TierPrice price={getPrice(limits.tier)} isLoading={productsQuery.isFetching} />}
               isSelected={limits.tier === selectedTier}
               onSelect={() => selectTier(limits.tier)}
             />
@@ -70,9 +76,12 @@ export function ParentPaywall({ offer, checkout }: { offer: Offer; checkout: Che
         ))}
       </Stack>
       <LessonsNote />
-      <Text variant="footnote" isSecondary align="center">
-        {t('billing.paywall.terms', { store: t(`billing.store.${store}`) })}
-      </Text>
+      <Stack>
+        <Text variant="footnote" isSecondary align="center">
+          {t('billing.paywall.terms', { store: t(`billing.store.${store}`) })}
+        </Text>
+        <LegalLinks />
+      </Stack>
     </Screen>
   );
 }
