@@ -12,13 +12,14 @@ UNIT = r"(?:[kcm]?m|k?g|m?[Ll]|公里|厘米|毫米|米|公斤|千克|克|毫升
 _VARIANTS = str.maketrans(
     "０１２３４５６７８９±＋－−–—＝≠（）［］＜＞％．：？✕*", "0123456789++----==()[]<>%.:?××"
 )
-_HANDWRITTEN_SIGNS = str.maketrans("十t一二xX", "++-=××")
+_HANDWRITTEN_SIGNS = str.maketrans("十t一二xX:", "++-=××=")
 _SLANTED_ONE = re.compile(r"(?<=[-+×÷( ])/(?=\d)|(?<=\d)/(?= *[-+×÷=)])")
 _HANDWRITTEN_SIGN = re.compile(
     r"""
       (?: ^ | (?<=[\d)%]) ) \s* [十t一二] (?= \s* (?:[\d(]|$) )
     | (?: ^ | (?<=[\d)%]) ) \s* [xX] (?= \s* [\d(] )   # anywhere else, x is the unknown
     | ^ [xX] $
+    | ^ : (?= \s* [\d(] )
     """,
     re.VERBOSE,
 )

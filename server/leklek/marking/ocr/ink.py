@@ -14,6 +14,9 @@ RED_INK_GAIN = 3
 COLOUR_NOISE = 5
 # Levels: anything darker is pencil or print under a red stroke or a highlighter, and must remain.
 MAX_RED_INK_DARKNESS = 60
+# Levels by which red ink is lighter in red than in green, and orange print in green than in blue.
+MIN_REDNESS = 40
+MIN_ORANGENESS = 15
 # Levels (of 255): faint pencil is darker, and print that shows through from overleaf is lighter.
 MIN_INK_DARKNESS = 28
 MIN_STROKE_PIXELS = 7
@@ -29,15 +32,19 @@ def estimate_paper(channel: Pixels) -> Pixels:
 
 def erase_red_ink(pixels: Pixels) -> Pixels:
     """Return an RGB photo in grey, with red strokes faded into the paper."""
-    red, green, _ = cv2.split(pixels)
-    paper = estimate_paper(red)
-    darkness = measure_darkness(red, paper)
-    green_darkness = measure_darkness(green, estimate_paper(green))
-    red_ink_darkness = cv2.addWeighted(
-        green_darkness, RED_INK_GAIN, darkness, -RED_INK_GAIN, -RED_INK_GAIN * COLOUR_NOISE
-    )
-    lift = np.minimum(np.minimum(red_ink_darkness, darkness), MAX_RED_INK_DARKNESS)
-    return cv2.add(red, cv2.multiply(lift, paper, scale=1 / 255))
+    channels = cv2.split(pixels)
+    papers = [estimate_paper(channel) for channel in channels]
+    red, green, blue = map(measure_darkness, channels, papers)
+    residue = cv2.addWeighted(green, RED_INK_GAIN, red, -RED_INK_GAIN, -RED_INK_GAIN * COLOUR_NOISE)
+    darkness = cv2.subtract(red, np.minimum(residue, MAX_RED_INK_DARKNESS))
+    is_orange = cv2.subtract(blue, green) > MIN_ORANGENESS
+    return cv2.multiply(cv2.bitwise_not(np.where(is_orange, green, darkness)), papers[0], scale=1 / 255)
+
+
+def has_red_ink(pixels: Pixels) -> bool:
+    """Return whether an RGB crop holds a red stroke."""
+    redness = pixels[..., 0].astype(np.int16) - pixels[..., 1]
+    return bool(np.count_nonzero(redness > np.median(redness) + MIN_REDNESS) >= len(pixels))
 
 
 def measure_darkness(grey: Pixels, paper: Pixels) -> Pixels:

@@ -41,6 +41,12 @@ class Page:
     # Turns `image` so that its lines are level. Every `Box` is in pixels of that levelled page.
     levelling: Rotation
 
+    def crop_image(self, bbox: BoundingBox) -> Pixels:
+        width, height = self.image.size
+        left, top = bbox.x * width, bbox.y * height
+        crop = self.image.crop((left, top, left + bbox.w * width + 1, top + bbox.h * height + 1))
+        return np.asarray(crop.convert("RGB"))
+
 
 def load_models() -> None:
     """Load the OCR models now, so that the first page does not wait for them."""

@@ -64,8 +64,7 @@ def find_owner(box: Box, blocks: list[Block]) -> Block:
     """Return the block of the nearest anchor above `box`, in the nearest column to its left."""
     x, y = box.left + min(box.width, box.height) / 2, box.get_y_at(box.left)
     for block in reversed(blocks):
-        anchor = block.anchor
-        if block.label and abs(box.left - anchor.right) < anchor.height and anchor.top < y < anchor.bottom:
+        if _starts_at(box, block):
             return block
     owner = blocks[0]
     for block in sorted(blocks, key=lambda block: block.anchor.top):
@@ -81,6 +80,13 @@ def find_owner(box: Box, blocks: list[Block]) -> Block:
         if not is_in_earlier_column or _ends_column(block, owner):
             owner = block
     return owner
+
+
+def _starts_at(box: Box, block: Block) -> bool:
+    """Return whether `box` directly follows the block's label."""
+    anchor = block.anchor
+    is_level = anchor.top < box.get_y_at(box.left) < anchor.bottom
+    return block.label is not None and is_level and abs(box.left - anchor.right) < anchor.height
 
 
 def _ends_column(block: Block, owner: Block) -> bool:
@@ -101,6 +107,9 @@ def _start_block(line: Line, owner: Block, calculations: list[Calculation]) -> B
     is_instruction = wording.INSTRUCTION.search(line.text) or wording.INEXACT_INSTRUCTION.search(line.text)
     if wording.SECTION_NUMBER.match(line.text) or (is_instruction and not is_indented):
         return Block(BlockKind.SECTION, line.characters[0].box, heading=line.text)
-    if wording.WORD_PROBLEM.search(line.text) and not is_in_question:
+    follows_calculation = any(_starts_at(calculation.box, owner) for calculation in calculations)
+    if wording.WORD_PROBLEM.search(wording.remove_marks(line.text)) and (
+        follows_calculation or not is_in_question
+    ):
         return Block(BlockKind.QUESTION, line.characters[0].box)
     return None

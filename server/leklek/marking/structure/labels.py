@@ -4,11 +4,12 @@ import re
 import unicodedata
 from dataclasses import dataclass
 from enum import IntEnum
+from itertools import permutations
 
 from leklek.marking.layouts.notation import normalize_line
 from leklek.marking.ocr.geometry import Box
 from leklek.marking.ocr.lines import Line
-from leklek.marking.structure.wording import EXAMPLE, PRINTED_MARKS
+from leklek.marking.structure.wording import EXAMPLE, PRINTED_MARKS, WORD
 
 # Down a column of questions, at least this share of the numbers rise. Decimals rise by chance only.
 MIN_RISING_SHARE = 0.8
@@ -23,6 +24,7 @@ _LABEL = re.compile(
       | \( \s* (?P<bracketed>\d{1,2}) \s* \) (?!\s*[+×÷=]|-)                  # "(3) + 5" is a filled blank
       | (?P<circled>[①-⑳])
       | \(? (?P<letter>[a-h]) \)
+      | (?P<bare>[1-9]\d?) (?= $ | \s* [A-Za-z?:\u4e00-\u9fff] [^=]* $ )
     )
     """,
     re.VERBOSE,
@@ -57,13 +59,18 @@ class _Candidate:
     label: Label
     rest: Line
     # As in "1.25×4", which is question 1 or a decimal.
-    is_ambiguous: bool
+    is_ambiguous: bool = False
+    # A number with no punctuation, as in "2 David likes noodles."
+    is_bare: bool = False
 
 
 def separate_labels(page_lines: list[Line]) -> LabelledLines:
     pieces = [piece for line in page_lines for piece in _split_line(normalize_line(line))]
     candidates = {piece: candidate for piece in pieces if (candidate := _match_label(piece))}
-    accepted = _select_labels(list(candidates.values()))
+    accepted = _select_labels([candidate for candidate in candidates.values() if not candidate.is_bare])
+    accepted |= _select_bare_labels(
+        [candidate for candidate in candidates.values() if candidate.is_bare], pieces
+    )
     labels, lines = [], []
     for piece in pieces:
         candidate = candidates.get(piece)
@@ -105,13 +112,13 @@ def _match_label(line: Line) -> _Candidate | None:
     box = line.slice_text(0, match.end()).box
     if letter := match["letter"]:
         label = Label(letter, ord(letter) - ord("a") + 1, LabelRank.LETTER, box)
-    elif digits := match["prefixed"] or match["dotted"]:
+    elif digits := match["prefixed"] or match["dotted"] or match["bare"]:
         label = Label(digits, int(digits), LabelRank.NUMBER, box)
     else:
         number = int(match["bracketed"] or unicodedata.numeric(match["circled"]))
         label = Label(str(number), number, LabelRank.BRACKETED, box)
     is_ambiguous = bool(match["dotted"] and re.match(r"\.\d", line.text[match.end() - 1 :]))
-    return _Candidate(label, line.slice_text(match.end()), is_ambiguous)
+    return _Candidate(label, line.slice_text(match.end()), is_ambiguous, is_bare=bool(match["bare"]))
 
 
 def _select_labels(candidates: list[_Candidate]) -> set[Label]:
@@ -137,6 +144,25 @@ def _select_labels(candidates: list[_Candidate]) -> set[Label]:
     return accepted
 
 
+def _select_bare_labels(candidates: list[_Candidate], lines: list[Line]) -> set[Label]:
+    """Accept bare numbers that count up down a column, each with words after it."""
+    word_starts = [line.characters[0].box for line in lines if WORD.search(line.text)]
+    labels = [
+        candidate.label
+        for candidate in candidates
+        if WORD.search(candidate.rest.text)
+        or any(_precedes(candidate.label.box, start) for start in word_starts)
+    ]
+    return {
+        label
+        for upper, lower in permutations(labels, 2)
+        if lower.number == upper.number + 1
+        and lower.box.top > upper.box.top
+        and are_in_one_column(upper.box, lower.box)
+        for label in (upper, lower)
+    }
+
+
 def _recover_label(line: Line, labels: set[Label]) -> _Candidate | None:
     """Find a misread number, as in "15152−13" for "15) 52−13", from the labels above and below it."""
     start = line.characters[0].box
@@ -160,7 +186,7 @@ def _recover_label(line: Line, labels: set[Label]) -> _Candidate | None:
     right = start.left + above.box.width + share * (below.box.width - above.box.width)
     length = sum(character.x <= right for character in line.characters)
     label = Label(str(number), number, above.rank, start.with_span(start.left, right))
-    return _Candidate(label, line.slice_text(length), is_ambiguous=True)
+    return _Candidate(label, line.slice_text(length))
 
 
 def _precedes(first: Box, second: Box) -> bool:

@@ -39,7 +39,7 @@ def _is_word_problem(block: Block) -> bool:
         if line.box.centre_y < first_box.bottom
         and line.box.left < first_box.right
         and line.is_legible
-        and re.search(r"[^\W\d]{2}", line.text)
+        and wording.WORD.search(line.text)
     ]
     text = wording.remove_marks(" ".join(line.text for line in lines))
     return bool(wording.PROSE.search(text)) and not wording.CALCULATION_PROMPT.fullmatch(text)

@@ -11,14 +11,15 @@ def _compile(pattern: str) -> re.Pattern[str]:
 PRINTED_MARKS = _compile(r"\( \s* (?P<marks>\d{1,2}) \s* (?:marks?|分|%) \s* (?:@\s*\d+\s*%\s*)? (?:\)|$)")
 MARKS_EACH = _compile(r"(?:@|每[題题空]) \s* (?P<marks>\d{1,2}) \s* (?:marks?|分|%)")
 
-PROSE = _compile(r"[a-z]{3,} \W+ (?:\w+\W+)? [a-z]{2,} | (?:[\u4e00-\u9fff].*){4}")
+WORD = _compile(r"[a-z]{3} | [\u4e00-\u9fff]{2}")
+PROSE = _compile(r"[a-z]{3,} \W+ (?:\w+\W+)? [a-z]{2,} | (?:[\u4e00-\u9fff][^\u4e00-\u9fff]*+){4}")
 EXAMPLE = _compile(r"\W* (?: 例[題题子如]?(?![\u4e00-\u9fff]) | e\.\s?g\b | example\b | note\b ) \W*")
 SECTION_NUMBER = _compile(
-    r"\(?[一二三四五六七八九十][、.,，)] \s* \D | [甲乙丙丁戊][部、.] | (?:part|section) \s+ \w\b"
+    r"\(?[一二三四五六七八九十][、.,，)\s] \s* [^\W\d] | [甲乙丙丁戊][部、.] | (?:part|section) \s+ \w\b"
 )
 INSTRUCTION = _compile(
     r"""
-      ^\W* (?:[A-H][.)]\s*)? (?: add | answer | arrange | calculate | choose | circle | compare | complete
+      ^\W* (?:pr?\w+\s+)? (?:[A-H][.)\s]\s*)? (?: add | answer | arrange | calculate | choose | circle | compare | complete
           | correct | divide | do | evaluate | fill | find | finish | listen | look | match | multiply
           | put | read | rearrange | rewrite | simplify | solve | subtract | tick | underline | use
           | work | write ) \b
@@ -40,7 +41,12 @@ CALCULATION_PROMPT = _compile(
     [^\d?]*
     """
 )
-WORD_PROBLEM = _compile(r"how\ (?:many|much|long|far|old) | what\ is | 多少 | [幾几].{0,3}\?")
+WORD_PROBLEM = _compile(
+    r"""
+      how\ (?:many|much|long|far|old) | what\ is | 多少 | [幾几].{0,3}\?
+    | ^ (?=.*\d\D+\d) (?: (?:[^a-z]*+[a-z]++){8} | (?:[^\u4e00-\u9fff]*+[\u4e00-\u9fff]){12} )   # a sentence with numbers
+    """
+)
 
 
 def remove_marks(text: str) -> str:
