@@ -16,6 +16,7 @@ from leklek.parent_pin.router import router as parent_pin_router
 from leklek.privacy.router import router as privacy_router
 from leklek.quotas.router import router as quotas_router
 from leklek.reports.router import router as reports_router
+from leklek.review.router import router as review_router
 from leklek.scans.router import router as scans_router
 from leklek.settings import Settings
 from leklek.tutor.router import router as tutor_router
@@ -36,6 +37,7 @@ ROUTERS = (
     privacy_router,
     quotas_router,
     reports_router,
+    review_router,
     scans_router,
     tutor_router,
     worksheets_router,

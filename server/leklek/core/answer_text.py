@@ -17,23 +17,29 @@ VARIANT_OF_ZHE = re.compile(
 )
 INSIGNIFICANT_SPACE = re.compile(
     r"""
-    (?<![a-z0-9]) [ ] | [ ] (?![a-z0-9])  # any space that does not separate two words or numbers
+    (?<![A-Za-z0-9]) [ ] | [ ] (?![A-Za-z0-9])  # any space that does not separate two words or numbers
     """,
     re.VERBOSE,
 )
 FINAL_PUNCTUATION = ".。!?,;"
+# Topics that test what is otherwise ignored.
+LETTER_CASE_TOPICS = ("english.letter_case", "english.punctuation")
+PUNCTUATION_TOPICS = ("english.punctuation", "chinese.punctuation")
 
 
-def normalize_answer_text(text: str) -> str:
-    text = text.translate(ASCII_BY_FULL_WIDTH).translate(PUNCTUATION_VARIANTS | CHINESE_VARIANTS).casefold()
+def normalize_answer_text(text: str, topic_code: str | None = None) -> str:
+    text = text.translate(ASCII_BY_FULL_WIDTH).translate(PUNCTUATION_VARIANTS | CHINESE_VARIANTS)
+    if topic_code not in LETTER_CASE_TOPICS:
+        text = text.casefold()
     text = INSIGNIFICANT_SPACE.sub("", " ".join(text.split()))
     text = VARIANT_OF_ZHE.sub("着", text)
-    # In a punctuation exercise the marks are the whole answer.
+    # Without words, the punctuation marks are the whole answer.
     has_words = any(character.isalnum() for character in text)
-    return text.rstrip(FINAL_PUNCTUATION) if has_words else text
+    return text.rstrip(FINAL_PUNCTUATION) if has_words and topic_code not in PUNCTUATION_TOPICS else text
 
 
-def is_accepted_answer(answer: str, accepted_answers: Iterable[str]) -> bool:
+def is_accepted_answer(answer: str, accepted_answers: Iterable[str], topic_code: str | None = None) -> bool:
     """A blank `answer` is never accepted."""
-    normalized_answer = normalize_answer_text(answer)
-    return normalized_answer != "" and normalized_answer in map(normalize_answer_text, accepted_answers)
+    normalized_answer = normalize_answer_text(answer, topic_code)
+    normalized_keys = (normalize_answer_text(key, topic_code) for key in accepted_answers)
+    return normalized_answer != "" and normalized_answer in normalized_keys

@@ -3,7 +3,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Index, and_
+from sqlalchemy import ForeignKey, Index, and_, or_, true
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from leklek.children.models import Child
@@ -135,4 +135,27 @@ class QuestionItem(Base):
         return self.corrected_at is not None
 
 
-IS_OPEN_MISTAKE = and_(QuestionItem.verdict.in_(MISTAKE_VERDICTS), QuestionItem.corrected_at.is_(None))
+IS_MISTAKE = QuestionItem.verdict.in_(MISTAKE_VERDICTS)
+IS_OPEN_MISTAKE = and_(IS_MISTAKE, QuestionItem.corrected_at.is_(None))
+NEEDS_REVIEW = or_(QuestionItem.flagged_wrong == true(), QuestionItem.verdict == Verdict.NOT_MARKED)
+
+# Partial indexes that cover the queries of the mistake book and of parent review.
+Index(
+    "ix_question_items_mistakes",
+    QuestionItem.scan_id,
+    QuestionItem.corrected_at,
+    QuestionItem.topic_code,
+    QuestionItem.position,
+    QuestionItem.id,
+    QuestionItem.verdict,
+    sqlite_where=IS_MISTAKE,
+    postgresql_where=IS_MISTAKE,
+)
+Index(
+    "ix_question_items_review",
+    QuestionItem.scan_id,
+    QuestionItem.position,
+    QuestionItem.id,
+    sqlite_where=NEEDS_REVIEW,
+    postgresql_where=NEEDS_REVIEW,
+)

@@ -13,8 +13,13 @@ from leklek.marking.types import BoundingBox, NotMarkedReason, Verdict, VerdictS
 from leklek.maths.types import MistakeCause
 from leklek.scans.models import FailureReason, FlagReason, ScanStatus
 
+MAX_TYPED_ANSWER_LENGTH = 300
+
 TypedAnswer = Annotated[
-    str, StringConstraints(strip_whitespace=True, max_length=300, pattern=NO_CONTROL_CHARACTERS)
+    str,
+    StringConstraints(
+        strip_whitespace=True, max_length=MAX_TYPED_ANSWER_LENGTH, pattern=NO_CONTROL_CHARACTERS
+    ),
 ]
 
 

@@ -3,7 +3,7 @@
 Every function here requires the account lock, taken before the items were read.
 """
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 
 from sqlalchemy.orm import Session
 
@@ -18,12 +18,14 @@ def get_topic_codes(scan: Scan) -> set[str]:
     return {item.topic_code for item in scan.items if item.topic_code}
 
 
-def refresh_score_and_mastery(session: Session, scan: Scan) -> None:
-    """Call after any change to an item's verdict or marks."""
+def refresh_score_and_mastery(
+    session: Session, scan: Scan, topic_codes: Collection[str] | None = None
+) -> None:
+    """Call after any change to an item's verdict or marks. `topic_codes` defaults to all of the scan's."""
     scored_items = [item for item in scan.items if item.verdict in SCORED_VERDICTS]
     scan.score_earned = sum(item.marks_earned for item in scored_items)
     scan.score_available = sum(item.marks_available for item in scored_items)
-    refresh_mastery(session, scan.child_id, get_topic_codes(scan))
+    refresh_mastery(session, scan.child_id, topic_codes or get_topic_codes(scan))
 
 
 def add_items(session: Session, scan: Scan, results: Sequence[PageResult]) -> None:

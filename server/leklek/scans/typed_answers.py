@@ -2,17 +2,23 @@
 
 from dataclasses import fields, replace
 
+from leklek import maths
 from leklek.context import AppContext
 from leklek.core.answer_text import is_accepted_answer
 from leklek.core.errors import ApiError, ErrorCode
+from leklek.core.rate_limits import enforce_rate_limit
 from leklek.core.school import Subject
 from leklek.llm.client import ModelError
 from leklek.marking.calculation import mark_calculation
+from leklek.marking.model.arithmetic import find_single_quantity
 from leklek.marking.model.judge import judge_typed_answer
 from leklek.marking.types import MarkedItem, MarkingOptions, NotMarkedReason, Verdict, VerdictSource
 from leklek.scans.images import decode_image
 from leklek.scans.models import QuestionItem
 from leklek.scans.storage import read_page
+
+# Typed answers use no quota, so this bounds what one account can spend on the model.
+MODEL_JUDGEMENT_RATE = "120/hour"
 
 
 def mark_typed_answer(
@@ -20,19 +26,33 @@ def mark_typed_answer(
 ) -> MarkedItem:
     """Return `question` as marked with `answer`, without storing anything.
 
-    It may call the model, so close the session first. `question.scan` must be loaded.
+    It may call the model, so close the session first. `question.scan.child` must be loaded.
     """
     item = MarkedItem(**{field.name: getattr(question, field.name) for field in fields(MarkedItem)})
     if not answer:
         return apply_verdict(item, answer, Verdict.UNANSWERED)
     if calculation := mark_as_calculation(item, answer, options):
         return calculation
-    if is_accepted_answer(answer, (item.correct_answer, *item.accepted_answers)):
+    if matches_key(item, answer, options.subject):
         return apply_verdict(item, answer, Verdict.CORRECT)
-    # A model's key lists only some of the right answers.
-    if item.verdict_source is VerdictSource.MODEL:
+    # A model's key lists only some of the right answers, and a parent's verdict may replace a model's.
+    if item.verdict_source in (VerdictSource.MODEL, VerdictSource.PARENT):
         return mark_with_model(context, question, item, answer, options)
     return apply_verdict(item, answer, Verdict.INCORRECT)
+
+
+def matches_key(item: MarkedItem, answer: str, subject: Subject) -> bool:
+    if is_accepted_answer(answer, (item.correct_answer, *item.accepted_answers), item.topic_code):
+        return True
+    return subject is Subject.MATHS and is_key_without_unit(answer, item.correct_answer)
+
+
+def is_key_without_unit(answer: str, key: str) -> bool:
+    """Accept "119" for "119 stickers", because the maths keypad has no letters, but not "3" for "3x"."""
+    quantity = find_single_quantity(key)
+    if quantity is None or maths.parse_number(key) != quantity.value:
+        return False
+    return is_accepted_answer(answer, [quantity.number_text])
 
 
 def mark_as_calculation(item: MarkedItem, answer: str, options: MarkingOptions) -> MarkedItem | None:
@@ -50,6 +70,9 @@ def mark_as_calculation(item: MarkedItem, answer: str, options: MarkingOptions) 
     )
     if calculation is None or calculation.verdict is Verdict.UNSURE:
         return None
+    # After a parent's verdict, only a different key shows that the model had such a calculation.
+    if item.verdict_source is VerdictSource.PARENT and calculation.correct_answer != item.correct_answer:
+        return None
     return replace(calculation, topic_code=item.topic_code or calculation.topic_code)
 
 
@@ -60,6 +83,8 @@ def mark_with_model(
     if model_client is None:
         unmarked_item = apply_verdict(item, answer, Verdict.NOT_MARKED)
         return replace(unmarked_item, marks_available=0, not_marked_reason=NotMarkedReason.NO_MODEL)
+    account_key = str(question.scan.child.account_id)
+    enforce_rate_limit(context.services.rate_limiter, MODEL_JUDGEMENT_RATE, "typed_answer", account_key)
     page_image = decode_image(read_page(context.media, question.scan, question.page_index))
     try:
         return judge_typed_answer(item, answer, page_image, options, model_client)

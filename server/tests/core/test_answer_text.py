@@ -51,6 +51,25 @@ def test_different_answer_is_refused(answer, key):
     assert not is_accepted_answer(answer, [key])
 
 
+@pytest.mark.parametrize(
+    ("topic_code", "answer", "key", "is_expected"),
+    [
+        ("english.letter_case", "b", "B", False),
+        ("english.letter_case", "Ｂ", "B", True),
+        ("english.punctuation", "where is Tom?", "Where is Tom?", False),
+        ("english.punctuation", "Where is Tom", "Where is Tom?", False),
+        ("english.punctuation", "Where is Tom.", "Where is Tom?", False),
+        ("english.punctuation", "Where isTom?", "Where is Tom?", False),
+        ("english.punctuation", "Where  is Tom ？", "Where is Tom?", True),
+        ("chinese.punctuation", "你好嗎。", "你好嗎？", False),
+        ("chinese.punctuation", "你好嗎", "你好嗎？", False),
+        ("chinese.punctuation", "你好嗎?", "你好嗎？", True),
+    ],
+)
+def test_topic_keeps_the_difference_that_it_tests(topic_code, answer, key, is_expected):
+    assert is_accepted_answer(answer, [key], topic_code) is is_expected
+
+
 @given(st.text())
 def test_normalization_is_idempotent(text):
     normalized_text = normalize_answer_text(text)
