@@ -408,6 +408,20 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("question_items", schema=None) as batch_op:
         batch_op.create_index(
+            "ix_question_items_mistakes",
+            ["scan_id", "corrected_at", "topic_code", "position", "id", "verdict"],
+            unique=False,
+            sqlite_where=sa.text("verdict IN ('partial', 'incorrect', 'unanswered')"),
+            postgresql_where=sa.text("verdict IN ('partial', 'incorrect', 'unanswered')"),
+        )
+        batch_op.create_index(
+            "ix_question_items_review",
+            ["scan_id", "position", "id"],
+            unique=False,
+            sqlite_where=sa.text("flagged_wrong = 1 OR verdict = 'not_marked'"),
+            postgresql_where=sa.text("flagged_wrong = 1 OR verdict = 'not_marked'"),
+        )
+        batch_op.create_index(
             batch_op.f("ix_question_items_scan_id_topic_code_verdict"),
             ["scan_id", "topic_code", "verdict"],
             unique=False,
@@ -464,6 +478,16 @@ def downgrade() -> None:
     op.drop_table("tutor_messages")
     with op.batch_alter_table("question_items", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_question_items_scan_id_topic_code_verdict"))
+        batch_op.drop_index(
+            "ix_question_items_review",
+            sqlite_where=sa.text("flagged_wrong = 1 OR verdict = 'not_marked'"),
+            postgresql_where=sa.text("flagged_wrong = 1 OR verdict = 'not_marked'"),
+        )
+        batch_op.drop_index(
+            "ix_question_items_mistakes",
+            sqlite_where=sa.text("verdict IN ('partial', 'incorrect', 'unanswered')"),
+            postgresql_where=sa.text("verdict IN ('partial', 'incorrect', 'unanswered')"),
+        )
 
     op.drop_table("question_items")
     with op.batch_alter_table("answered_pages", schema=None) as batch_op:
