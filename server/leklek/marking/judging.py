@@ -66,6 +66,7 @@ def judge_calculation(
     ]
     if (
         calculation.is_question_doubtful
+        or (calculation.layout is Layout.VERTICAL and item.correct_answer.startswith("−"))
         or expression.support < MIN_QUESTION_SUPPORT
         or any(is_correct(other, answer.text) for other in other_questions)
     ):

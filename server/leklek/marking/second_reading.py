@@ -6,6 +6,8 @@ Nothing here knows the expected answer, so it cannot steer what is read.
 from collections import Counter
 from dataclasses import dataclass
 
+import numpy as np
+
 from leklek.marking.layouts.fields import Field, Part
 from leklek.marking.layouts.notation import format_maths
 from leklek.marking.ocr.geometry import crop_box
@@ -16,11 +18,15 @@ from leklek.marking.ocr.shapes import crop_without_ruling
 # A reading below this confidence is noise: it neither fills a blank nor counts as a rival.
 MIN_PLAUSIBLE_CONFIDENCE = 0.3
 # The weight of a reading that leaves out a character, which is the recogniser's commonest error.
-INCOMPLETE_READING_WEIGHT = 0.2
+INCOMPLETE_READING_WEIGHT = 0.1
+# Support is a mean over at least this many readings, so that one crop alone cannot earn a cross.
+MIN_VOTE_WEIGHT = 3
 # In field heights: how far a character's strokes lie from the position at which it is read,
 # and how far that position may fall outside the field.
 CHARACTER_REACH = 0.42
 POSITION_TOLERANCE = 0.1
+# In field heights: the recogniser ignores a character that touches the edge of its crop.
+ISOLATION_PADDING = 0.3
 
 
 @dataclass(frozen=True)
@@ -40,6 +46,14 @@ VIEWS = (
     View(0.6, 0.3, -0.08, stretch=1),
     View(0.05, 0.2, 0.04, stretch=1.15, erases_ruling=True),
 )
+
+
+@dataclass(frozen=True)
+class Vote:
+    text: str
+    confidence: float
+    # False when the field holds a stroke that no character of the reading accounts for.
+    covers_ink: bool = True
 
 
 @dataclass(frozen=True)
@@ -63,23 +77,31 @@ def read_parts_again(parts: tuple[Part, ...]) -> Reading:
 
 
 def _read_field(field: Field) -> Reading:
-    stem_positions = field.locate_stems()
     lines = [_read_view(field, view) for view in VIEWS]
     if field.kind.extract_value(field.first_reading).text:
         lines.append(field.first_reading)
-    values = [field.kind.extract_value(line) for line in lines]
-    plausible_counts = Counter(value.text for value in values if value.confidence >= MIN_PLAUSIBLE_CONFIDENCE)
-    if not plausible_counts:
-        return Reading("", support=1 if field.is_blank else 0)
+    stem_positions = field.locate_stems()
+    votes = [
+        Vote(value.text, value.confidence, _covers_stems(line, stem_positions, field))
+        for line, value in zip(lines, map(field.kind.extract_value, lines), strict=True)
+    ]
+    return count_votes(votes) or Reading("", support=1 if field.is_blank else 0)
 
+
+def count_votes(votes: list[Vote]) -> Reading | None:
+    """Return the best-supported text, or None when no vote is plausible."""
+    plausible_counts = Counter(vote.text for vote in votes if vote.confidence >= MIN_PLAUSIBLE_CONFIDENCE)
+    if not plausible_counts:
+        return None
     repeated_texts = [text for text, count in plausible_counts.items() if count > 1]
-    incomplete_texts = {shorter for text in repeated_texts for shorter in list_deletions(text)}
-    support = dict.fromkeys((value.text for value in values), 0.0)
-    for line, value in zip(lines, values, strict=True):
-        is_complete = value.text not in incomplete_texts and _covers_stems(line, stem_positions, field)
-        support[value.text] += (
-            value.confidence * (1 if is_complete else INCOMPLETE_READING_WEIGHT) / len(lines)
-        )
+    shortened_texts = {shorter for text in repeated_texts for shorter in list_deletions(text)}
+    weights = [
+        1 if vote.covers_ink and vote.text not in shortened_texts else INCOMPLETE_READING_WEIGHT
+        for vote in votes
+    ]
+    support = dict.fromkeys((vote.text for vote in votes), 0.0)
+    for vote, weight in zip(votes, weights, strict=True):
+        support[vote.text] += weight * vote.confidence / max(sum(weights), MIN_VOTE_WEIGHT)
     text = max(support, key=support.__getitem__)
     return Reading(text, support[text], tuple(rival for rival in plausible_counts if rival != text))
 
@@ -99,7 +121,14 @@ def _read_view(field: Field, view: View) -> Line:
     box = field.strip.box
     area = box.with_span(box.left - view.left_margin * box.height, box.right + view.right_margin * box.height)
     strip = Strip(field.strip.pixels, area.with_margin(0, view.vertical_margin * box.height))
-    crop = (crop_without_ruling if view.erases_ruling else crop_box)(strip.pixels, strip.box)
+    if view.erases_ruling:
+        padding = round(ISOLATION_PADDING * box.height)
+        crop = np.pad(
+            crop_without_ruling(strip.pixels, strip.box), ((0, 0), (padding, padding)), constant_values=255
+        )
+        strip = Strip(strip.pixels, strip.box.with_margin(padding, 0))
+    else:
+        crop = crop_box(strip.pixels, strip.box)
     line = place_characters(recognise_text(crop, field.kind.alphabet, view.stretch), strip)
-    left = box.left - POSITION_TOLERANCE * box.height
+    left = box.left - max(field.kind.overrun, POSITION_TOLERANCE) * box.height
     return Line(tuple(character for character in line.characters if left <= character.x <= box.right))

@@ -35,7 +35,8 @@ def find_answer_strip(equals_sign: PlacedCharacter, answer: Line, obstacles: lis
         end = max(end, min(stem.centre_x + STEM_REACH * height, area.right))
     if not answer.text and not glyphs:
         return Strip(pixels, area)
-    box = row.with_span(start, end)
+    # The margin takes in a last digit that is too faint to count as ink.
+    box = row.with_span(start, min(end + STEM_REACH * height, area.right))
     bounds = box.with_margin(0, MAX_OVERHANG * height)
     top = max(min([box.top, *(glyph.top for glyph in glyphs)]), bounds.top)
     bottom = min(max([box.bottom, *(glyph.bottom for glyph in glyphs)]), bounds.bottom)

@@ -7,7 +7,7 @@ from leklek.marking.layouts.fields import NUMBER, Calculation, Field, Layout, Pa
 from leklek.marking.layouts.number_rows import NumberRow, find_row_above, list_number_rows, list_rows_below
 from leklek.marking.ocr.geometry import Box, enclose_boxes
 from leklek.marking.ocr.lines import Line, PlacedCharacter, Strip, read_strip
-from leklek.marking.ocr.shapes import MIN_DASH_ELONGATION, find_shapes
+from leklek.marking.ocr.shapes import MIN_DASH_ELONGATION, enclose_writing, find_shapes
 
 # Lengths are in text heights. How far left of the widest operand its operator may stand:
 MAX_OPERATOR_DISTANCE = 4
@@ -17,7 +17,7 @@ MAX_OPERAND_WIDTH = 2.5
 # Units digits line up within this; a carry is at least one digit further left.
 MAX_MISALIGNMENT = 0.35
 # The height of the space under the rule in which an answer that the detector missed is sought.
-ANSWER_SPACE_HEIGHT = 1.6
+ANSWER_SPACE_HEIGHT = 2.2
 MAX_OPERAND_HEIGHT_RATIO = 1.05
 MIN_OPERATOR_CONFIDENCE = 0.8
 
@@ -158,7 +158,9 @@ def _create_answer(row: NumberRow, stack: _Operands) -> Field:
     """Return the row's field, widened to any digits under the operands that the detector missed."""
     box = row.box
     columns = enclose_boxes([box, *(operand.box for operand in stack.rows)])
-    area = box.with_span(columns.left, columns.right).with_margin(box.height / 4, -box.height / 4)
+    area = box.with_span(min(columns.left, box.left - box.height * 0.6), columns.right).with_margin(
+        0, -box.height / 4
+    )
     stems = [
         stem.with_margin(box.height / 4, 0) for stem in find_shapes(row.number.pixels, area, box.height).stems
     ]
@@ -167,12 +169,14 @@ def _create_answer(row: NumberRow, stack: _Operands) -> Field:
 
 
 def _create_unread_answer(stack: _Operands, operands: Box) -> Field:
-    last_number = stack.rows[-1].number
-    bottom = operands.bottom + ANSWER_SPACE_HEIGHT * last_number.text_height
-    box = Box(operands.left, operands.bottom, operands.right, bottom).with_margin(
-        last_number.text_height / 2, 0
+    pixels, height = stack.rows[-1].number.pixels, stack.rows[-1].box.height
+    space = Box(
+        operands.left,
+        operands.bottom,
+        operands.right + height / 2,
+        operands.bottom + ANSWER_SPACE_HEIGHT * height,
     )
-    return Field(NUMBER, Strip(last_number.pixels, box), Line(()))
+    return Field(NUMBER, Strip(pixels, enclose_writing(pixels, space, height) or space), Line(()))
 
 
 def _has_ink_before(number: Line) -> bool:

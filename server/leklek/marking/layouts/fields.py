@@ -84,6 +84,15 @@ class Calculation:
     is_question_doubtful: bool = False
     is_answer_doubtful: bool = False
 
+    @property
+    def first_box(self) -> Box:
+        """The part that stands beside the question number."""
+        if self.layout is Layout.VERTICAL:
+            return self.box
+        boxes = [part.strip.box for part in self.question if isinstance(part, Field)]
+        widest = max(boxes, key=lambda box: box.width, default=self.box)
+        return widest.with_span(min(box.left for box in [widest, *boxes]), widest.right)
+
 
 def create_field(line: Line, kind: FieldKind) -> Field:
     return Field(kind, Strip(line.pixels, line.box), line)

@@ -6,12 +6,10 @@ from leklek.marking.layouts.fields import NUMBER, QUOTIENT, Calculation, Field, 
 from leklek.marking.layouts.number_rows import NumberRow, list_number_rows, list_rows_below
 from leklek.marking.ocr.geometry import Box, enclose_boxes
 from leklek.marking.ocr.lines import Line, Strip
-from leklek.marking.ocr.shapes import find_shapes
+from leklek.marking.ocr.shapes import enclose_writing, find_shapes
 
-# Lengths are in text heights.
+# In text heights: the space over the bar in which the quotient is sought.
 QUOTIENT_SPACE_HEIGHT = 1.2
-MIN_DIGIT_HEIGHT = 0.3
-INK_MARGIN = 0.15
 # The bar over a one-digit dividend is as short as a rule in text of this relative size.
 BAR_SCALE = 0.55
 
@@ -59,19 +57,14 @@ def _find_bar(dividend: Line) -> Box | None:
 
 
 def _find_quotient(dividend: Line, bar: Box, lines: list[Line]) -> Field:
-    pixels, height = dividend.pixels, dividend.text_height
+    height = dividend.text_height
     space = Box(bar.left, bar.top - QUOTIENT_SPACE_HEIGHT * height, bar.right + height / 2, bar.top)
     written = [line for line in lines if space.contains_centre(line.characters[0].box)]
     first_reading = max(written, key=lambda line: line.box.bottom, default=Line(()))
-    glyphs = find_shapes(pixels, space, BAR_SCALE * height).glyphs
-    boxes = [
-        glyph.with_margin(INK_MARGIN * height, INK_MARGIN * height)
-        for glyph in glyphs
-        if glyph.height >= MIN_DIGIT_HEIGHT * height
-    ]
-    if first_reading.text:
-        boxes.append(first_reading.box)
-    return Field(QUOTIENT, Strip(pixels, enclose_boxes(boxes or [space])), first_reading)
+    boxes = [first_reading.box] if first_reading.text else []
+    if ink_box := enclose_writing(dividend.pixels, space, BAR_SCALE * height):
+        boxes.append(ink_box)
+    return Field(QUOTIENT, Strip(dividend.pixels, enclose_boxes(boxes or [space])), first_reading)
 
 
 def _has_remainder(dividend: Line, divisor: Line) -> bool:

@@ -64,7 +64,7 @@ def _split_at_gaps(line: Line) -> list[Line]:
 
 def _continues_statement(statement: Line, piece: Line) -> bool:
     end, start = statement.box.with_span(statement.box.right, statement.box.right), piece.box
-    if end.measure_y_overlap(start) < min(end.height, start.height) / 2:
+    if end.measure_y_overlap(start) < min(end.height, start.height) / 3:
         return False
     # Once there is an answer, only another equals sign continues it: "+65" beside it is scratch working.
     starts_open = piece.text.startswith("=") if "=" in statement.text else _OPEN_START.match(piece.text)

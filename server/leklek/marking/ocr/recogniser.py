@@ -23,7 +23,7 @@ FRAME_WIDTH = 8
 MIN_INPUT_WIDTH = 24
 MAX_INPUT_WIDTH = 1920
 
-# Characters that count as the key when an alphabet has the key but not them.
+# Characters that count as the key when an alphabet has the key but not them. So does a capital letter.
 LOOKALIKES = {
     "0": "OoD〇○",
     "1": "lI|/\\丨",
@@ -42,6 +42,9 @@ LOOKALIKES = {
     "(": "（",
     ")": "）",
     ".": "·．",
+    "≤": "⩽≦",
+    "≥": "⩾≧",
+    "'": "’",
 }
 
 Input = TypeVar("Input")
@@ -89,7 +92,10 @@ def _find_class_indexes(alphabet: str) -> list[list[int]]:
     """Return the output classes that count as the blank, then as each character of `alphabet`."""
     class_indexes = {text: index for index, text in enumerate(_load_classes())}
     groups = [
-        [character, *(other for other in LOOKALIKES.get(character, "") if other not in alphabet)]
+        [
+            character,
+            *(other for other in LOOKALIKES.get(character, character.upper()) if other not in alphabet),
+        ]
         for character in alphabet
     ]
     return [[0], *([class_indexes[text] for text in group if text in class_indexes] for group in groups)]

@@ -5,13 +5,15 @@ from dataclasses import dataclass
 import cv2
 import numpy as np
 
-from leklek.marking.ocr.geometry import Box, Pixels, crop_box
+from leklek.marking.ocr.geometry import Box, Pixels, crop_box, enclose_boxes
 from leklek.marking.ocr.ink import find_ink, measure_darkness
 
 # Lengths are in text heights: the height of a detected line, which is about 1.6 times a digit's.
 MAX_STROKE_WIDTH = 0.35
 MIN_RULE_LENGTH = 1.1
 MIN_GLYPH_SIZE = 0.16
+MIN_DIGIT_HEIGHT = 0.45
+WRITING_MARGIN = 0.27
 MIN_STEM_HEIGHT = 0.22
 STEM_SWAY = 0.07
 MIN_CROSSING_HEIGHT = 1.3
@@ -58,6 +60,14 @@ def find_shapes(pixels: Pixels, area: Box, text_height: float) -> Shapes:
         rules=locate_rectangles(_list_rectangles(rules)),
         frames=locate_rectangles([list(cv2.boundingRect(frame)) for frame in frames]),
     )
+
+
+def enclose_writing(pixels: Pixels, space: Box, text_height: float) -> Box | None:
+    """Return the box around whatever digits are written in `space`."""
+    glyphs = find_shapes(pixels, space, text_height).glyphs
+    digits = [glyph for glyph in glyphs if glyph.height >= MIN_DIGIT_HEIGHT * text_height]
+    margin = WRITING_MARGIN * text_height
+    return enclose_boxes(digits).with_margin(margin, margin) if digits else None
 
 
 def crop_without_ruling(pixels: Pixels, box: Box) -> Pixels:

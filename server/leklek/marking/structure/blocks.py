@@ -56,7 +56,7 @@ def divide_page(labels: list[Label], lines: list[Line], calculations: list[Calcu
     for line in lines:
         find_owner(line.box, blocks).lines.append(line)
     for calculation in sort_by_rows(calculations):
-        find_owner(calculation.box, blocks).calculations.append(calculation)
+        find_owner(calculation.first_box, blocks).calculations.append(calculation)
     return blocks
 
 
@@ -107,7 +107,7 @@ def _start_block(line: Line, owner: Block, calculations: list[Calculation]) -> B
     is_instruction = wording.INSTRUCTION.search(line.text) or wording.INEXACT_INSTRUCTION.search(line.text)
     if wording.SECTION_NUMBER.match(line.text) or (is_instruction and not is_indented):
         return Block(BlockKind.SECTION, line.characters[0].box, heading=line.text)
-    follows_calculation = any(_starts_at(calculation.box, owner) for calculation in calculations)
+    follows_calculation = any(_starts_at(calculation.first_box, owner) for calculation in calculations)
     if wording.WORD_PROBLEM.search(wording.remove_marks(line.text)) and (
         follows_calculation or not is_in_question
     ):

@@ -146,17 +146,21 @@ def _split_block(block: Block, whole: Question, parent: Block | None) -> list[Qu
 
 
 def _attach_distant_answer(calculation: Calculation, block: Block) -> Calculation:
-    """Give a calculation with an empty blank the last number that is written elsewhere in its block."""
-    numbers = [line for line in block.free_lines if QUOTIENT.extract_value(line).text]
-    if (
-        calculation.layout is Layout.VERTICAL
-        or not numbers
-        or any(isinstance(part, Field) and not part.is_blank for part in calculation.answer)
-    ):
+    """Give a calculation with an empty blank the nearest number that is written elsewhere in its block."""
+    box = calculation.box
+    numbers = [
+        line for line in block.free_lines if re.search(r"\d", line.text) and QUOTIENT.extract_value(line).text
+    ]
+    if calculation.layout is Layout.VERTICAL or not numbers:
         return calculation
+    if not all(isinstance(part, Field) and part.is_blank for part in calculation.answer):
+        return calculation
+    number = max(
+        numbers, key=lambda line: min(box.measure_x_overlap(line.box), box.measure_y_overlap(line.box))
+    )
     return replace(
         calculation,
-        box=enclose_boxes([calculation.box, numbers[-1].box]),
-        answer=(create_field(numbers[-1], QUOTIENT),),
-        is_answer_doubtful=len(numbers) > 1 or calculation.box.measure_y_overlap(numbers[-1].box) <= 0,
+        box=enclose_boxes([box, number.box]),
+        answer=(create_field(number, QUOTIENT),),
+        is_answer_doubtful=len(numbers) > 1 or box.measure_y_overlap(number.box) <= 0,
     )
