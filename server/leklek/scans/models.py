@@ -3,7 +3,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Index, and_, or_, true
+from sqlalchemy import ForeignKey, Index, and_, literal_column, or_
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from leklek.children.models import Child
@@ -137,7 +137,10 @@ class QuestionItem(Base):
 
 IS_MISTAKE = QuestionItem.verdict.in_(MISTAKE_VERDICTS)
 IS_OPEN_MISTAKE = and_(IS_MISTAKE, QuestionItem.corrected_at.is_(None))
-NEEDS_REVIEW = or_(QuestionItem.flagged_wrong == true(), QuestionItem.verdict == Verdict.NOT_MARKED)
+# The keyword is valid on both databases; true() would reach the migration as SQLite's 1.
+NEEDS_REVIEW = or_(
+    QuestionItem.flagged_wrong == literal_column("true"), QuestionItem.verdict == Verdict.NOT_MARKED
+)
 
 # Partial indexes that cover the queries of the mistake book and of parent review.
 Index(

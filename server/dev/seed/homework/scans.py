@@ -54,6 +54,8 @@ def add_marked_scan(
         marked_at=created_at,
     )
     session.add(scan)
+    # Sets `child_id`, which mastery is counted by.
+    session.flush()
     results = []
     for page_index, page in enumerate(pages):
         photo = photograph_demo_page(page, handwriting_seed=crc32(child.name.encode()))

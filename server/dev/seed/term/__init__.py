@@ -1,0 +1,1 @@
+"""Weeks of generated homework for a demo child."""
