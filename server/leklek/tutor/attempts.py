@@ -21,6 +21,7 @@ YES = compile_phrases(r"(?: yes | yeah | yep | [是係要對啱有會夠] | 需�
 NO = compile_phrases(
     r"(?: no | nope | [否冇] | 沒有 | [不唔](?:[是係要對啱會用使夠]|需要|可以)? ) (?: [的呀啊]?$ | [,.!] )"
 )
+SOLVED_EQUATION = compile_phrases(r"[a-z] \s?=\s? -?[\d./]+")
 ASKED_CALCULATION = compile_phrases(
     r"""
     (?<![-+×÷/^\w.(]) (?<![-+×÷=]\s)
@@ -70,6 +71,10 @@ def check_final_answer(homework: Homework, exercise: Exercise, message: str) -> 
 
 def answers_step(exercise: Exercise, step: SolutionStep, message: str) -> bool:
     step_text = f"{step.guiding_question}\n{exercise.text}"
+    expression = find_expression(message)
+    if expression and SOLVED_EQUATION.fullmatch(expression):
+        # "x = 2" claims a root, even where the step's own answer is 2.
+        return tokenize_text(expression).keys == tokenize_text(step.calculation or "").keys
     if find_stated_answer(message, Exercise(step_text, step.accepted_answers, steps=())):
         return True
     for polarity in (YES, NO):
@@ -77,7 +82,6 @@ def answers_step(exercise: Exercise, step: SolutionStep, message: str) -> bool:
             polarity.fullmatch(normalize_text(answer)) for answer in step.accepted_answers
         ):
             return True
-    expression = find_expression(message)
     if expression and expression not in normalize_text(step_text):
         return any(maths.are_equivalent(expression, answer) for answer in step.accepted_answers)
     return narrates_step(step, message)
@@ -129,7 +133,7 @@ def classify_miss(message: str, intent: Intent | None, expected_answers: tuple[s
     if intent in (Intent.OFF_TOPIC, Intent.WANTS_DEFINITION) or (intent and not has_maths):
         return AttemptResult.NO_ATTEMPT
     if claims and any(map(find_quantity, expected_answers)) and find_conclusion(claims) is None:
-        return AttemptResult.UNCLEAR
+        return AttemptResult.AMBIGUOUS
     expected = [tokenize_text(answer) for answer in expected_answers]
     expects_maths = all(answer.numbers for answer in expected)
     token_count = len(tokenize_text(core).tokens)

@@ -90,9 +90,10 @@ def choose_teaching_move(
         return Move.REVEAL_ANSWER if can_reveal_answer(homework, progress) else Move.WITHHOLD_ANSWER
     if progress.step_index is None:
         return Move.OPEN
-    is_chatter = intent in (Intent.ACKNOWLEDGES, Intent.SAYS_GOODBYE) or attempt is AttemptResult.UNCLEAR
+    is_unreadable = attempt in (AttemptResult.AMBIGUOUS, AttemptResult.UNCLEAR)
+    is_chatter = intent in (Intent.ACKNOWLEDGES, Intent.SAYS_GOODBYE)
     # A second such message in a row counts as a miss, so that no question is repeated for ever.
-    if is_chatter and progress.last_move is not Move.PROMPT:
+    if (is_unreadable or is_chatter) and progress.last_move is not Move.PROMPT:
         return Move.PROMPT
     miss_count = progress.miss_count + 1
     if miss_count >= STUCK_MISS_COUNT:

@@ -11,7 +11,10 @@ from leklek.tutor.language.patterns import compile_phrases
 from leklek.tutor.language.tokens import normalize_text
 
 DEFINITION_REQUEST = compile_phrases(
-    r"\b(?:what'?s|what\s(?:is|are)|what\s.*mean\w*|meaning)\b | [咩乜]嘢?[係叫意] | 係[咩乜] | [甚什]麼[是叫意] | 是[甚什]麼"
+    r"""
+      \b(?:what'?s|what\s(?:is|are)|what\s.*mean\w*|meaning)\b | [咩乜]嘢?[係叫意] | 係[咩乜]
+    | [甚什]麼[是叫意] | 是[甚什]麼
+    """
 )
 
 

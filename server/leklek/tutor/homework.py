@@ -1,14 +1,11 @@
 """Converts a stored question to what the tutor works with."""
 
-import re
-
 from leklek.core.locale import Locale
 from leklek.marking.calculation import mark_calculation
 from leklek.marking.types import MarkedItem, MarkingOptions, Verdict, VerdictSource
 from leklek.scans.models import QuestionItem
+from leklek.tutor.language.patterns import CHINESE_CHARACTER
 from leklek.tutor.types import Exercise, Homework
-
-CHINESE_CHARACTER = re.compile("[\u4e00-\u9fff]")
 
 
 def translate_explanations(question: QuestionItem, options: MarkingOptions) -> MarkedItem | None:

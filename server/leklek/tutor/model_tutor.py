@@ -14,7 +14,7 @@ from leklek.tutor.types import Turn
 
 # How long a child watches the typing indicator before a silent model counts as failed.
 TOKEN_TIMEOUT_SECONDS = 12.0
-# Ends a model that loops. It leaves room for reasoning text before a short reply.
+# Ends a model that loops inside its reasoning text, or without ending a clause.
 MAX_OUTPUT_LENGTH = 6_000
 
 

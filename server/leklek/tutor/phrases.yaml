@@ -108,6 +108,12 @@ wrong_form:
       - 很接近了！數值相同，但題目要求另一種寫法。
     - - Close. Keep the value, and change how it is written.
       - 很接近。數值不用改，只要改寫法。
+ambiguous:
+  default:
+    - - I can see several numbers there. Send me just the number that this question asks for.
+      - 我看到幾個數，請只輸入這個問題要找的數。
+    - - Let’s go a step at a time, with a single number.
+      - 我們逐步來，每次只答一個數就可以。
 unclear:
   default:
     - - I’m not sure what you mean. Let’s stay with this question, and send me just your best answer.

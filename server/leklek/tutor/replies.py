@@ -9,32 +9,58 @@ import structlog
 from leklek.llm.client import ModelError
 from leklek.marking.types import Verdict
 from leklek.tutor.guard.leaks import reveals_answer
-from leklek.tutor.guard.praise import confirms_answer, expresses_approval, rejects_answer
+from leklek.tutor.guard.praise import (
+    confirms_answer,
+    expresses_approval,
+    expresses_reservation,
+    rejects_answer,
+)
 from leklek.tutor.guard.reply_guard import ReplyGuard, ReplyPart, ReplyRules
+from leklek.tutor.language.claims import list_claimed_numbers
 from leklek.tutor.language.safety import is_unsafe
 from leklek.tutor.step_tutor import StepReplyWriter
-from leklek.tutor.types import AttemptResult, Turn, Tutor
+from leklek.tutor.types import AttemptResult, Move, Turn, Tutor
+
+# A model that writes more than this is rambling or looping.
+MAX_MODEL_REPLY_LENGTH = 1_200
 
 logger = structlog.get_logger()
+
+
+def has_verified_answer(turn: Turn) -> bool:
+    """Whether the child's latest answer, typed or written, was right."""
+    progress = turn.previous_progress
+    is_confirmed = progress.last_move in (Move.CONFIRM_STEP, Move.CONFIRM_SUBQUESTION)
+    return is_confirmed or turn.progress.is_solved or turn.homework.verdict is Verdict.CORRECT
 
 
 def contradicts_check(turn: Turn, text: str) -> bool:
     """Whether `text` judges the child's answer differently from code. Only code may find an answer right."""
     if turn.attempt.is_right:
         return rejects_answer(text)
-    if turn.attempt is not AttemptResult.NO_ATTEMPT:
-        return confirms_answer(text) or expresses_approval(text)
-    # With no attempt in the first message, a confirmation refers to the written answer.
-    is_about_mistake = not turn.history and turn.homework.verdict is not Verdict.CORRECT
-    return is_about_mistake and confirms_answer(text)
+    is_attempt = turn.attempt is not AttemptResult.NO_ATTEMPT
+    if not is_attempt and has_verified_answer(turn):
+        return False
+    # "Why isn't it 73?" is no attempt, but praise would still confirm its number.
+    names_answer = turn.attempt is AttemptResult.WRONG or bool(list_claimed_numbers(turn.message))
+    if names_answer and turn.exercise.answers and not expresses_reservation(text):
+        return True
+    return confirms_answer(text) or ((is_attempt or names_answer) and expresses_approval(text))
 
 
 def is_text_allowed(turn: Turn, step_reply: str, text: str) -> bool:
     exercise = turn.homework.exercise
+    # The emergency number must reach the child even if it is the answer.
+    if turn.move is Move.OFFER_SUPPORT:
+        return True
     if turn.is_answer_withheld and reveals_answer(text, exercise):
         return False
     # StepTutor's verdicts come from the check itself, even where a diagnosis says "your method is right".
-    return step_reply.startswith(text) or not (contradicts_check(turn, text) or is_unsafe(text, exercise))
+    if step_reply.startswith(text):
+        return True
+    return not (
+        len(text) > MAX_MODEL_REPLY_LENGTH or contradicts_check(turn, text) or is_unsafe(text, exercise)
+    )
 
 
 def create_reply_rules(turn: Turn) -> ReplyRules:

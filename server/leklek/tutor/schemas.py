@@ -40,7 +40,7 @@ class TutorMessageResponse(ApiModel):
 
 
 class TutorThreadResponse(ApiModel):
-    """`messages` alternate between child and tutor. `suggestions` are messages that the child can send next."""
+    """`messages` alternate between child and tutor. `suggestions` are messages to send next."""
 
     messages: list[TutorMessageResponse]
     suggestions: list[str]

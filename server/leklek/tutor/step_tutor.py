@@ -27,6 +27,7 @@ PHRASE_BY_MOVE = {
 PHRASE_BY_MISSED_ATTEMPT = {
     AttemptResult.WRONG: "wrong",
     AttemptResult.WRONG_FORM: "wrong_form",
+    AttemptResult.AMBIGUOUS: "ambiguous",
     AttemptResult.UNCLEAR: "unclear",
     AttemptResult.NO_ATTEMPT: "reassure",
 }
@@ -62,7 +63,9 @@ class StepReplyWriter:
             return self._format_phrase(advice_name if has_advice else "ask_adult")
         if progress.step_index is not None:
             step = self._turn.exercise.find_step(progress.step_index)
-            return self._drop_leak(step and step.guiding_question) or self._format_phrase("final_question")
+            return self._drop_leak(step.guiding_question if step else None) or self._format_phrase(
+                "final_question"
+            )
         if progress.similar_exercise:
             return self._format_phrase("similar_exercise", question=progress.similar_exercise.printed_text)
         return self._format_phrase("own_exercise")
@@ -81,7 +84,8 @@ class StepReplyWriter:
                 text = definition.get_text(self._homework.locale)
                 return self._join_sentences(self._format_phrase("define"), text)
             case Move.PROMPT:
-                return self._format_phrase("unclear" if turn.attempt is AttemptResult.UNCLEAR else "prompt")
+                is_attempt = turn.attempt is not AttemptResult.NO_ATTEMPT
+                return self._write_miss() if is_attempt else self._format_phrase("prompt")
             case Move.ADVISE:
                 return self._write_disclaimer()
             case Move.HINT:
@@ -142,7 +146,7 @@ class StepReplyWriter:
         is_maths = self._homework.subject is Subject.MATHS
         general_hint = self._format_phrase("general_hint_maths" if is_maths else "general_hint_language")
         return self._format_phrase(
-            "hint", hint=self._drop_leak(self._step and self._step.hint) or general_hint
+            "hint", hint=self._drop_leak(self._step.hint if self._step else None) or general_hint
         )
 
     def _write_step(self, step: SolutionStep | None) -> str:
@@ -150,7 +154,7 @@ class StepReplyWriter:
         return "\n".join(filter(None, map(self._drop_leak, lines)))
 
     def _list_step_findings(self) -> list[str]:
-        """Return the open step's calculation, then what its explanation adds to the question just answered."""
+        """Return the open step's calculation, then what its explanation adds to its question."""
         if self._step is None:
             return []
         question, calculation = self._step.guiding_question, self._step.calculation

@@ -11,7 +11,6 @@ HINT = LocalizedText("Give me a hint", "給我提示")
 CONFUSED = LocalizedText("I don’t understand", "我不明白")
 SHOW_ANSWER = LocalizedText("Show me the answer", "告訴我答案")
 EXPLAIN_AGAIN = LocalizedText("Explain it again", "再解釋一次")
-THANKS = LocalizedText("Thanks, I’m done", "明白了，謝謝")
 
 OPENERS_BY_VERDICT = {
     Verdict.CORRECT: [WHY_RIGHT],
@@ -29,9 +28,9 @@ def choose_suggestions(verdict: Verdict, progress: Progress) -> list[LocalizedTe
     if progress.last_move in (Move.OFFER_SUPPORT, Move.CLOSE):
         return []
     if verdict is Verdict.NOT_MARKED:
-        return [HINT, THANKS]
+        return [HINT]
     if progress.is_solved and progress.step_index is None:
-        return [HINT, THANKS, EXPLAIN_AGAIN] if progress.similar_exercise else [EXPLAIN_AGAIN, THANKS]
+        return [HINT, EXPLAIN_AGAIN] if progress.similar_exercise else [EXPLAIN_AGAIN]
     return [HINT, CONFUSED, SHOW_ANSWER] if progress.reply_count >= WITHHELD_REPLY_COUNT else [HINT, CONFUSED]
 
 

@@ -77,6 +77,8 @@ class AttemptResult(StrEnum):
     # The final answer's value in a form that the question does not accept, such as 2/4 for 1/2.
     WRONG_FORM = "wrong_form"
     WRONG = "wrong"
+    # Several numbers, none of them singled out.
+    AMBIGUOUS = "ambiguous"
     UNCLEAR = "unclear"
     NO_ATTEMPT = "no_attempt"
 
@@ -91,7 +93,8 @@ class Progress:
 
     last_move: Move | None = None
     reply_count: int = 0
-    # The step whose guiding question is open. None before the first; past the last, the whole question is open.
+    # The step whose guiding question is open. None before the first one;
+    # past the last one, the whole question is open.
     step_index: int | None = None
     # Messages since the last right answer that were wrong or asked for help.
     miss_count: int = 0

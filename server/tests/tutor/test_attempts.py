@@ -1,7 +1,8 @@
 import pytest
 
 from leklek.core.school import Grade, Subject
-from leklek.tutor.types import AttemptResult
+from leklek.maths.types import SolutionStep
+from leklek.tutor.types import AttemptResult, Exercise
 from tests.fixtures.tutor import create_exercise, create_homework, plan_turns
 
 MESSAGES_BY_RESULT = {
@@ -25,7 +26,8 @@ MESSAGES_BY_RESULT = {
         "this one is thirteen",
     ],
     AttemptResult.WRONG: ["12", "ok is it 12", "183", "8.3", "-83", "83 - 10 = 73", "83 no wait 73", "83%"],
-    AttemptResult.UNCLEAR: ["83 or 84", "81 82 83 84", "13 14 15", "not 83", "唔係83", "6+7", "banana"],
+    AttemptResult.AMBIGUOUS: ["83 or 84", "81 82 83 84", "13 14 15"],
+    AttemptResult.UNCLEAR: ["not 83", "唔係83", "6+7", "banana"],
     AttemptResult.NO_ATTEMPT: ["why is it 83?", "5明", "ok", "等一下，我唔明"],
 }
 
@@ -46,6 +48,13 @@ def test_the_calculation_in_a_hint_can_be_answered():
     assert check_reply(create_homework(), "idk", "10") is AttemptResult.SUBQUESTION_ANSWER
 
 
+@pytest.mark.parametrize(("step_answer", "message"), [("8", "x = 8"), ("x + 2", "11x(x + 2)")])
+def test_a_wrong_final_answer_does_not_pass_for_the_step(step_answer, message):
+    step = SolutionStep("Simplify.", "What is left?", (step_answer,))
+    homework = create_homework(Exercise("Solve 2x + 3 = 11", ("x = 4",), (step,)))
+    assert check_reply(homework, message) is AttemptResult.WRONG
+
+
 def test_an_unsimplified_fraction_has_the_wrong_form():
     homework = create_homework(create_exercise("1/4 + 1/4 = _", "1/2"), grade=Grade.P5)
     assert check_reply(homework, "is it 2/4") is AttemptResult.WRONG_FORM
@@ -64,6 +73,7 @@ def test_an_unsimplified_fraction_has_the_wrong_form():
         ("Solve x^2 − 5x + 6 = 0", "x = 2 or x = 3", "2 and 3", True),
         ("Solve x^2 − 5x + 6 = 0", "x = 2 or x = 3", "x = 2", False),
         ("29 ÷ 4 = _", "7…1", "係咪7餘1", True),
+        ("29 ÷ 4 = _", "7…1", "會唔會係7…1", True),
         ("28 ÷ 4 = _", "7", "7 r 4", False),
         ("How long is it?", "12 cm", "12", True),
         ("How long is it?", "12 cm", "12厘米", True),

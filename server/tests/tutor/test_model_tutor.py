@@ -69,7 +69,11 @@ def test_leak_continues_with_the_guiding_question(client, question, fake_model):
 
 @pytest.mark.parametrize(
     ("message", "model_text", "expected"),
-    [("12", "Yes, well done!", "Not quite"), ("13", "Not quite.", "That’s right")],
+    [
+        ("12", "Yes, well done!", "Not quite"),
+        ("12", "What a star you are!", "Not quite"),
+        ("13", "Not quite.", "That’s right"),
+    ],
 )
 def test_a_verdict_that_contradicts_the_check_is_replaced(
     client, question, fake_model, message, model_text, expected
@@ -77,6 +81,11 @@ def test_a_verdict_that_contradicts_the_check_is_replaced(
     fake_model.queue_replies(Stream(["What is 6 + 7?"]), Stream([model_text]))
     post_message(client, question, "why?")
     assert read_reply(post_message(client, question, message)).startswith(expected)
+
+
+def test_a_looping_model_is_cut_short(client, question, fake_model):
+    fake_model.queue_replies(Stream(["Think about it. " * 100]))
+    assert read_reply(post_message(client, question, "why?")).endswith("What is 6 + 7?")
 
 
 def test_model_may_state_an_answer_that_the_child_reached(client, question, fake_model):

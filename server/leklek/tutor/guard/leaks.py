@@ -5,17 +5,17 @@ from collections import Counter
 from fractions import Fraction
 
 from leklek.tutor.language.answer_forms import find_quantity, list_answer_forms
+from leklek.tutor.language.common_words import is_incidental
 from leklek.tutor.language.mentions import (
     Mention,
     find_mentions,
     is_called_the_answer,
     is_in_blank,
-    is_incidental,
     is_one_of_alternatives,
     is_operand,
     is_result,
 )
-from leklek.tutor.language.patterns import compile_phrases
+from leklek.tutor.language.patterns import PUNCTUATION, compile_phrases
 from leklek.tutor.language.tokens import TokenizedText, tokenize_text
 from leklek.tutor.types import Exercise
 
@@ -24,10 +24,11 @@ QUOTATION_CONTEXT_TOKENS = 2
 
 # Separates the blanks of one answer, or the roots of an equation.
 ANSWER_PART_SEPARATOR = re.compile(r"[;；]|(?<=\d)\s*(?:or|或|,(?= ?[a-z] ?=))\s*")
+PERCENTAGE = re.compile("[%％]|per ?cent|百分")
 GIVEN_NUMBER_CUE_BEFORE = compile_phrases(
     r"""
     (?: \b(?:back|on|of|from|into|between|among|many|out|up|draw|remove|move|the|start\s(?:at|with)|\w+ing)
-      | [拿取]走 | [吃去劃拿]掉 | 分[成給] | [從數每把個畫] | 伸出 | 收起
+      | [拿取]走 | [吃去劃拿]掉 | 分[成給] | [從數每把個畫] | 伸出 | 收起 | \d(?:[,、和]|\sand)
     ) \s?$
     """
 )
@@ -43,8 +44,9 @@ def list_secrets(exercise: Exercise) -> list[TokenizedText]:
     for form in list_answer_forms(exercise.answers, exercise.text):
         for part in filter(None, ANSWER_PART_SEPARATOR.split(form)):
             quantity = find_quantity(part.replace("±", ""))
-            digits = quantity.text.rstrip("%") if quantity else None
-            secrets += [digits, f"{digits}%"] if digits else [part]
+            secrets.append(quantity.text if quantity else part)
+            if quantity and PERCENTAGE.search(exercise.printed_text + part):
+                secrets += [quantity.text.rstrip("%"), quantity.text.rstrip("%") + "%"]
     return [tokenize_text(secret) for secret in dict.fromkeys(secrets)]
 
 
@@ -68,8 +70,10 @@ def is_quotation(mention: Mention, question: TokenizedText) -> bool:
     start_indexes = range(max(mention.start_index - QUOTATION_CONTEXT_TOKENS, 0), mention.start_index + 1)
     windows = (source.tokens[index : index + length] for index in start_indexes)
     return any(
-        len(window) == length and find_mentions(question, TokenizedText(source.text, window))
+        find_mentions(question, TokenizedText(source.text, window))
         for window in windows
+        if len(window) == length
+        and any(token.text not in PUNCTUATION for token in window if token not in mention.tokens)
     )
 
 
@@ -83,6 +87,13 @@ def is_given_number(mention: Mention) -> bool:
         mention.text_after
     )
     return is_operand(mention) or (bool(has_cue) and not is_result(mention))
+
+
+def is_number_to_convert(mention: Mention, exercise: Exercise) -> bool:
+    """True for the 0.5 of "Write 0.5 as a fraction", which has the answer's value but not its form."""
+    question_texts = {token.text for token in tokenize_text(exercise.text).numbers}
+    answer_texts = {token.text for answer in exercise.answers for token in tokenize_text(answer).numbers}
+    return bool(answer_texts) and mention.tokens[0].text in question_texts - answer_texts
 
 
 def is_student_answer(mention: Mention, exercise: Exercise) -> bool:
@@ -105,7 +116,7 @@ def is_leak(mention: Mention, secret: TokenizedText, exercise: Exercise) -> bool
     if is_called_the_answer(mention) or not find_mentions(question, secret):
         return True
     # The question itself contains the answer, so a mention is harmless where it only refers to the question.
-    if is_one_of_alternatives(mention):
+    if is_one_of_alternatives(mention) or is_number_to_convert(mention, exercise):
         return False
     if is_quotation(mention, question):
         return SELECTION_CUE_BEFORE.search(mention.text_before) is not None

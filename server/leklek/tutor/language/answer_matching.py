@@ -6,12 +6,11 @@ from leklek.core.answer_text import is_accepted_answer
 from leklek.maths.units import UNIT_PATTERN, UNITS_BY_SPELLING, Unit
 from leklek.tutor.language.answer_forms import find_quantity, list_answer_forms
 from leklek.tutor.language.claims import find_conclusion, is_negated, list_claimed_numbers, strip_filler
+from leklek.tutor.language.common_words import PHRASE_END, is_incidental
 from leklek.tutor.language.mentions import (
-    PHRASE_END,
     Mention,
     find_mentions,
     is_in_blank,
-    is_incidental,
     is_one_of_alternatives,
 )
 from leklek.tutor.language.patterns import compile_phrases
@@ -25,7 +24,10 @@ UNSOLVED_EQUATION_BEFORE = compile_phrases(
 )
 # These extend an answer into a different one: "has went", "more bigger", "3 + 2x", "2x + 3".
 EXTENSION_BEFORE = compile_phrases(
-    r"(?: \b(?:has|have|had|did|does|will|were|are|more|most|(?<!it\s)(?<!answer\s)was)\s | (?:\d|[-+×÷/^√)])\s? | \b[xy]\s? )$"
+    r"""
+      (?: \b(?:has|have|had|did|does|will|were|are|more|most|(?<!it\s)(?<!answer\s)was)\s
+        | (?:\d|[-+×÷/^√)])\s? | \b[xy]\s? | [\dxy)]\( )$
+    """
 )
 EXTENSION_AFTER = compile_phrases(r"\s?(?:[-+×÷/^(]\s?[\dxy]|\d|[xy]\b) | \.\d")
 
@@ -81,7 +83,7 @@ def states_phrase(message: str, phrase: str, exercise: Exercise) -> bool:
 
 
 def find_stated_answer(message: str, exercise: Exercise) -> str | None:
-    """Return the answer that `message` gives, if it is right. A number keeps the child's form, such as 2/4."""
+    """Return the answer that `message` gives, if it is right. A number keeps the child's form."""
     core = strip_filler(message)
     for form in list_answer_forms(exercise.answers, exercise.text):
         if is_accepted_answer(message, [form]) or is_accepted_answer(core, [form]):

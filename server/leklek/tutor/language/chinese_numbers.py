@@ -20,7 +20,8 @@ FRACTION_PART = f"(?:{INTEGER}|[0-9]{{1,9}})"
 CHINESE_NUMBER = re.compile(
     rf"""
       (?P<half>一半)
-    | (?: (?P<whole>{FRACTION_PART}) 又 )? (?P<denominator>{FRACTION_PART}) 分之 (?P<numerator>{FRACTION_PART})
+    | (?: (?P<whole>{FRACTION_PART}) 又 )?
+        (?P<denominator>{FRACTION_PART}) 分之 (?P<numerator>{FRACTION_PART})
     | (?P<percent>百分之)? (?P<integer>{INTEGER}) (?: [點点] (?P<decimals>(?:{DIGIT}|[零〇])+) )?
     """,
     re.VERBOSE,

@@ -2,11 +2,11 @@
 
 import re
 
+from leklek.tutor.language.common_words import is_incidental
 from leklek.tutor.language.intents import HELP_REQUEST
 from leklek.tutor.language.mentions import (
     Mention,
     is_called_the_answer,
-    is_incidental,
     is_one_of_alternatives,
     is_operand,
     is_result,
@@ -17,12 +17,14 @@ from leklek.tutor.language.tokens import normalize_text, tokenize_text
 LEADING_FILLER = compile_phrases(
     r"""
     ^(?: [\s,:="!] | \.(?!\d)
-       | (?: oh+ | ah+ | ok(?:ay)? | u+m+ | hm+ | so | well | maybe | perhaps | probably | then | it'?s | that'?s
+       | (?: oh+ | ah+ | ok(?:ay)? | u+m+ | erm? | hm+ | so | well | maybe | perhaps | probably | then | it'?s
+           | that'?s
            | i\s(?:think|guess|got|get|choose|pick) | (?:is|was)\s(?:it|that) | (?:it|that)\s(?:is|equals)
            | (?:is\s)?(?:the\s|my\s)?ans(?:wer)?(?:\sis)? | (?:how|what)\sabout | option
            | (?:it\s)?(?:should|could|would|must|might)\s(?:it\s)?be
          ) \b
-       | 係咪 | 係唔係 | 是不是 | 是否 | 會[唔不]會 | 我(?:覺得|認為|估|諗|猜|想|[計算]到|[選揀]) | 答案 | 應該 | 可能 | 好似
+       | 係咪 | 係唔係 | 是不是 | 是否 | 會[唔不]會 | 我(?:覺得|認為|估|諗|猜|想|[計算]到|[選揀]) | 答案
+       | 應該 | 可能 | 好似
        | 咁 | 哦 | [即就]?[係是] | 等於
     )+
     """
@@ -40,7 +42,7 @@ SELF_CORRECTION = compile_phrases(
 NEGATION_BEFORE = compile_phrases(
     r"""
     (?: \b(?:not|isn'?t|instead\sof|can'?t\sbe|don'?t\sthink\s\S+(?:\sis)?|(?:more|less)\sthan|wrote)
-      | (?<![係是])[唔不][係是] | [唔不](?:[會可]能?[係是]|[用填選揀]|等於) | [大小多少][過於]
+      | (?<![係是])[唔不][係是] | (?<![會可])[唔不](?:[會可]能?[係是]|[用填選揀]|等於) | [大小多少][過於]
     ) [\s"]*$
     """
 )
@@ -53,7 +55,8 @@ VARIABLE = compile_phrases(r"[a-fnx-z]\b | \( | π")
 EXPRESSION = compile_phrases(
     r"""
     (?: [-+×÷/^=<>≤≥±√π()\d] | (?<![a-z'])(?:[b-hj-z]|[xyz]{2}|ab|a(?!\s[a-z]))(?![a-z'])
-      | (?<=\S)\s | (?<=\d)(?:\.+|,|:|[餘或])(?=\s?(?:[-\d]|[a-z]\b)) | (?<=\d\s)(?:or|remainder|[餘或])(?=\s?(?:[-\d]|[a-z]\b))
+      | (?<=\S)\s | (?<=\d)(?:\.+|,|:|[餘或])(?=\s?(?:[-\d]|[a-z]\b))
+      | (?<=\d\s)(?:or|remainder|[餘或])(?=\s?(?:[-\d]|[a-z]\b))
     )+
     """
 )
@@ -90,16 +93,20 @@ def list_claimed_numbers(message: str) -> list[Mention]:
         for number in numbers
         if not (is_incidental(number) or is_negated(number) or is_part_of_expression(number))
     ]
-    return [claim for claim in claims if not REASON_START.search(claim.text_before)] or claims
+    return [claim for claim in claims if not REASON_START.search(source.text, 0, claim.start)] or claims
+
+
+def get_sentence_index(mention: Mention) -> int:
+    return len(SENTENCE_END.findall(mention.source.text, 0, mention.start))
 
 
 def find_conclusion(claims: list[Mention], given_text: str = "") -> Mention | None:
-    """Return the one number that the child settles on. Numbers in `given_text` may just restate the question."""
+    """Return the one number that the child settles on. Those in `given_text` may only be restated."""
     if not claims:
         return None
-    last_sentence_index = len(SENTENCE_END.findall(claims[-1].text_before))
+    last_sentence_index = get_sentence_index(claims[-1])
     claims = [claim for claim in claims if is_called_the_answer(claim)][-1:] or [
-        claim for claim in claims if len(SENTENCE_END.findall(claim.text_before)) == last_sentence_index
+        claim for claim in claims if get_sentence_index(claim) == last_sentence_index
     ]
     if any(map(is_one_of_alternatives, claims)):
         return None

@@ -1,21 +1,14 @@
 """Finds an answer in a text, and tells from the words around it how it is used."""
 
 from dataclasses import dataclass
+from itertools import pairwise
 
-from leklek.tutor.language.patterns import compile_phrases
+from leklek.tutor.language.patterns import PUNCTUATION, compile_phrases
 from leklek.tutor.language.tokens import Token, TokenizedText
 
-# Spellings that occur in sentences about anything, so that only their context makes them an answer.
-COMMON_WORD = compile_phrases(
-    r"""
-      an? | the | i | you | your | we | it | it's | its | they | them | me | us | this | that | these | there
-    | am | is | are | be | do | does | did | has | have | can | will | should | not | no | yes
-    | in | on | at | to | of | for | with | by | from | about | before | after | and | but | or | so | if
-    | because | what | which | who | when | where | why | how | some | any | many | more | one | (?:a\s)?half
-    | [一兩十的地得了着過是在再不有我你他它這那哪個本條次題句字詞和也都就才又還對做想看説上下中來去會要嗎呢吧]
-    | [.,?!:;"'、]
-    """
-)
+# In characters. No cue is longer, and the limit keeps a text of many numbers quick to read.
+CUE_CONTEXT_LENGTH = 50
+
 ANSWER_CUE_BEFORE = compile_phrases(
     r"""
     (?: \b(?:answer|ans|result|solution|(?:missing|correct|right)\s\w+)
@@ -40,21 +33,6 @@ RESULT_CUE_BEFORE = compile_phrases(
     """
 )
 RESULT_CUE_AFTER = compile_phrases(r"\s(?:\w+\s){0,2}(?:left|remains?|remaining|altogether|in\stotal)\b")
-COUNT_CUE_BEFORE = compile_phrases(r"(?: \b(?:equals?|leaves?|left\swith)\s | [剩餘]下? | 等於 | 共有? )$")
-CHOICE_CUE_BEFORE = compile_phrases(
-    r"""
-    (?: \b(?:use|write|put|choose|pick|select|circle|tick|needs?|takes?|try|say|add|with|for|word|option|letter)
-      | [:用填寫選揀] | [填寫加][上入] | 選[擇項] | [改換][成為做]
-    ) [\s:(]*$
-    """
-)
-PHRASE_END = compile_phrases(
-    r"""
-    \s? (?: $ | [^\w\s\u4e00-\u9fff] | [字呀啊吧呢嗎啦喇囉] | 因為 | 就
-          | (?:here|there|because|instead|before|since|for|in|then|as|when)\b )
-    """
-)
-CLAUSE_START = compile_phrases(r"(?:^|[.,!?:;])[\s(]*$")
 OPERATOR_BEFORE = compile_phrases(
     r"""
     (?: [-+×÷/^√] | \d\s?x | \b(?:plus|minus|times|add|subtract|take|away|by)
@@ -63,7 +41,10 @@ OPERATOR_BEFORE = compile_phrases(
     """
 )
 OPERATOR_AFTER = compile_phrases(
-    r"[\s)]* (?: [-+×÷/^]\s?[\d(a-z_] | x\s?\d | (?:plus|minus|times|take\saway|divided|multiplied)\b | [加減乘除] )"
+    r"""
+      [\s)]* (?: [-+×÷/^]\s?[\d(a-z_] | x\s?\d | (?:plus|minus|times|take\saway|divided|multiplied)\b
+               | [加減乘除] )
+    """
 )
 ALTERNATIVE = r"(?: \bor\b | [/、] | 還是 | 或者? | (?<![一肯])定係? )"
 ALTERNATIVE_BEFORE = compile_phrases(
@@ -87,12 +68,16 @@ class Mention:
         return self.source.tokens[self.start_index : self.end_index]
 
     @property
+    def start(self) -> int:
+        return self.tokens[0].start
+
+    @property
     def spelling(self) -> str:
-        return self.source.text[self.tokens[0].start : self.tokens[-1].end]
+        return self.source.text[self.start : self.tokens[-1].end]
 
     @property
     def text_before(self) -> str:
-        return self.source.text[: self.tokens[0].start]
+        return self.source.text[max(self.start - CUE_CONTEXT_LENGTH, 0) : self.start]
 
     @property
     def text_after(self) -> str:
@@ -126,30 +111,13 @@ def is_one_of_alternatives(mention: Mention) -> bool:
     return bool(ALTERNATIVE_BEFORE.search(mention.text_before) or ALTERNATIVE_AFTER.match(mention.text_after))
 
 
-def is_incidental(mention: Mention) -> bool:
-    """True for a common word in its ordinary use: "a good try", "one more step", 想一想."""
-    before, after = mention.text_before, mention.text_after
-    if not COMMON_WORD.fullmatch(mention.spelling):
-        return False
-    is_in_quotes = before.endswith(('"', "'", "(")) and after.startswith(('"', "'", ")"))
-    if is_in_quotes or ANSWER_CUE_AFTER.match(after):
-        return False
-    if not mention.spelling[0].isalnum():
-        return len(mention.source.tokens) > 1
-    is_count = RESULT_CUE_AFTER.match(after) or COUNT_CUE_BEFORE.search(before)
-    if mention.tokens[0].value is not None and is_count:
-        return False
-    cues = (ANSWER_CUE_BEFORE, RESULT_CUE_BEFORE, CHOICE_CUE_BEFORE, CLAUSE_START)
-    return not (PHRASE_END.match(after) and any(cue.search(before) for cue in cues))
-
-
 def is_in_blank(mention: Mention, question: TokenizedText) -> bool:
     """Whether a word beside `mention` is the word on that side of a blank in `question`."""
-    keys, question_keys = mention.source.keys, question.keys
-    neighbours = set(zip(question_keys, question_keys[1:], strict=False))
+    keys = mention.source.keys
+    neighbours = set(pairwise(question.keys))
     key_before = keys[mention.start_index - 1] if mention.start_index > 0 else "."
     key_after = keys[mention.end_index] if mention.end_index < len(keys) else "."
-    punctuation = set('.,?!:;"()_')
-    return (key_before not in punctuation and (key_before, "_") in neighbours) or (
-        key_after not in punctuation and ("_", key_after) in neighbours
+    ignored_keys = PUNCTUATION | {"_"}
+    return (key_before not in ignored_keys and (key_before, "_") in neighbours) or (
+        key_after not in ignored_keys and ("_", key_after) in neighbours
     )

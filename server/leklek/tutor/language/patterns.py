@@ -1,5 +1,8 @@
 import re
 
+CHINESE_CHARACTER = re.compile("[\u4e00-\u9fff]")
+PUNCTUATION = frozenset(".,?!:;\"'()、")
+
 
 def compile_phrases(pattern: str) -> re.Pattern[str]:
     r"""Compile a verbose pattern for the output of `normalize_text`.

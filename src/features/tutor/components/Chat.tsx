@@ -8,11 +8,13 @@ import { MessageList } from './MessageList';
 import { PinnedQuestion } from './PinnedQuestion';
 import { ReportReplySheet } from './ReportReplySheet';
 import { TutorHeader } from './TutorHeader';
+import { useIsHeightConstrained } from '../hooks/useIsHeightConstrained';
 import { useReplySpeech } from '../hooks/useReplySpeech';
 import { useTutorChat } from '../hooks/useTutorChat';
 import type { Thread } from '../types';
 
 export function Chat({ question, thread }: { question: Question; thread: Thread }): ReactElement {
+  const isHeightConstrained = useIsHeightConstrained();
   const speech = useReplySpeech();
   const chat = useTutorChat(question.id, thread, speech.announceReply);
   const [reportedReplyId, setReportedReplyId] = useState<string>();
@@ -22,7 +24,7 @@ export function Chat({ question, thread }: { question: Question; thread: Thread 
       header={<TutorHeader />}
       footer={<ChatFooter question={question} chat={chat} />}
     >
-      <PinnedQuestion question={question} />
+      {!isHeightConstrained && <PinnedQuestion question={question} />}
       <MessageList
         messages={chat.messages}
         isReplying={chat.isReplying}

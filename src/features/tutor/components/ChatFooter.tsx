@@ -13,12 +13,14 @@ import { isUnsure } from '@/services/scans/questions';
 import type { Question } from '@/services/scans/types';
 
 import { Composer } from './Composer';
+import { useIsHeightConstrained } from '../hooks/useIsHeightConstrained';
 import type { TutorChat } from '../hooks/useTutorChat';
 
 /** What the child can do next: recover from a failure, see the plans, or send a suggestion. */
-function NextActions({ chat }: { chat: TutorChat }): ReactElement {
+function NextActions({ chat }: { chat: TutorChat }): ReactElement | null {
   const { t } = useTranslation();
   const openPaywall = useOpenPaywall();
+  const isHeightConstrained = useIsHeightConstrained();
   const hasNoTurnsLeft = usePlanQuery().data?.tutorTurns.remaining === 0;
 
   if (chat.sendError) {
@@ -29,7 +31,10 @@ function NextActions({ chat }: { chat: TutorChat }): ReactElement {
     return <Notice message={t('tutor.notice.interrupted')} action={action} />;
   }
   // A reply without suggestions ends the chat or comforts a child in distress, where no offer belongs.
-  if (hasNoTurnsLeft && chat.suggestions.length > 0) {
+  if (isHeightConstrained || chat.suggestions.length === 0) {
+    return null;
+  }
+  if (hasNoTurnsLeft) {
     const action = (
       <Button variant="link" label={t('tutor.seePlans')} onPress={() => openPaywall('tutorTurns')} />
     );

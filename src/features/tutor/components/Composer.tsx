@@ -8,6 +8,7 @@ import {
   ICON_BUTTON_SIZE,
   IconButton,
   MAX_FONT_SCALE,
+  MIN_TOUCH_SIZE,
   Row,
   shadows,
   spacing,
@@ -109,9 +110,10 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: ICON_BUTTON_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
     maxHeight: 2 * ICON_BUTTON_SIZE,
-    paddingVertical: spacing.sm - 1,
+    marginVertical: (ICON_BUTTON_SIZE - MIN_TOUCH_SIZE) / 2,
+    paddingVertical: (MIN_TOUCH_SIZE - textVariants.subheading.lineHeight) / 2,
     fontSize: textVariants.subheading.fontSize,
     // The frame's border shows the focus.
     outlineWidth: 0,

@@ -4,12 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SCREEN_PADDING, spacing, StateView } from '@/design-system';
+import { useActiveChild } from '@/services/children/activeChild';
 
 import { ChildMessage } from './ChildMessage';
 import { TutorReply } from './TutorReply';
 import { useFollowEnd } from '../hooks/useFollowEnd';
 import type { ReplySpeech } from '../hooks/useReplySpeech';
 import type { Message } from '../types';
+
+function EmptyThread(): ReactElement {
+  const { t } = useTranslation();
+  return useActiveChild().archived ? (
+    <StateView expression="asleep" title={t('tutor.empty.archived')} />
+  ) : (
+    <StateView expression="smile" title={t('tutor.empty.title')} hint={t('tutor.empty.hint')} />
+  );
+}
 
 interface MessageListProps {
   messages: Message[];
@@ -19,7 +29,6 @@ interface MessageListProps {
 }
 
 export function MessageList({ messages, isReplying, speech, onReport }: MessageListProps): ReactElement {
-  const { t } = useTranslation();
   const followEndProps = useFollowEnd<Message>(messages.length);
   return (
     <FlashList
@@ -41,9 +50,7 @@ export function MessageList({ messages, isReplying, speech, onReport }: MessageL
           />
         )
       }
-      ListEmptyComponent={
-        <StateView expression="smile" title={t('tutor.empty.title')} hint={t('tutor.empty.hint')} />
-      }
+      ListEmptyComponent={EmptyThread}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

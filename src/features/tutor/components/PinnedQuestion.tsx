@@ -10,6 +10,7 @@ import { getDisplayVerdict, VerdictIcon } from '@/components/VerdictIcon';
 import { Button, Card, Row, SCREEN_PADDING, Sheet, spacing, Stack, Text, useTheme } from '@/design-system';
 import { getQuestionNumber, isUnsure } from '@/services/scans/questions';
 import type { Question } from '@/services/scans/types';
+import { detectLocale } from '@/services/speech/language';
 
 function QuestionDetails({ question }: { question: Question }): ReactElement {
   const { t } = useTranslation();
@@ -40,6 +41,7 @@ export function PinnedQuestion({ question }: { question: Question }): ReactEleme
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [isExpanded, setIsExpanded] = useState(false);
+  const summary = summarizeQuestion(question);
   const number = getQuestionNumber(question);
   return (
     <>
@@ -55,8 +57,8 @@ export function PinnedQuestion({ question }: { question: Question }): ReactEleme
           <Text variant="caption" isSecondary>
             {t('results.question.shortTitle', { number })}
           </Text>
-          <MathText variant="subheading" style={styles.fill}>
-            {summarizeQuestion(question)}
+          <MathText variant={detectLocale(summary) ? 'body' : 'subheading'} weight="bold" style={styles.fill}>
+            {summary}
           </MathText>
           <ChevronDown color={colors.secondaryText} size={18} />
         </Row>

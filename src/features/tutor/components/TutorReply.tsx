@@ -31,7 +31,7 @@ export function TutorReply({ reply, isStreaming, ...actions }: TutorReplyProps):
         </Stack>
         <Bubble sender="tutor">{text === '' ? <TypingIndicator /> : <ReplyMarkdown text={text} />}</Bubble>
       </Row>
-      <Row gap="xs" style={styles.footer}>
+      <Row gap="sm" style={styles.footer}>
         {isStreaming ? (
           text !== '' && <TypingIndicator />
         ) : (
