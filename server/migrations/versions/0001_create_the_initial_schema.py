@@ -418,8 +418,8 @@ def upgrade() -> None:
             "ix_question_items_review",
             ["scan_id", "position", "id"],
             unique=False,
-            sqlite_where=sa.text("flagged_wrong = 1 OR verdict = 'not_marked'"),
-            postgresql_where=sa.text("flagged_wrong = 1 OR verdict = 'not_marked'"),
+            sqlite_where=sa.text("flagged_wrong = true OR verdict = 'not_marked'"),
+            postgresql_where=sa.text("flagged_wrong = true OR verdict = 'not_marked'"),
         )
         batch_op.create_index(
             batch_op.f("ix_question_items_scan_id_topic_code_verdict"),
@@ -480,8 +480,8 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_question_items_scan_id_topic_code_verdict"))
         batch_op.drop_index(
             "ix_question_items_review",
-            sqlite_where=sa.text("flagged_wrong = 1 OR verdict = 'not_marked'"),
-            postgresql_where=sa.text("flagged_wrong = 1 OR verdict = 'not_marked'"),
+            sqlite_where=sa.text("flagged_wrong = true OR verdict = 'not_marked'"),
+            postgresql_where=sa.text("flagged_wrong = true OR verdict = 'not_marked'"),
         )
         batch_op.drop_index(
             "ix_question_items_mistakes",
