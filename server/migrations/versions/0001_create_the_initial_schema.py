@@ -34,6 +34,11 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "pending_media_purges",
+        sa.Column("media_prefix", sa.String(), nullable=False),
+        sa.PrimaryKeyConstraint("media_prefix", name=op.f("pk_pending_media_purges")),
+    )
+    op.create_table(
         "sign_in_codes",
         sa.Column("contact", sa.String(), nullable=False),
         sa.Column("code_hash", sa.String(), nullable=False),
@@ -521,6 +526,7 @@ def downgrade() -> None:
 
     op.drop_table("auth_sessions")
     op.drop_table("sign_in_codes")
+    op.drop_table("pending_media_purges")
     with op.batch_alter_table("accounts", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_accounts_deletion_requested_at"))
 
