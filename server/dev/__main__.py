@@ -31,7 +31,7 @@ def prepare_database() -> None:
 
 @cli.command("api")
 def run_api() -> None:
-    uvicorn.run(app, host=dev_settings.api_host, port=dev_settings.api_port, access_log=False)
+    uvicorn.run(app, host=dev_settings.api_host, port=dev_settings.api_port, log_config=None)
 
 
 @cli.command("worker")

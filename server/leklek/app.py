@@ -1,6 +1,7 @@
 from importlib.metadata import version
 
 from fastapi import FastAPI
+from starlette.types import ASGIApp
 
 from leklek.accounts.router import router as accounts_router
 from leklek.auth.router import router as auth_router
@@ -9,6 +10,7 @@ from leklek.children.router import router as children_router
 from leklek.context import Services, create_context
 from leklek.core.error_handlers import register_error_handlers
 from leklek.core.errors import ErrorResponse
+from leklek.core.request_log import RequestLogMiddleware
 from leklek.health.router import router as health_router
 from leklek.lessons.router import router as lessons_router
 from leklek.mistakes.router import router as mistakes_router
@@ -44,9 +46,15 @@ ROUTERS = (
 )
 
 
+class LoggedApi(FastAPI):
+    def build_middleware_stack(self) -> ASGIApp:
+        # add_middleware would put it inside the error middleware, whose 500 responses it must see.
+        return RequestLogMiddleware(super().build_middleware_stack())
+
+
 def create_api() -> FastAPI:
     """Return the routes without a context, which is enough to generate the OpenAPI document."""
-    api = FastAPI(
+    api = LoggedApi(
         title="Leklek API",
         version=version("leklek"),
         openapi_url=None,

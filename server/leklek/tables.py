@@ -7,6 +7,7 @@ import leklek.billing.models
 import leklek.children.models
 import leklek.mastery.models
 import leklek.parent_pin.models
+import leklek.privacy.models
 import leklek.quotas.models
 import leklek.scans.models
 import leklek.tutor.models
