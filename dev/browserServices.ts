@@ -22,6 +22,18 @@ async function readBlob(path: string): Promise<Blob> {
   return response.blob();
 }
 
+async function listFileNames(directoryPath: string): Promise<string[]> {
+  const directoryUrl = getCacheUrl(`${directoryPath}/`);
+  const requests = await (await caches.open(CACHE_NAME)).keys();
+  return requests
+    .filter(({ url }) => url.startsWith(directoryUrl))
+    .map(({ url }) => url.slice(directoryUrl.length));
+}
+
+async function deleteFile(path: string): Promise<void> {
+  await (await caches.open(CACHE_NAME)).delete(getCacheUrl(path));
+}
+
 async function downloadFile(path: string, mimeType: string): Promise<void> {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(new Blob([await readBlob(path)], { type: mimeType }));
@@ -32,13 +44,16 @@ async function downloadFile(path: string, mimeType: string): Promise<void> {
 const browserFileStore: FileStore = {
   copyFile: async (sourceUri, path) => writeFile(path, await (await fetch(sourceUri)).blob()),
   writeFile,
+  writeStream: writeFile,
   readBlob,
   getUri: async (path) => URL.createObjectURL(await readBlob(path)),
+  listFileNames,
+  deleteFile,
   deleteDirectory: async (path) => {
-    const cache = await caches.open(CACHE_NAME);
-    const requests = (await cache.keys()).filter(({ url }) => url.startsWith(getCacheUrl(`${path}/`)));
-    await Promise.all(requests.map((request) => cache.delete(request)));
+    await Promise.all((await listFileNames(path)).map((name) => deleteFile(`${path}/${name}`)));
   },
+  // The browser's camera and picker keep their photos in memory.
+  deleteTemporaryPhotos: async () => undefined,
   printPdf: (path) => downloadFile(path, 'application/pdf'),
   shareFile: downloadFile,
 };

@@ -6,6 +6,7 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { Stack, useTheme } from '@/design-system';
 import { useIsOnline } from '@/services/network/network';
+import { useSavedImage } from '@/services/offline/useSavedImage';
 import { useImageSource } from '@/services/scans/useImageSource';
 
 interface ScanImageProps extends Pick<ImageProps, 'onLoad'> {
@@ -14,7 +15,7 @@ interface ScanImageProps extends Pick<ImageProps, 'onLoad'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A page or crop from the server. If it fails, it shows an icon and loads again on reconnection. */
+/** A page or crop from the server. If it fails, it shows the saved copy or an icon until reconnection. */
 export function ScanImage({ path, label, style, onLoad }: ScanImageProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -22,9 +23,10 @@ export function ScanImage({ path, label, style, onLoad }: ScanImageProps): React
   const isOnline = useIsOnline();
   const [failure, setFailure] = useState<{ path: string; wasOnline: boolean }>();
   const hasFailed = failure?.path === path && failure.wasOnline === isOnline;
+  const savedUri = useSavedImage(path, { enabled: hasFailed });
   return (
     <Stack align="center" justify="center" style={[{ backgroundColor: colors.track }, style]}>
-      {hasFailed ? (
+      {hasFailed && savedUri === null ? (
         <Stack accessible role="img" aria-label={t('results.photo.unavailable')}>
           <ImageOff color={colors.placeholder} size={24} />
         </Stack>
@@ -32,7 +34,7 @@ export function ScanImage({ path, label, style, onLoad }: ScanImageProps): React
         <Image
           accessible
           accessibilityLabel={label}
-          source={source}
+          source={hasFailed ? savedUri : source}
           recyclingKey={path}
           onError={() => setFailure({ path, wasOnline: isOnline })}
           style={StyleSheet.absoluteFill}

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { parentTheme, ThemeContext } from '@/design-system';
+import { DeletionPendingScreen } from '@/features/settings/screens/DeletionPendingScreen';
 import { useSessionStore } from '@/services/session/sessionStore';
 
 import { FEATURES } from './features';
@@ -35,8 +37,15 @@ function SignedInNavigator(): ReactElement {
 }
 
 export function RootNavigator(): ReactElement {
-  const isSignedIn = useSessionStore((state) => state.session !== null);
-  if (isSignedIn) {
+  const session = useSessionStore((state) => state.session);
+  if (session?.isDeletionPending) {
+    return (
+      <ThemeContext value={parentTheme}>
+        <DeletionPendingScreen />
+      </ThemeContext>
+    );
+  }
+  if (session) {
     return <SignedInNavigator />;
   }
   return (

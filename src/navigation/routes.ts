@@ -31,7 +31,6 @@ export type RootStackParams = {
   /** `code` is set when an e-mail link opens the screen. */
   Code: { contact: string; code?: string };
   Legal: { document: 'terms' | 'privacy' };
-  DeletionPending: undefined;
   ProfilePicker: undefined;
   ChildForm: { childId?: string } | undefined;
   ChildTabs: NavigatorScreenParams<ChildTabParams> | undefined;

@@ -1,6 +1,7 @@
 import '@/services/i18n/i18n';
 
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { onlineManager } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -11,10 +12,12 @@ import { OfflineBanner } from '@/components/OfflineBanner';
 import { childTheme, ScreenBannerContext } from '@/design-system';
 import { signInLinking } from '@/navigation/linking';
 import { RootNavigator } from '@/navigation/RootNavigator';
+import { deleteStoredCache } from '@/services/query/persistence';
 import { QueryProvider } from '@/services/query/QueryProvider';
 import { ServicesProvider } from '@/services/ServicesProvider';
 import { SessionContext } from '@/services/session/SessionContext';
 import { useSessionStore } from '@/services/session/sessionStore';
+import { useSessionCleanup } from '@/services/session/useSessionCleanup';
 import type { Services } from '@/services/types';
 
 import { ErrorBoundary } from './ErrorBoundary';
@@ -44,7 +47,16 @@ function AccountScope(): ReactElement {
   );
 }
 
+/** Cached data that crashed a screen would crash it again. Offline, the cache is all that the app has. */
+function discardCacheIfOnline(): void {
+  const { session } = useSessionStore.getState();
+  if (session && onlineManager.isOnline()) {
+    void deleteStoredCache(session.accountId);
+  }
+}
+
 export function App({ services }: { services: Services }): ReactElement | null {
+  useSessionCleanup(services);
   if (!useIsAppReady(services)) {
     return null;
   }
@@ -53,7 +65,7 @@ export function App({ services }: { services: Services }): ReactElement | null {
       <SafeAreaProvider>
         <KeyboardProvider>
           <StatusBar style="dark" />
-          <ErrorBoundary onError={services.crashReporter.reportError}>
+          <ErrorBoundary onError={services.crashReporter.reportError} onRestart={discardCacheIfOnline}>
             <ServicesProvider services={services}>
               <ScreenBannerContext value={<OfflineBanner />}>
                 <AccountScope />

@@ -15,7 +15,7 @@ function renderCrashedApp() {
     return <Text>Home</Text>;
   }
   render(
-    <ErrorBoundary onError={app.onError}>
+    <ErrorBoundary onError={app.onError} onRestart={jest.fn()}>
       <Content />
     </ErrorBoundary>,
   );

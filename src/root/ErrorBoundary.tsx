@@ -14,6 +14,7 @@ function CrashScreen({ onRestart }: { onRestart: () => void }): ReactElement {
 
 interface ErrorBoundaryProps {
   onError: (error: unknown) => void;
+  onRestart: () => void;
   children: ReactNode;
 }
 
@@ -32,11 +33,12 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
     this.props.onError(error);
   }
 
+  private readonly restartApp = (): void => {
+    this.props.onRestart();
+    this.setState({ hasError: false });
+  };
+
   override render(): ReactNode {
-    return this.state.hasError ? (
-      <CrashScreen onRestart={() => this.setState({ hasError: false })} />
-    ) : (
-      this.props.children
-    );
+    return this.state.hasError ? <CrashScreen onRestart={this.restartApp} /> : this.props.children;
   }
 }

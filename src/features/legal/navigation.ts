@@ -1,3 +1,7 @@
-import type { FeatureRoutes } from '@/navigation/types';
+import type { FeatureRoutes, StackRoute } from '@/navigation/types';
 
-export const legalRoutes: FeatureRoutes = {};
+import { LegalScreen } from './screens/LegalScreen';
+
+const legalRoute: StackRoute<'Legal'> = { name: 'Legal', component: LegalScreen };
+
+export const legalRoutes: FeatureRoutes = { signedOut: [legalRoute], signedIn: [legalRoute] };

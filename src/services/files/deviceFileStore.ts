@@ -4,6 +4,9 @@ import { shareAsync } from 'expo-sharing';
 
 import type { FileStore } from './types';
 
+// The names that expo-camera, expo-image-picker and expo-image-manipulator use on both platforms.
+const TEMPORARY_PHOTO_DIRECTORIES = ['Camera', 'ImagePicker', 'ImageManipulator'];
+
 function getFile(path: string): File {
   return new File(Paths.document, path);
 }
@@ -14,17 +17,30 @@ function prepareFile(path: string): File {
   return file;
 }
 
+function deleteIfPresent(entry: File | Directory): void {
+  if (entry.exists) {
+    entry.delete();
+  }
+}
+
 export const deviceFileStore: FileStore = {
   copyFile: async (sourceUri, path) => new File(sourceUri).copy(prepareFile(path), { overwrite: true }),
   writeFile: async (path, content) => prepareFile(path).write(content),
+  writeStream: async (path, content) => {
+    const file = prepareFile(path);
+    file.create({ overwrite: true });
+    await content.pipeTo(file.writableStream());
+  },
   readBlob: async (path) => getFile(path),
   getUri: async (path) => getFile(path).uri,
-  deleteDirectory: async (path) => {
-    const directory = new Directory(Paths.document, path);
-    if (directory.exists) {
-      directory.delete();
-    }
+  listFileNames: async (directoryPath) => {
+    const directory = new Directory(Paths.document, directoryPath);
+    return directory.exists ? directory.list().map(({ name }) => name) : [];
   },
+  deleteFile: async (path) => deleteIfPresent(getFile(path)),
+  deleteDirectory: async (path) => deleteIfPresent(new Directory(Paths.document, path)),
+  deleteTemporaryPhotos: async () =>
+    TEMPORARY_PHOTO_DIRECTORIES.forEach((name) => deleteIfPresent(new Directory(Paths.cache, name))),
   printPdf: (path) => printAsync({ uri: getFile(path).uri }),
   shareFile: (path, mimeType) => shareAsync(getFile(path).uri, { mimeType }),
 };

@@ -6,6 +6,7 @@ import { getChildWorkKey } from '../children/queries';
 import { PLAN_QUERY_KEY } from '../plan/queries';
 import { getScanQueryKey, useScanQuery } from '../scans/queries';
 import type { Scan } from '../scans/types';
+import { useServices } from '../ServicesProvider';
 
 export async function refreshPlanAndWork(queryClient: QueryClient, childId: string): Promise<void> {
   await Promise.all([
@@ -25,13 +26,20 @@ export function cacheAcceptedScan(queryClient: QueryClient, scan: Scan): void {
 export function useMarkingProgress(scanId: string, { enabled = true } = {}): UseQueryResult<Scan> {
   const queryClient = useQueryClient();
   const scanQuery = useScanQuery(scanId, { enabled });
-  const { childId, status } = scanQuery.data ?? {};
+  const { crashReporter } = useServices();
+  const { childId, status, failureReason } = scanQuery.data ?? {};
 
   useEffect(() => {
     if (childId && status !== 'processing') {
       void refreshPlanAndWork(queryClient, childId);
     }
   }, [childId, status, queryClient]);
+
+  useEffect(() => {
+    if (status === 'failed' || status === 'unreadable') {
+      crashReporter.recordScanFailure(failureReason ?? status);
+    }
+  }, [status, failureReason, crashReporter]);
 
   return scanQuery;
 }

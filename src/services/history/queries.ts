@@ -37,6 +37,11 @@ export function useHistoryQuery(childId: string): UseInfiniteQueryResult<ScanSum
   });
 }
 
+export function getCachedHistory(queryClient: QueryClient, childId: string): ScanSummary[] {
+  const history = queryClient.getQueryData<History>(getHistoryQueryKey(childId));
+  return history ? listScans(history) : [];
+}
+
 /** Lists a new scan in the cached history without waiting for a refetch. */
 export function addScanToHistory(queryClient: QueryClient, scan: ScanSummary): void {
   queryClient.setQueryData<History>(getHistoryQueryKey(scan.childId), (history) => {

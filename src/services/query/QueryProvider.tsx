@@ -1,9 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
+import { createPersistOptions } from './persistence';
 import { ApiError } from '../api/ApiError';
 
 const STALE_TIME_MS = 30_000;
@@ -14,6 +13,7 @@ function createQueryClient(): QueryClient {
     defaultOptions: {
       queries: {
         staleTime: STALE_TIME_MS,
+        // Queries are evicted by size instead: see persistence.ts.
         gcTime: Infinity,
         retry: (retryCount, error) =>
           retryCount < MAX_RETRY_COUNT && error instanceof ApiError && error.isRetryable,
@@ -32,21 +32,11 @@ interface QueryProviderProps {
 
 export function QueryProvider({ accountId, children }: QueryProviderProps): ReactElement {
   const [queryClient] = useState(createQueryClient);
-  const [persister] = useState(() =>
-    createAsyncStoragePersister({
-      storage: accountId ? AsyncStorage : null,
-      key: `leklek.${accountId}.queries`,
-    }),
-  );
+  const [persistOptions] = useState(() => createPersistOptions(queryClient, accountId));
   return (
     <PersistQueryClientProvider
       client={queryClient}
-      persistOptions={{
-        persister,
-        maxAge: Infinity,
-        // By default one failed refetch would drop a query's data from the stored cache.
-        dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
-      }}
+      persistOptions={persistOptions}
       onSuccess={() => void queryClient.invalidateQueries()}
     >
       {children}

@@ -7,17 +7,23 @@ const SESSION_KEY = 'leklek.session';
 export interface Session {
   token: string;
   accountId: string;
+  /** A deletion request ends every session, so only a sign-in can find one pending. */
+  isDeletionPending?: boolean;
 }
 
 interface SessionState {
   session: Session | null;
   /** True when the server, not the parent, ended the last session. */
   hasExpired: boolean;
+  /** Set when a deletion request ended the last session. */
+  deletionCancelDeadline: string | null;
 }
 
-export const useSessionStore = create<SessionState>(() => ({ session: null, hasExpired: false }));
+const INITIAL_STATE: SessionState = { session: null, hasExpired: false, deletionCancelDeadline: null };
 
-export function getAuthHeaders(session: Session): { Authorization: string } {
+export const useSessionStore = create<SessionState>(() => INITIAL_STATE);
+
+export function getAuthHeaders(session: Pick<Session, 'token'>): { Authorization: string } {
   return { Authorization: `Bearer ${session.token}` };
 }
 
@@ -28,7 +34,7 @@ export async function restoreSession(storage: SecureStorage): Promise<void> {
 
 export async function startSession(storage: SecureStorage, session: Session): Promise<void> {
   await storage.setItem(SESSION_KEY, JSON.stringify(session));
-  useSessionStore.setState({ session, hasExpired: false });
+  useSessionStore.setState({ ...INITIAL_STATE, session });
 }
 
 export async function endSession(storage: SecureStorage): Promise<void> {

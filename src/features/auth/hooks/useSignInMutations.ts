@@ -28,7 +28,8 @@ export function useVerifyCodeMutation(contact: string): UseMutationResult<void, 
       const { token, account } = await unwrapResponse(
         api.POST('/auth/verify', { body: { contact, code, locale } }),
       );
-      await startSession(secureStorage, { token, accountId: account.id });
+      const isDeletionPending = Boolean(account.deletionRequestedAt);
+      await startSession(secureStorage, { token, accountId: account.id, isDeletionPending });
     },
   });
 }

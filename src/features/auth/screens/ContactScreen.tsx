@@ -71,6 +71,11 @@ export function ContactScreen({ navigation, route }: ScreenProps<'Contact'>): Re
         onSubmitEditing={submitContact}
       />
       <ConsentCheckbox isChecked={hasConsent} onChange={setHasConsent} />
+      <Button
+        variant="link"
+        label={t('auth.consent.readNotice')}
+        onPress={() => navigation.navigate('Legal', { document: 'privacy' })}
+      />
     </Screen>
   );
 }

@@ -5,19 +5,18 @@ import { useTranslation } from 'react-i18next';
 
 import { LanguageControl } from '@/components/LanguageControl';
 import { LegalLinks } from '@/components/LegalLinks';
-import { Button, Notice, Row, Screen, Stack, Text } from '@/design-system';
+import { Button, Row, Screen, Stack, Text } from '@/design-system';
 import type { ScreenProps } from '@/navigation/types';
-import { useSessionStore } from '@/services/session/sessionStore';
 
+import { SessionEndNotice } from '../components/SessionEndNotice';
 import { WelcomeIllustration } from '../components/WelcomeIllustration';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation();
-  const hasSessionExpired = useSessionStore((state) => state.hasExpired);
   const footer = (
     <Stack>
       <Stack gap="sm">
-        {hasSessionExpired && <Notice message={t('errors.unauthenticated')} />}
+        <SessionEndNotice />
         <Button
           icon={Smartphone}
           label={t('auth.welcome.phone')}

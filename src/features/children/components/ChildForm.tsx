@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Settings from 'lucide-react-native/icons/settings';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
@@ -63,6 +64,16 @@ export function ChildForm({ child, onClose }: ChildFormProps): ReactElement {
       }
     />
   );
+  // An account with no child has no profile picker from which to sign out or delete its data.
+  const settingsButton = (
+    <IconButton
+      icon={Settings}
+      label={t('common.tab.Settings')}
+      onPress={() =>
+        navigation.navigate('ParentArea', { screen: 'ParentTabs', params: { screen: 'Settings' } })
+      }
+    />
+  );
   const title = t(child ? 'children.form.editTitle' : 'children.form.addTitle');
   const footer = (
     <>
@@ -78,7 +89,13 @@ export function ChildForm({ child, onClose }: ChildFormProps): ReactElement {
   );
   return (
     <Screen
-      header={<ScreenHeader title={title} leftAction={onClose ? 'back' : 'none'} trailing={deleteButton} />}
+      header={
+        <ScreenHeader
+          title={title}
+          leftAction={onClose ? 'back' : 'none'}
+          trailing={onClose ? deleteButton : settingsButton}
+        />
+      }
       footer={footer}
     >
       <ChildFields control={control} />
