@@ -45,6 +45,7 @@ VIEWS = (
     View(0.05, 0.2, 0.12, stretch=1.6),
     View(0.6, 0.3, -0.08, stretch=1),
     View(0.05, 0.2, 0.04, stretch=1.15, erases_ruling=True),
+    View(0.15, 0.1, -0.05, stretch=1.6, erases_ruling=True),
 )
 
 

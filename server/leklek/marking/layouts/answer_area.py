@@ -8,9 +8,11 @@ from leklek.marking.ocr.geometry import Box
 from leklek.marking.ocr.lines import Line, PlacedCharacter, Strip
 from leklek.marking.ocr.shapes import find_shapes
 
-# Lengths are in text heights.
+# Lengths are in text heights. After a wider gap, ink is no longer part of the same number.
 MAX_DIGIT_GAP = 0.55
+# Handwriting that reaches further above or below the print has run into the next row.
 MAX_OVERHANG = 0.35
+# How far a digit extends from its stem, and an equals sign from its centre.
 STEM_REACH = 0.3
 SIGN_REACH = 0.2
 
@@ -19,7 +21,7 @@ _OTHER_CONTENT = re.compile(r"\d *[+×÷=]|[^\W\d_]{3}|[%分]\)")
 
 
 def find_answer_strip(equals_sign: PlacedCharacter, answer: Line, obstacles: list[Box]) -> Strip:
-    """Return the strip from `equals_sign` to the end of the handwriting, or over the blank if there is none."""
+    """Return the strip from `equals_sign` to the end of the handwriting, or else over the blank."""
     pixels, height = equals_sign.strip.pixels, equals_sign.box.height
     row = answer.characters[-1].strip.box if answer.text else equals_sign.box
     start = min(equals_sign.right, equals_sign.x + SIGN_REACH * height)

@@ -5,7 +5,7 @@ from itertools import pairwise
 from leklek.marking.layouts.notation import SUPERSCRIPTS
 from leklek.marking.ocr.geometry import Box
 from leklek.marking.ocr.lines import Line
-from leklek.marking.ocr.shapes import MIN_DASH_ELONGATION, find_shapes
+from leklek.marking.ocr.shapes import find_shapes, is_dash
 
 # In heights of its base: an exponent is smaller than this, and its foot is raised by at least this.
 MAX_EXPONENT_HEIGHT = 0.85
@@ -28,7 +28,7 @@ def restore_powers(line: Line) -> Line | None:
 
 
 def _has_fraction_bar(glyphs: list[Box]) -> bool:
-    for bar in (glyph for glyph in glyphs if glyph.width >= MIN_DASH_ELONGATION * glyph.height):
+    for bar in filter(is_dash, glyphs):
         digits = [
             glyph
             for glyph in glyphs

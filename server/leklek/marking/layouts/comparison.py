@@ -13,8 +13,9 @@ from leklek.marking.layouts.fields import (
 )
 from leklek.marking.ocr.geometry import Box, Pixels, crop_box, enclose_boxes
 from leklek.marking.ocr.lines import Line, PlacedCharacter
-from leklek.marking.ocr.shapes import MIN_DASH_ELONGATION, find_shapes
+from leklek.marking.ocr.shapes import find_shapes, is_dash
 
+# At half its height, < or > has this many times more ink on the side of its point.
 MIN_POINT_RATIO = 2
 
 _SIDE = r"\d(?:[-+×÷\d ./%]*[\d%])?"
@@ -61,13 +62,12 @@ def _classify_sign(pixels: Pixels, glyphs: list[Box]) -> str | None:
     if (
         len(glyphs) == 2
         and glyphs[0].measure_y_overlap(glyphs[1]) < 0
-        and all(glyph.width >= MIN_DASH_ELONGATION * glyph.height for glyph in glyphs)
+        and all(is_dash(glyph) for glyph in glyphs)
     ):
         return "="
     _, ink = cv2.threshold(
         crop_box(pixels, enclose_boxes(glyphs)), 0, 1, cv2.THRESH_BINARY_INV | cv2.THRESH_OTSU
     )
-    # The point of the sign is the only ink at half its height.
     _, middle_band, _ = np.array_split(ink, 3)
     left_half, right_half = (int(half.sum()) for half in np.array_split(middle_band, 2, axis=1))
     if left_half > MIN_POINT_RATIO * right_half:

@@ -4,7 +4,7 @@ import re
 from dataclasses import dataclass
 from enum import Enum, auto
 
-from leklek.marking.layouts.notation import format_maths
+from leklek.marking.layouts.notation import THOUSANDS_COMMA, format_maths
 from leklek.marking.ocr.geometry import Box
 from leklek.marking.ocr.lines import Line, Strip
 from leklek.marking.ocr.recogniser import DIGITS, replace_lookalikes
@@ -23,6 +23,7 @@ class FieldKind:
 
     def extract_value(self, line: Line) -> Line:
         """Return the characters of the value, or none when `line` is not well formed."""
+        line = line.with_text(THOUSANDS_COMMA.sub(" ", line.text).replace(",", "."))
         compact = Line(tuple(character for character in line.characters if character.text not in " _"))
         compact = compact.with_text(replace_lookalikes(compact.text, self.alphabet))
         match = self.pattern.fullmatch(compact.text)
@@ -32,12 +33,12 @@ class FieldKind:
 def _create_answer_kind(alphabet: str, value_pattern: str) -> FieldKind:
     # Working may precede the value. A full stop, or a unit or a correction in brackets, may follow it.
     pattern = re.compile(rf"(?:.*=)?\(?(?P<value>{value_pattern})\)?\.?(?:\([^-+×÷]*)?")
-    return FieldKind(DIGITS + "+-×÷=()." + alphabet, pattern, overrun=0.25)
+    return FieldKind(DIGITS + "+-×÷=().," + alphabet, pattern, overrun=0.25)
 
 
-NUMBER = FieldKind(DIGITS + ".", re.compile(r"\.?(?P<value>\d+(?:\.\d+)?)\.?"))
+NUMBER = FieldKind(DIGITS + ".,", re.compile(r"\.?(?P<value>\d+(?:\.\d+)?)\.?"))
 EXPRESSION = FieldKind(
-    DIGITS + "+-×÷=()[].%", re.compile(r"(?:[.=]|\d{0,2}\)(?=\d))?(?P<value>[^=]+)(?:=.*)?")
+    DIGITS + "+-×÷=()[].,%", re.compile(r"(?:[.=]|\d{0,2}\)(?=\d))?(?P<value>[^=]+)(?:=.*)?")
 )
 ANSWER = _create_answer_kind("%", r"-?\d+(?:\.\d+)?%?")
 # Where the answer may be a fraction on one line. Anywhere else, a slash is a slanted 1.
@@ -53,7 +54,7 @@ class Field:
     first_reading: Line
 
     def locate_stems(self) -> list[float]:
-        """Return the x of each upright stroke, which shows where digits are whether or not they were read."""
+        """Return the x of each upright stroke, which shows where digits are, read or not."""
         box = self.strip.box
         area = box.with_span(box.left - self.kind.overrun * box.height, box.right).with_margin(
             0, -box.height / 8

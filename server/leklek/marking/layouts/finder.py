@@ -6,22 +6,38 @@ from leklek.marking.layouts.comparison import parse_comparison
 from leklek.marking.layouts.equation import parse_equation
 from leklek.marking.layouts.fields import Calculation
 from leklek.marking.layouts.horizontal import parse_horizontal
-from leklek.marking.layouts.long_division import find_long_divisions
+from leklek.marking.layouts.long_division import parse_long_division, repair_long_division
 from leklek.marking.layouts.statements import find_statements
 from leklek.marking.ocr.geometry import Box
 from leklek.marking.ocr.lines import Line
 
 
 def find_calculations(lines: list[Line], label_boxes: list[Box]) -> list[Calculation]:
-    """Return the calculations in `lines`, from which the question numbers have been removed."""
+    """Return the calculations in `lines`, from which the question numbers have been removed.
+
+    Each layout sees only the lines that the more certain layouts before it have left.
+    """
+    calculations = _find_horizontal_calculations(lines, label_boxes)
+    lines = list_free_lines(lines, calculations)
+    calculations += filter(None, (parse_long_division(line, lines) for line in lines))
+    lines = list_free_lines(lines, calculations)
+    calculations += find_column_calculations(lines)
+    lines = list_free_lines(lines, calculations)
+    calculations += filter(None, (repair_long_division(line, lines) for line in lines))
+    return calculations
+
+
+def list_free_lines(lines: list[Line], calculations: list[Calculation]) -> list[Line]:
+    """Return the lines that are part of no calculation."""
+    return [line for line in lines if not any(other.box.contains_centre(line.box) for other in calculations)]
+
+
+def _find_horizontal_calculations(lines: list[Line], label_boxes: list[Box]) -> list[Calculation]:
     statements = find_statements(lines)
     obstacles = label_boxes + list_obstacles(statements)
     calculations: list[Calculation] = []
     for statement in statements:
-        is_working = any(
-            other.working_lines and other.box.contains_centre(statement.box) for other in calculations
-        )
-        if is_working:
+        if any(other.working_lines and other.box.contains_centre(statement.box) for other in calculations):
             continue
         if calculation := (
             parse_equation(statement, statements)
@@ -29,7 +45,4 @@ def find_calculations(lines: list[Line], label_boxes: list[Box]) -> list[Calcula
             or parse_horizontal(statement, statements, obstacles)
         ):
             calculations.append(calculation)
-    free_lines = [
-        line for line in lines if not any(other.box.contains_centre(line.box) for other in calculations)
-    ]
-    return calculations + find_long_divisions(free_lines) + find_column_calculations(free_lines)
+    return calculations

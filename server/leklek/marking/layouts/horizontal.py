@@ -121,5 +121,5 @@ def _repair_statement(statement: Line, obstacles: list[Box]) -> Calculation | No
     strip = Strip(statement.pixels, statement.box.with_span(statement.box.left, following.box.right))
     for stretch in REPAIR_STRETCHES:
         if calculation := _parse_line(read_strip(strip, EXPRESSION.alphabet, stretch), obstacles):
-            return replace(calculation, is_answer_doubtful=True)
+            return replace(calculation, is_question_doubtful=True)
     return None

@@ -6,6 +6,7 @@ import unicodedata
 from leklek.marking.ocr.lines import Line
 
 SUPERSCRIPTS = "⁰¹²³⁴⁵⁶⁷⁸⁹"
+THOUSANDS_COMMA = re.compile(r"(?<=\d),(?=\d{3}(?!\d))")
 UNIT = r"(?:[kcm]?m|k?g|m?[Ll]|公里|厘米|毫米|米|公斤|千克|克|毫升|升|元|角)"
 
 # Both tables map one character to one, so that indexes into a line's text stay valid.
@@ -28,7 +29,7 @@ _HANDWRITTEN_SIGN = re.compile(
 def normalize_line(line: Line) -> Line:
     text = line.text.translate(_VARIANTS)
     if "=" in text:
-        text = _SLANTED_ONE.sub("1", text)
+        text = _SLANTED_ONE.sub("1", THOUSANDS_COMMA.sub(" ", text))
     return line.with_text(_HANDWRITTEN_SIGN.sub(lambda match: match[0].translate(_HANDWRITTEN_SIGNS), text))
 
 

@@ -19,10 +19,16 @@ _ROW = re.compile(
 )
 
 
+@dataclass(frozen=True)
+class Operator:
+    text: str
+    box: Box
+
+
 @dataclass(frozen=True, eq=False)
 class NumberRow:
     number: Line
-    operator: Line
+    operator: Operator | None = None
 
     @property
     def box(self) -> Box:
@@ -31,11 +37,11 @@ class NumberRow:
 
 def list_number_rows(lines: list[Line]) -> list[NumberRow]:
     """Return the rows from top to bottom."""
-    rows = [
-        NumberRow(line.slice_text(*match.span("number")), line.slice_text(0, 1 if match["operator"] else 0))
-        for line in lines
-        if (match := _ROW.fullmatch(line.text)) and len(line.split_by_strip()) == 1
-    ]
+    rows = []
+    for line in lines:
+        if (match := _ROW.fullmatch(line.text)) and len(line.split_by_strip()) == 1:
+            operator = Operator(match["operator"], line.characters[0].box) if match["operator"] else None
+            rows.append(NumberRow(line.slice_text(*match.span("number")), operator))
     return sorted(rows, key=lambda row: row.box.centre_y)
 
 

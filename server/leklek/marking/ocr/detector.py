@@ -16,6 +16,8 @@ from leklek.marking.ocr.sessions import THREAD_COUNT, InferenceSession, load_ses
 DETECTION_SIZE = 820
 # The network's strides require sides that are multiples of this many pixels.
 SIZE_STEP = 32
+# Pixels: bounds the work for an extremely narrow image.
+MAX_DETECTION_SIDE = 1600
 # PP-OCR's published post-processing values.
 PIXEL_THRESHOLD = 0.3
 REGION_THRESHOLD = 0.5
@@ -55,7 +57,8 @@ def detect_regions(pixels: Pixels) -> list[TextRegion]:
 
 def _compute_text_probabilities(pixels: Pixels) -> NDArray[np.float32]:
     scale = DETECTION_SIZE / math.sqrt(pixels.size)
-    size = [max(round(side * scale / SIZE_STEP), 1) * SIZE_STEP for side in pixels.shape[1::-1]]
+    sides = np.clip(np.array(pixels.shape[::-1]) * scale, SIZE_STEP, MAX_DETECTION_SIDE)
+    size = [round(side / SIZE_STEP) * SIZE_STEP for side in sides]
     resized = cv2.cvtColor(cv2.resize(pixels, size), cv2.COLOR_GRAY2BGR)
     tensor = cv2.dnn.blobFromImage(resized, 1 / 127.5, mean=(127.5, 127.5, 127.5))
     probabilities: NDArray[np.float32] = load_detector().run(None, {"x": tensor})[0][0, 0]

@@ -7,29 +7,37 @@ import numpy as np
 
 from leklek.marking.ocr.geometry import Box, crop_box, enclose_boxes
 from leklek.marking.ocr.ink import Strokes
+from leklek.marking.ocr.shapes import is_dash
 
+# The recogniser cannot read a smaller digit.
 MIN_DIGIT_PIXELS = 7
-MIN_BAR_ELONGATION = 2.5
 # In bar widths: a bar is at least as wide as a narrow 1, and at most as wide as five digits.
 MIN_DIGIT_HEIGHT = 0.25
 MAX_DIGIT_HEIGHT = 2.2
-# The lengths below are in digit heights.
+# The share of a fraction's width that its bar spans.
+MIN_BAR_SHARE = 0.75
+
+# The lengths below are in digit heights. A numerator or denominator lies close to the bar and hardly
+# beyond its ends, with nothing else beside it; a line of text over a minus sign or a rule does not.
 MAX_BAR_CLEARANCE = 0.8
 MAX_OVERHANG = 0.6
 MIN_ISOLATION = 0.9
-MAX_TERM_OFFSET = 0.8
-MAX_FRACTION_HEIGHT = 4
+# An operator is about as wide as a digit, and centred on the bar.
+MIN_OPERATOR_WIDTH = 0.33
+MAX_OPERATOR_WIDTH = 1.5
 MAX_OPERATOR_OFFSET = 0.35
+# The terms of one expression are roughly level, and no further apart than this.
+MAX_TERM_OFFSET = 0.8
 MAX_TERM_GAP = 3
+# Two digits and a bar, in handwriting that may be smaller or larger than the print.
 MIN_FRACTION_HEIGHT = 1.9
+MAX_FRACTION_HEIGHT = 4
 
 
 @dataclass(frozen=True)
 class FractionShape:
     numerator: Box
     denominator: Box
-    # False when a digit touches the bar, so that the shape might also be one tall digit.
-    has_separate_bar: bool
 
     @property
     def box(self) -> Box:
@@ -45,10 +53,9 @@ class FractionShape:
 
 
 def find_fraction_shapes(strokes: Strokes) -> list[FractionShape]:
-    bars = [
-        box for box in strokes.boxes if box.width >= max(MIN_BAR_ELONGATION * box.height, MIN_DIGIT_PIXELS)
-    ]
+    bars = [box for box in strokes.boxes if is_dash(box) and box.width >= MIN_DIGIT_PIXELS]
     shapes = [shape for bar in bars if (shape := _find_shape_at_bar(strokes, bar))]
+    # A bar that touches a digit is found only in a row that has a clean fraction.
     for shape in list(shapes):
         for term in find_row_terms(strokes, shape):
             is_new = not any(term.contains_centre(other.box) for other in shapes)
@@ -61,21 +68,19 @@ def find_fraction_shapes(strokes: Strokes) -> list[FractionShape]:
 def _find_shape_at_bar(strokes: Strokes, bar: Box) -> FractionShape | None:
     reach = MAX_DIGIT_HEIGHT * bar.width
     numerator = _find_number(strokes, bar, Box(bar.left, bar.top - reach, bar.right, bar.top))
-    denominator = numerator and _find_number(
-        strokes, bar, Box(bar.left, bar.bottom, bar.right, bar.bottom + reach)
-    )
-    if not numerator or not denominator:
+    denominator = _find_number(strokes, bar, Box(bar.left, bar.bottom, bar.right, bar.bottom + reach))
+    if not numerator or not denominator or not 1 / 2 <= numerator.height / denominator.height <= 2:
         return None
-    shape = FractionShape(numerator, denominator, has_separate_bar=True)
+    shape = FractionShape(numerator, denominator)
     # A column sum's rule also has a number on each side, but no operator is level with it.
     row = bar.with_margin(MAX_TERM_GAP * shape.digit_height, MAX_OPERATOR_OFFSET * shape.digit_height)
-    has_operator = any(
-        box.measure_x_overlap(bar) <= 0
-        and max(0.8 * box.height, shape.digit_height / 3) < box.width < 1.5 * shape.digit_height
-        for box in strokes.find_within(row)
-    )
-    heights = sorted([numerator.height, denominator.height])
-    return shape if has_operator and heights[1] <= 2 * heights[0] else None
+    neighbours = [box for box in strokes.find_within(row) if box.measure_x_overlap(bar) <= 0]
+    return shape if any(_is_operator(box, shape.digit_height) for box in neighbours) else None
+
+
+def _is_operator(box: Box, digit_height: float) -> bool:
+    """Return whether a stroke is flat or nearly square, and of an operator's size."""
+    return box.width > 0.8 * box.height and MIN_OPERATOR_WIDTH < box.width / digit_height < MAX_OPERATOR_WIDTH
 
 
 def _find_number(strokes: Strokes, bar: Box, area: Box) -> Box | None:
@@ -90,17 +95,9 @@ def _find_number(strokes: Strokes, bar: Box, area: Box) -> Box | None:
         return None
     number = enclose_boxes(digits)
     # Add the detached strokes of a digit, such as the top of a 5.
-    fragments = strokes.find_within(number.with_margin(number.height / 4, number.height / 3))
-    number = enclose_boxes(
-        [
-            number,
-            *(
-                box
-                for box in fragments
-                if area.contains_centre(box) and box.width < bar.width and box.height < number.height
-            ),
-        ]
-    )
+    nearby = strokes.find_within(number.with_margin(number.height / 4, number.height / 3))
+    fragments = [box for box in nearby if box.width < bar.width and box.height < number.height]
+    number = enclose_boxes([number, *filter(area.contains_centre, fragments)])
     number = number.with_span(min(number.left, bar.left), max(number.right, bar.right))
     neighbours = [
         box
@@ -135,12 +132,11 @@ def _split_term(strokes: Strokes, term: Box) -> FractionShape | None:
     row_widths = cv2.dilate(crop_box(strokes.ink, term), np.ones((3, 1), np.uint8)).sum(axis=1)
     third = len(row_widths) // 3
     middle = row_widths[third:-third]
-    if middle.max() < 0.75 * term.width:
+    if middle.max() < MIN_BAR_SHARE * term.width:
         return None
     bar_y = term.top + third + float(np.median(np.flatnonzero(middle == middle.max()))) + 0.5
     clearance = term.height / 16
     return FractionShape(
         Box(term.left, term.top, term.right, bar_y - clearance),
         Box(term.left, bar_y + clearance, term.right, term.bottom),
-        has_separate_bar=False,
     )

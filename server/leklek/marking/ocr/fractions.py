@@ -18,8 +18,6 @@ from leklek.marking.ocr.recogniser import DIGITS, map_concurrently
 
 # Parts of a Chinese character can be shaped like a fraction, but score less than this as digits.
 MIN_DIGIT_CONFIDENCE = 0.5
-# The confidence of a bar that touches a digit: too low for a cross.
-TOUCHING_BAR_CONFIDENCE = 0.5
 # In digit heights: the paper that the recogniser expects around a number.
 NUMBER_MARGIN = 0.25
 # Pixels of blur around a stroke.
@@ -43,41 +41,32 @@ class StackedFraction:
 def read_fractions(pixels: Pixels) -> list[StackedFraction]:
     strokes = Strokes(pixels)
     shapes = find_fraction_shapes(strokes)
-    if not shapes:
-        return []
     # Each half is read from a page without the other half, which would intrude on its crop.
-    numerators = _erase_boxes(
-        pixels,
-        [Box(s.box.left, s.numerator.bottom + HALO_WIDTH + 1, s.box.right, s.box.bottom) for s in shapes],
-    )
-    denominators = _erase_boxes(
-        pixels, [Box(s.box.left, s.box.top, s.box.right, s.denominator.top - HALO_WIDTH - 1) for s in shapes]
-    )
+    numerator_page = _erase_boxes(pixels, [shape.denominator for shape in shapes])
+    denominator_page = _erase_boxes(pixels, [shape.numerator for shape in shapes])
+    numerators = map_concurrently(lambda shape: _read_number(numerator_page, shape.numerator), shapes)
+    denominators = map_concurrently(lambda shape: _read_number(denominator_page, shape.denominator), shapes)
+    candidates = []
+    for shape, numerator, denominator in zip(shapes, numerators, denominators, strict=True):
+        confidences = [numerator.confidence, denominator.confidence]
+        if min(confidences) > 0 and max(confidences) >= MIN_DIGIT_CONFIDENCE:
+            box = shape.box
+            bar = PlacedCharacter("/", 1, box.centre_x, box.left, box.right, Strip(pixels, box))
+            line = Line((*numerator.characters, bar, *denominator.characters))
+            candidates.append(StackedFraction(shape, line, _find_row(strokes, shape)))
+    return _select_operands(pixels, candidates)
 
-    def read_fraction(shape: FractionShape) -> StackedFraction | None:
-        numerator = _read_number(numerators, shape.numerator)
-        denominator = _read_number(denominators, shape.denominator)
-        if (
-            not numerator.text
-            or not denominator.text
-            or max(numerator.confidence, denominator.confidence) < MIN_DIGIT_CONFIDENCE
-        ):
-            return None
-        confidence = 1 if shape.has_separate_bar else TOUCHING_BAR_CONFIDENCE
-        bar = PlacedCharacter(
-            "/", confidence, shape.box.centre_x, shape.box.left, shape.box.right, Strip(pixels, shape.box)
-        )
-        terms = enclose_boxes(find_row_terms(strokes, shape))
-        centre_line = Box(terms.left, shape.bar_y, terms.right, shape.bar_y)
-        row = centre_line.with_margin(shape.digit_height / 2, shape.digit_height)
-        return StackedFraction(shape, Line((*numerator.characters, bar, *denominator.characters)), row)
 
-    candidates = [fraction for fraction in map_concurrently(read_fraction, shapes) if fraction]
+def _find_row(strokes: Strokes, shape: FractionShape) -> Box:
+    terms = enclose_boxes(find_row_terms(strokes, shape))
+    centre_line = Box(terms.left, shape.bar_y, terms.right, shape.bar_y)
+    return centre_line.with_margin(shape.digit_height / 2, shape.digit_height)
+
+
+def _select_operands(pixels: Pixels, candidates: list[StackedFraction]) -> list[StackedFraction]:
     painted = paint_placeholders(pixels, candidates)
-    rows = map_concurrently(
-        lambda strip: read_strip(strip, _ROW_ALPHABET),
-        [Strip(painted, row) for row in replace_fraction_boxes([], candidates)],
-    )
+    strips = [Strip(painted, row) for row in _list_rows(candidates)]
+    rows = map_concurrently(lambda strip: read_strip(strip, _ROW_ALPHABET), strips)
     return [fraction for fraction in candidates if any(_is_operand(fraction, row) for row in rows)]
 
 
@@ -104,12 +93,17 @@ def paint_placeholders(pixels: Pixels, fractions: list[StackedFraction]) -> Pixe
 
 def replace_fraction_boxes(boxes: list[Box], fractions: list[StackedFraction]) -> list[Box]:
     """Replace the detector's boxes on the fractions' rows with one box for each row."""
+    rows = _list_rows(fractions)
+    bands = [row.with_margin(0, row.height / 5) for row in rows]
+    return rows + [box for box in boxes if not any(band.contains_centre(box) for band in bands)]
+
+
+def _list_rows(fractions: list[StackedFraction]) -> list[Box]:
     rows: list[Box] = []
     for fraction in sorted(fractions, key=lambda fraction: fraction.shape.box.left):
         if not any(row.contains_centre(fraction.shape.box) for row in rows):
             rows.append(fraction.row)
-    bands = [row.with_margin(0, row.height / 5) for row in rows]
-    return rows + [box for box in boxes if not any(band.contains_centre(box) for band in bands)]
+    return rows
 
 
 def restore_fractions(line: Line, fractions: list[StackedFraction]) -> Line:
@@ -120,9 +114,7 @@ def restore_fractions(line: Line, fractions: list[StackedFraction]) -> Line:
         box = fraction.shape.box
         digit_indexes = [index for index, text in enumerate(remaining.text) if text.isalnum()]
         if digit_indexes and line.box.contains_centre(box):
-            offsets = {
-                index: abs(remaining.characters[index].box.centre_x - box.centre_x) for index in digit_indexes
-            }
+            offsets = {index: abs(remaining.characters[index].x - box.centre_x) for index in digit_indexes}
             index = min(offsets, key=offsets.__getitem__)
             parts += [remaining.slice_text(0, index), fraction.line]
             remaining = remaining.slice_text(index + 1)

@@ -1,5 +1,6 @@
 """Boxes in pixels, and their crops."""
 
+import math
 from collections.abc import Iterable
 from dataclasses import dataclass, replace
 from typing import Protocol, TypeVar
@@ -38,6 +39,10 @@ class Box:
     def centre_y(self) -> float:
         return (self.top + self.bottom) / 2
 
+    @property
+    def middle_half(self) -> "Box":
+        return self.with_margin(0, -self.height / 4)
+
     def get_y_at(self, x: float) -> float:
         """Return the y of the strip's centre line at `x`."""
         return self.centre_y + self.slope * (x - self.centre_x)
@@ -63,6 +68,9 @@ class Box:
     def measure_y_overlap(self, other: "Box") -> float:
         """Return the shared height; a negative value is the gap between the boxes."""
         return min(self.bottom, other.bottom) - max(self.top, other.top)
+
+    def measure_distance(self, other: "Box") -> float:
+        return math.hypot(min(self.measure_x_overlap(other), 0), min(self.measure_y_overlap(other), 0))
 
     def contains_centre(self, other: "Box") -> bool:
         return (

@@ -2,7 +2,6 @@
 
 from dataclasses import dataclass
 
-import cv2
 import numpy as np
 from PIL import Image
 
@@ -21,6 +20,8 @@ from leklek.marking.ocr.recogniser import load_recogniser, map_concurrently
 from leklek.marking.ocr.rows import convert_region, join_rows
 from leklek.marking.types import BoundingBox
 
+# Pixels on the longer side, as the app sends them. More would cost time and read no better.
+MAX_READING_SIZE = 2000
 # The length of the shortest sum, "1+1=2".
 MIN_LEGIBLE_CHARACTER_COUNT = 5
 # The detector merges and misses rows on a page that is turned further, so it runs again once level.
@@ -56,11 +57,11 @@ def load_models() -> None:
 
 def read_page(image: Image.Image) -> Page | None:
     """Read a photo whose EXIF orientation has been applied. Return None when it has no legible text."""
-    rgb = np.asarray(image.convert("RGB"))
+    scaled = image.convert("RGB")
+    scaled.thumbnail((MAX_READING_SIZE, MAX_READING_SIZE))
     # Red is the teacher's, unless nothing else on the page can be read.
-    return _read_grey_page(image, erase_red_ink(rgb)) or _read_grey_page(
-        image, cv2.cvtColor(rgb, cv2.COLOR_RGB2GRAY)
-    )
+    page = _read_grey_page(image, erase_red_ink(np.asarray(scaled)))
+    return page or _read_grey_page(image, np.asarray(scaled.convert("L")))
 
 
 def _read_grey_page(image: Image.Image, grey: Pixels) -> Page | None:
@@ -68,9 +69,9 @@ def _read_grey_page(image: Image.Image, grey: Pixels) -> Page | None:
     if not regions:
         return None
     rotation_degrees = find_rotation_degrees(grey, regions)
-    quarter_turn = Rotation(rotation_degrees, *image.size)
+    quarter_turn = Rotation(rotation_degrees, *grey.shape[::-1])
     tilt_degrees = measure_tilt_degrees([quarter_turn.rotate_region(region) for region in regions])
-    rotation = Rotation(rotation_degrees - tilt_degrees, *image.size)
+    rotation = Rotation(rotation_degrees - tilt_degrees, *grey.shape[::-1])
     levelled = rotation.rotate_pixels(grey)
     if abs(rotation.degrees) > MAX_DETECTION_TILT_DEGREES:
         lines = _read_lines(levelled, detect_regions(levelled))
@@ -79,10 +80,9 @@ def _read_grey_page(image: Image.Image, grey: Pixels) -> Page | None:
     page_text = join_lines(lines)
     if not page_text.is_legible or page_text.legible_character_count < MIN_LEGIBLE_CHARACTER_COUNT:
         return None
-    upright_image = image.rotate(-rotation_degrees, expand=True)
-    levelling = Rotation(-tilt_degrees, *upright_image.size)
+    levelling = Rotation(-tilt_degrees, *quarter_turn.canvas_size)
     text_lines = tuple(TextLine(line.characters, levelling.restore_box(line.box)) for line in lines)
-    return Page(rotation_degrees, upright_image, text_lines, levelling)
+    return Page(rotation_degrees, image.rotate(-rotation_degrees, expand=True), text_lines, levelling)
 
 
 def _read_lines(pixels: Pixels, regions: list[TextRegion]) -> list[Line]:

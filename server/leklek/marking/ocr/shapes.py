@@ -9,17 +9,23 @@ from leklek.marking.ocr.geometry import Box, Pixels, crop_box, enclose_boxes
 from leklek.marking.ocr.ink import find_ink, measure_darkness
 
 # Lengths are in text heights: the height of a detected line, which is about 1.6 times a digit's.
+# Anything broader than a stroke is a shadow.
 MAX_STROKE_WIDTH = 0.35
+# No character has a stroke as long as these, so such a line is ruling or a teacher's mark.
 MIN_RULE_LENGTH = 1.1
+MIN_CROSSING_HEIGHT = 1.3
+# Anything smaller than a glyph is a speck, and anything shorter than a digit is a sign or a carry.
 MIN_GLYPH_SIZE = 0.16
 MIN_DIGIT_HEIGHT = 0.45
-WRITING_MARGIN = 0.27
+# A stem is about a third of a digit's height, and may lean or curve by its sway.
 MIN_STEM_HEIGHT = 0.22
 STEM_SWAY = 0.07
-MIN_CROSSING_HEIGHT = 1.3
+# The paper that the recogniser expects around digits.
+WRITING_MARGIN = 0.27
+# A frame is larger than the loop of any digit. Its outline is erased broadly enough to take its blur.
 MIN_FRAME_SIZE = 0.55
 FRAME_OUTLINE_WIDTH = 0.18
-# Width over height.
+# Width over height, which a slanted dash still reaches.
 MIN_DASH_ELONGATION = 2.5
 # The share of its enclosing rectangle or circle that a printed frame fills; a written 0 fills less.
 MIN_FRAME_FILL = 0.88
@@ -35,6 +41,10 @@ class Shapes:
     rules: list[Box]
     # The insides of answer boxes and circles.
     frames: list[Box]
+
+
+def is_dash(glyph: Box) -> bool:
+    return glyph.width >= MIN_DASH_ELONGATION * glyph.height
 
 
 def find_shapes(pixels: Pixels, area: Box, text_height: float) -> Shapes:

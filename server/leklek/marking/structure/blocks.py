@@ -4,6 +4,7 @@ from dataclasses import dataclass, field
 from enum import Enum, auto
 
 from leklek.marking.layouts.fields import Calculation
+from leklek.marking.layouts.finder import list_free_lines
 from leklek.marking.ocr.geometry import Box, enclose_boxes, sort_by_rows
 from leklek.marking.ocr.lines import Line
 from leklek.marking.structure import wording
@@ -38,12 +39,12 @@ class Block:
 
     @property
     def free_lines(self) -> list[Line]:
-        """The lines that are part of no calculation."""
-        return [
-            line
-            for line in self.lines
-            if not any(calculation.box.contains_centre(line.box) for calculation in self.calculations)
-        ]
+        return list_free_lines(self.lines, self.calculations)
+
+    def starts_with(self, box: Box) -> bool:
+        """Return whether `box` directly follows the block's label."""
+        is_level = self.anchor.top < box.get_y_at(box.left) < self.anchor.bottom
+        return self.label is not None and is_level and abs(box.left - self.anchor.right) < self.anchor.height
 
 
 def divide_page(labels: list[Label], lines: list[Line], calculations: list[Calculation]) -> list[Block]:
@@ -62,39 +63,28 @@ def divide_page(labels: list[Label], lines: list[Line], calculations: list[Calcu
 
 def find_owner(box: Box, blocks: list[Block]) -> Block:
     """Return the block of the nearest anchor above `box`, in the nearest column to its left."""
+    if labelled := next((block for block in reversed(blocks) if block.starts_with(box)), None):
+        return labelled
     x, y = box.left + min(box.width, box.height) / 2, box.get_y_at(box.left)
-    for block in reversed(blocks):
-        if _starts_at(box, block):
-            return block
     owner = blocks[0]
     for block in sorted(blocks, key=lambda block: block.anchor.top):
         anchor = block.anchor
-        if anchor.get_y_at(x) - anchor.height * 0.75 > y:
-            continue
-        if anchor.left - anchor.height > x and block.kind is not BlockKind.SECTION:
-            continue
-        is_in_earlier_column = anchor.left < owner.anchor.left - MAX_COLUMN_DRIFT * anchor.height
-        is_level = anchor.top < owner.anchor.centre_y
-        if is_level and anchor.left < owner.anchor.left:
-            continue
-        if not is_in_earlier_column or _ends_column(block, owner):
+        is_above = anchor.with_span(x, x).top - anchor.height / 4 <= y
+        is_to_the_left = anchor.left - anchor.height <= x or block.kind is BlockKind.SECTION
+        if is_above and is_to_the_left and _follows_block(block, owner):
             owner = block
     return owner
 
 
-def _starts_at(box: Box, block: Block) -> bool:
-    """Return whether `box` directly follows the block's label."""
-    anchor = block.anchor
-    is_level = anchor.top < box.get_y_at(box.left) < anchor.bottom
-    return block.label is not None and is_level and abs(box.left - anchor.right) < anchor.height
-
-
-def _ends_column(block: Block, owner: Block) -> bool:
-    """Return whether `block`, which is further left, comes after `owner` and not beside it."""
-    if block.anchor.top < owner.anchor.bottom:
+def _follows_block(block: Block, earlier: Block) -> bool:
+    """Return whether `block` ends `earlier`, which starts higher, and does not just stand to its left."""
+    outdent = earlier.anchor.left - block.anchor.left
+    if outdent > 0 and block.anchor.top < earlier.anchor.centre_y:
         return False
-    if block.label and owner.label and block.label.rank >= owner.label.rank:
-        return block.label.rank is owner.label.rank and block.label.number > owner.label.number
+    if outdent <= MAX_COLUMN_DRIFT * block.anchor.height:
+        return True
+    if block.label and earlier.label and block.label.rank >= earlier.label.rank:
+        return block.label.rank is earlier.label.rank and block.label.number > earlier.label.number
     return True
 
 
@@ -106,8 +96,10 @@ def _start_block(line: Line, owner: Block, calculations: list[Calculation]) -> B
     is_indented = is_in_question and line.box.left > owner.anchor.left + owner.anchor.height / 3
     is_instruction = wording.INSTRUCTION.search(line.text) or wording.INEXACT_INSTRUCTION.search(line.text)
     if wording.SECTION_NUMBER.match(line.text) or (is_instruction and not is_indented):
-        return Block(BlockKind.SECTION, line.characters[0].box, heading=line.text)
-    follows_calculation = any(_starts_at(calculation.first_box, owner) for calculation in calculations)
+        continues_heading = line.box.top - owner.anchor.bottom < line.box.height
+        heading = f"{owner.heading} {line.text}".strip() if continues_heading else line.text
+        return Block(BlockKind.SECTION, line.characters[0].box, heading=heading)
+    follows_calculation = any(owner.starts_with(calculation.first_box) for calculation in calculations)
     if wording.WORD_PROBLEM.search(wording.remove_marks(line.text)) and (
         follows_calculation or not is_in_question
     ):

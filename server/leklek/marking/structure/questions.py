@@ -1,33 +1,30 @@
-"""List a page's questions in order, each with its number, instruction and marks."""
+"""List a page's questions, each with its number, instruction and marks."""
 
 import re
 from dataclasses import dataclass, replace
 
-from leklek.marking.layouts.fields import (
-    QUOTIENT,
-    Calculation,
-    Field,
-    Layout,
-    create_field,
-    format_first_reading,
-)
+from leklek.marking.layouts.fields import Calculation, format_first_reading
 from leklek.marking.layouts.finder import find_calculations
 from leklek.marking.ocr.geometry import Box, enclose_boxes
 from leklek.marking.ocr.lines import Line
 from leklek.marking.structure import wording
 from leklek.marking.structure.blocks import Block, BlockKind, divide_page, find_owner
-from leklek.marking.structure.labels import are_in_one_column, separate_labels
+from leklek.marking.structure.duplicates import merge_duplicates
+from leklek.marking.structure.labels import are_in_one_column
+from leklek.marking.structure.numbering import separate_labels
 from leklek.marking.structure.scratch import select_questions
+from leklek.marking.structure.surroundings import attach_column_working, attach_distant_answer
 
-_UNPARSED_CALCULATION = re.compile(r"\d *[-+×÷].*=|\d *[+×÷] *\d")
+_UNPARSED_CALCULATION = re.compile(r"(?!=).*?(?:\d *[-+×÷].*=|\d *[+×÷] *\d)")
 
 
 @dataclass(frozen=True, kw_only=True)
 class Question:
     box: Box
     text: str
+    # None for a calculation that only stands under another question's number.
     number_label: str | None
-    # The numbers of the question and of its part, for sorting; empty when it has no label.
+    # The numbers of the question and of its part, for sorting; empty outside any numbered block.
     numbers: tuple[int, ...]
     instruction: str
     # The y of the heading of the question's section.
@@ -43,12 +40,10 @@ def find_questions(page_lines: list[Line]) -> list[Question]:
     blocks = divide_page(content.labels, content.lines, calculations)
     parents = {block: parent for block in blocks if (parent := _find_parent(block, blocks))}
     questions = []
-    for block in _merge_twins(blocks):
-        is_stem = block in parents.values() and not select_questions(block)
-        if not is_stem and not _is_example(block, blocks) and not _is_stray_label(block, blocks):
-            questions += _split_block(
-                block, _describe_block(block, parents.get(block), blocks), parents.get(block)
-            )
+    for block in merge_duplicates(blocks):
+        only_introduces_parts = block in parents.values() and not select_questions(block)
+        if not (only_introduces_parts or _is_example(block, blocks) or _is_stray_label(block, blocks)):
+            questions += _split_block(block, _describe_block(block, parents.get(block), blocks))
     return questions
 
 
@@ -60,61 +55,32 @@ def _find_parent(block: Block, blocks: list[Block]) -> Block | None:
     return parent if parent.label else None
 
 
-def _merge_twins(blocks: list[Block]) -> list[Block]:
-    """Merge level blocks with one number: a question in both languages, or one and its answer column."""
-    merged: list[Block] = []
-    for block in sorted(blocks, key=lambda block: block.anchor.left):
-        twin = next((other for other in merged if _are_twins(other, block)), None)
-        if twin is None:
-            merged.append(block)
-        elif block.calculations and twin.calculations:
-            if _count_answers(block) > _count_answers(twin):
-                merged[merged.index(twin)] = block
-        else:
-            twin.lines.extend(block.lines)
-    return merged
-
-
-def _are_twins(first: Block, second: Block) -> bool:
-    return (
-        first.label is not None
-        and second.label is not None
-        and (first.label.rank, first.label.number) == (second.label.rank, second.label.number)
-        and first.anchor.measure_y_overlap(second.anchor) > -first.anchor.height
-    )
-
-
-def _count_answers(block: Block) -> int:
-    return sum(bool(format_first_reading(calculation.answer)) for calculation in block.calculations)
-
-
 def _is_example(block: Block, blocks: list[Block]) -> bool:
     """Return whether the block is an example, or has its number just after the word "Example"."""
-    return any(
-        other.kind is BlockKind.EXAMPLE
-        and other.anchor.with_margin(2 * other.anchor.height, 0).contains_centre(block.anchor)
-        for other in blocks
-    )
+    words = [other.anchor for other in blocks if other.kind is BlockKind.EXAMPLE]
+    return any(word.with_margin(2 * word.height, 0).contains_centre(block.anchor) for word in words)
 
 
 def _is_stray_label(block: Block, blocks: list[Block]) -> bool:
     """Return whether nothing is written in the label's whole column, as at the edge of a facing page."""
-    return not any(
-        other.kind is block.kind and other.lines and are_in_one_column(other.anchor, block.anchor)
+    column = [
+        other
         for other in blocks
-    )
+        if other.kind is block.kind and are_in_one_column(other.anchor, block.anchor)
+    ]
+    return not any(other.lines or other.calculations for other in column)
 
 
 def _describe_block(block: Block, parent: Block | None, blocks: list[Block]) -> Question:
     sections = [other for other in blocks if other.kind is BlockKind.SECTION]
     section = block if block in sections else find_owner(block.anchor, sections)
-    instruction = " ".join(text for text in (section.heading, parent.text if parent else "") if text)
+    instruction = f"{section.heading} {parent.text if parent else ''}".strip()
     labels = [owner.label for owner in (parent, block) if owner and owner.label]
+    number_label = "".join(f"({label.text})" if index else label.text for index, label in enumerate(labels))
     return Question(
         box=block.box,
         text=wording.remove_marks(block.text),
-        number_label="".join(f"({label.text})" if index else label.text for index, label in enumerate(labels))
-        or None,
+        number_label=number_label or None,
         numbers=tuple(label.number for label in labels),
         instruction=instruction,
         section_top=section.anchor.top,
@@ -122,45 +88,29 @@ def _describe_block(block: Block, parent: Block | None, blocks: list[Block]) -> 
     )
 
 
-def _split_block(block: Block, whole: Question, parent: Block | None) -> list[Question]:
+def _split_block(block: Block, whole: Question) -> list[Question]:
     """Return one question for each of the block's calculations, or else the block as a whole."""
     calculations = select_questions(block)
+    if not calculations and block.kind is BlockKind.QUESTION:
+        return [whole]
+    free_lines = block.free_lines
     if block.label and len(calculations) == 1:
-        calculation = _attach_distant_answer(calculations[0], block)
-        calculations = [replace(calculation, box=enclose_boxes([block.anchor, calculation.box]))]
-    is_exact = not wording.INEXACT_INSTRUCTION.search(f"{whole.instruction} {whole.text}")
-    questions = [
-        replace(
-            whole,
-            box=calculation.box,
-            number_label=whole.number_label if calculation is calculations[0] else None,
-            text=format_first_reading(calculation.question),
-            calculation=calculation if is_exact else None,
-        )
-        for calculation in calculations
-    ]
-    if block.kind is BlockKind.QUESTION:
-        return questions or [whole]
-    unparsed_lines = [line for line in block.free_lines if _UNPARSED_CALCULATION.search(line.text)]
-    return questions + [replace(whole, box=line.box, text=line.text) for line in unparsed_lines]
+        calculation = attach_distant_answer(calculations[0], free_lines)
+        return [
+            _with_calculation(whole, replace(calculation, box=enclose_boxes([block.anchor, calculation.box])))
+        ]
+
+    # Printed marks are for the block as a whole, and its number is for the first calculation.
+    part = replace(whole, number_label=None, marks=wording.find_marks("", whole.instruction))
+    questions = [_with_calculation(part, attach_column_working(other, free_lines)) for other in calculations]
+    if questions:
+        questions[0] = replace(questions[0], number_label=whole.number_label)
+    # Listing these keeps a page from counting as fully checked.
+    unparsed_lines = [line for line in free_lines if _UNPARSED_CALCULATION.match(line.text)]
+    return questions + [replace(part, box=line.box, text=line.text) for line in unparsed_lines]
 
 
-def _attach_distant_answer(calculation: Calculation, block: Block) -> Calculation:
-    """Give a calculation with an empty blank the nearest number that is written elsewhere in its block."""
-    box = calculation.box
-    numbers = [
-        line for line in block.free_lines if re.search(r"\d", line.text) and QUOTIENT.extract_value(line).text
-    ]
-    if calculation.layout is Layout.VERTICAL or not numbers:
-        return calculation
-    if not all(isinstance(part, Field) and part.is_blank for part in calculation.answer):
-        return calculation
-    number = max(
-        numbers, key=lambda line: min(box.measure_x_overlap(line.box), box.measure_y_overlap(line.box))
-    )
-    return replace(
-        calculation,
-        box=enclose_boxes([box, number.box]),
-        answer=(create_field(number, QUOTIENT),),
-        is_answer_doubtful=len(numbers) > 1 or box.measure_y_overlap(number.box) <= 0,
-    )
+def _with_calculation(question: Question, calculation: Calculation) -> Question:
+    is_exact = not wording.INEXACT_INSTRUCTION.search(f"{question.instruction} {question.text}")
+    text = format_first_reading(calculation.question)
+    return replace(question, box=calculation.box, text=text, calculation=calculation if is_exact else None)

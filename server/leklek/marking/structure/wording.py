@@ -8,7 +8,9 @@ def _compile(pattern: str) -> re.Pattern[str]:
 
 
 # "(2分)", "(2 marks)" or "(4% @2%)": on Hong Kong papers, % means marks.
-PRINTED_MARKS = _compile(r"\( \s* (?P<marks>\d{1,2}) \s* (?:marks?|分|%) \s* (?:@\s*\d+\s*%\s*)? (?:\)|$)")
+PRINTED_MARKS = _compile(
+    r"(?<![-+×÷=]) \( \s* (?P<marks>\d{1,2}) \s* (?:marks?|分|%) \s* (?:@\s*\d+\s*%\s*)? (?:\)|$)"
+)
 MARKS_EACH = _compile(r"(?:@|每[題题空]) \s* (?P<marks>\d{1,2}) \s* (?:marks?|分|%)")
 
 WORD = _compile(r"[a-z]{3} | [\u4e00-\u9fff]{2}")
@@ -19,7 +21,8 @@ SECTION_NUMBER = _compile(
 )
 INSTRUCTION = _compile(
     r"""
-      ^\W* (?:pr?\w+\s+)? (?:[A-H][.)\s]\s*)? (?: add | answer | arrange | calculate | choose | circle | compare | complete
+      ^\W* (?:pr?\w+\s+)? (?:[A-H][.)\s]\s*)?      # "Practice A"
+      (?: add | answer | arrange | calculate | choose | circle | compare | complete
           | correct | divide | do | evaluate | fill | find | finish | listen | look | match | multiply
           | put | read | rearrange | rewrite | simplify | solve | subtract | tick | underline | use
           | work | write ) \b
@@ -44,7 +47,8 @@ CALCULATION_PROMPT = _compile(
 WORD_PROBLEM = _compile(
     r"""
       how\ (?:many|much|long|far|old) | what\ is | 多少 | [幾几].{0,3}\?
-    | ^ (?=.*\d\D+\d) (?: (?:[^a-z]*+[a-z]++){8} | (?:[^\u4e00-\u9fff]*+[\u4e00-\u9fff]){12} )   # a sentence with numbers
+    | ^ (?=.*\d\D+\d)      # a sentence with two numbers
+      (?: (?:[^a-z]*+[a-z]++){8} | (?:[^\u4e00-\u9fff]*+[\u4e00-\u9fff]){12} )
     """
 )
 
