@@ -15,7 +15,7 @@ from leklek.marking.ocr.lines import Line, Strip, place_characters
 from leklek.marking.ocr.recogniser import recognise_text
 from leklek.marking.ocr.shapes import crop_without_ruling
 
-# A reading below this confidence is noise: it neither fills a blank nor counts as a rival.
+# A reading below this confidence is noise, and has no vote.
 MIN_PLAUSIBLE_CONFIDENCE = 0.3
 # The weight of a reading that leaves out a character, which is the recogniser's commonest error.
 INCOMPLETE_READING_WEIGHT = 0.1
@@ -91,10 +91,11 @@ def _read_field(field: Field) -> Reading:
 
 def count_votes(votes: list[Vote]) -> Reading | None:
     """Return the best-supported text, or None when no vote is plausible."""
-    plausible_counts = Counter(vote.text for vote in votes if vote.confidence >= MIN_PLAUSIBLE_CONFIDENCE)
-    if not plausible_counts:
+    votes = [vote for vote in votes if vote.confidence >= MIN_PLAUSIBLE_CONFIDENCE]
+    if not votes:
         return None
-    repeated_texts = [text for text, count in plausible_counts.items() if count > 1]
+    text_counts = Counter(vote.text for vote in votes)
+    repeated_texts = [text for text, count in text_counts.items() if count > 1]
     shortened_texts = {shorter for text in repeated_texts for shorter in list_deletions(text)}
     weights = [
         1 if vote.covers_ink and vote.text not in shortened_texts else INCOMPLETE_READING_WEIGHT
@@ -104,7 +105,7 @@ def count_votes(votes: list[Vote]) -> Reading | None:
     for vote, weight in zip(votes, weights, strict=True):
         support[vote.text] += weight * vote.confidence / max(sum(weights), MIN_VOTE_WEIGHT)
     text = max(support, key=support.__getitem__)
-    return Reading(text, support[text], tuple(rival for rival in plausible_counts if rival != text))
+    return Reading(text, support[text], tuple(rival for rival in text_counts if rival != text))
 
 
 def list_deletions(text: str) -> list[str]:

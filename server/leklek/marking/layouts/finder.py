@@ -12,12 +12,12 @@ from leklek.marking.ocr.geometry import Box
 from leklek.marking.ocr.lines import Line
 
 
-def find_calculations(lines: list[Line], label_boxes: list[Box]) -> list[Calculation]:
-    """Return the calculations in `lines`, from which the question numbers have been removed.
+def find_calculations(lines: list[Line], obstacles: list[Box]) -> list[Calculation]:
+    """Return the calculations in `lines`. No answer extends into any of `obstacles`.
 
     Each layout sees only the lines that the more certain layouts before it have left.
     """
-    calculations = _find_horizontal_calculations(lines, label_boxes)
+    calculations = _find_horizontal_calculations(lines, obstacles)
     lines = list_free_lines(lines, calculations)
     calculations += filter(None, (parse_long_division(line, lines) for line in lines))
     lines = list_free_lines(lines, calculations)
@@ -32,9 +32,9 @@ def list_free_lines(lines: list[Line], calculations: list[Calculation]) -> list[
     return [line for line in lines if not any(other.box.contains_centre(line.box) for other in calculations)]
 
 
-def _find_horizontal_calculations(lines: list[Line], label_boxes: list[Box]) -> list[Calculation]:
+def _find_horizontal_calculations(lines: list[Line], obstacles: list[Box]) -> list[Calculation]:
     statements = find_statements(lines)
-    obstacles = label_boxes + list_obstacles(statements)
+    obstacles = obstacles + list_obstacles(statements)
     calculations: list[Calculation] = []
     for statement in statements:
         if any(other.working_lines and other.box.contains_centre(statement.box) for other in calculations):

@@ -5,7 +5,7 @@ placeholder digit, which makes its line an ordinary one. The fraction then repla
 """
 
 import re
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 import cv2
 import numpy as np
@@ -41,9 +41,13 @@ class StackedFraction:
 def read_fractions(pixels: Pixels) -> list[StackedFraction]:
     strokes = Strokes(pixels)
     shapes = find_fraction_shapes(strokes)
-    # Each half is read from a page without the other half, which would intrude on its crop.
-    numerator_page = _erase_boxes(pixels, [shape.denominator for shape in shapes])
-    denominator_page = _erase_boxes(pixels, [shape.numerator for shape in shapes])
+    # Each half is read from a page without the bar and the other half, which would intrude on its crop.
+    numerator_page = _erase_boxes(
+        pixels, [replace(shape.box, top=shape.numerator.bottom + HALO_WIDTH + 1) for shape in shapes]
+    )
+    denominator_page = _erase_boxes(
+        pixels, [replace(shape.box, bottom=shape.denominator.top - HALO_WIDTH - 1) for shape in shapes]
+    )
     numerators = map_concurrently(lambda shape: _read_number(numerator_page, shape.numerator), shapes)
     denominators = map_concurrently(lambda shape: _read_number(denominator_page, shape.denominator), shapes)
     candidates = []

@@ -6,7 +6,7 @@ import cv2
 import numpy as np
 
 from leklek.marking.ocr.geometry import Box, Pixels, crop_box, enclose_boxes
-from leklek.marking.ocr.ink import find_ink, measure_darkness
+from leklek.marking.ocr.ink import MIN_INK_DARKNESS, find_ink, measure_darkness
 
 # Lengths are in text heights: the height of a detected line, which is about 1.6 times a digit's.
 # Anything broader than a stroke is a shadow.
@@ -51,8 +51,6 @@ def find_shapes(pixels: Pixels, area: Box, text_height: float) -> Shapes:
     """Return the shapes whose centre lies in `area`."""
     surroundings = area.with_margin(text_height, text_height / 2)
     ink = find_ink(_measure_crop_darkness(crop_box(pixels, surroundings), text_height))
-    rules = _find_rules(ink, text_height)
-    frames = _find_frames(ink, text_height)
 
     def locate_rectangles(rectangles: list[list[int]]) -> list[Box]:
         boxes = []
@@ -63,12 +61,12 @@ def find_shapes(pixels: Pixels, area: Box, text_height: float) -> Shapes:
                 boxes.append(Box(left, top, left + width, top + height))
         return [box for box in boxes if area.contains_centre(box)]
 
-    writing = cv2.subtract(ink, _draw_ruling(rules, frames, text_height))
+    writing = cv2.subtract(ink, _draw_ruling(ink, text_height))
     return Shapes(
         glyphs=locate_rectangles(_list_rectangles(writing)),
         stems=locate_rectangles(_list_rectangles(_find_upright_lines(writing, text_height, MIN_STEM_HEIGHT))),
-        rules=locate_rectangles(_list_rectangles(rules)),
-        frames=locate_rectangles([list(cv2.boundingRect(frame)) for frame in frames]),
+        rules=locate_rectangles(_list_rectangles(_find_rules(ink, text_height))),
+        frames=locate_rectangles([list(cv2.boundingRect(frame)) for frame in _find_frames(ink, text_height)]),
     )
 
 
@@ -81,16 +79,16 @@ def enclose_writing(pixels: Pixels, space: Box, text_height: float) -> Box | Non
 
 
 def crop_without_ruling(pixels: Pixels, box: Box) -> Pixels:
-    """Return the box's writing in black on white, without the underlines and frames around it."""
-    margin = round(box.height / 2)
+    """Return the box's writing in black on white, without the lines around and across it."""
+    margin = max(round(box.height / 2), 1)
     darkness = _measure_crop_darkness(crop_box(pixels, box.with_margin(margin, margin)), box.height)
     ink = find_ink(darkness)
-    darkness[_draw_ruling(_find_rules(ink, box.height), _find_frames(ink, box.height), box.height) > 0] = 0
-    darkness[_find_upright_lines(ink, box.height, MIN_CROSSING_HEIGHT) > 0] = 0
-    writing = darkness[margin : darkness.shape[0] - margin, margin : darkness.shape[1] - margin]
-    return cv2.bitwise_not(
-        cv2.convertScaleAbs(writing, alpha=255 / max(float(np.percentile(writing, 99)), 60))
-    )
+    ruling = _draw_ruling(ink, box.height) | _find_upright_lines(ink, box.height, MIN_CROSSING_HEIGHT)
+    # Where a digit touches a line, the line is kept so that the digit stays whole.
+    near_writing = cv2.dilate(cv2.subtract(ink, ruling), np.ones((5, 3), np.uint8))
+    writing = np.where(ruling > near_writing, 0, darkness)[margin:-margin, margin:-margin]
+    gain = 255 / max(float(np.percentile(writing, 99)), 2 * MIN_INK_DARKNESS)
+    return cv2.bitwise_not(cv2.convertScaleAbs(writing, alpha=gain))
 
 
 def _measure_crop_darkness(crop: Pixels, text_height: float) -> Pixels:
@@ -130,8 +128,16 @@ def _find_frames(ink: Pixels, text_height: float) -> list[Pixels]:
     return frames
 
 
-def _draw_ruling(rules: Pixels, frames: list[Pixels], text_height: float) -> Pixels:
-    return cv2.polylines(rules.copy(), frames, True, (1,), max(round(FRAME_OUTLINE_WIDTH * text_height), 3))
+def _draw_ruling(ink: Pixels, text_height: float) -> Pixels:
+    """Return a mask of the rules, the frames, and the thin upright lines that join two rules."""
+    rules = _find_rules(ink, text_height)
+    outline_width = max(round(FRAME_OUTLINE_WIDTH * text_height), 3)
+    ruling = cv2.polylines(rules.copy(), _find_frames(ink, text_height), True, (1,), outline_width)
+    for x, y, width, height in _list_rectangles(cv2.subtract(ink, rules)):
+        ends = rules[[max(y - 1, 0), min(y + height, len(rules) - 1)], x : x + width]
+        if width <= outline_width and ends.any(axis=1).all():
+            ruling[y : y + height, max(x - 1, 0) : x + width + 1] = 1
+    return ruling
 
 
 def _list_rectangles(mask: Pixels) -> list[list[int]]:

@@ -16,6 +16,7 @@ MAX_NUMBER_STEP = 2
 
 # The label of the next column's question, where the detector has joined two columns.
 _INNER_LABEL = re.compile(r"(?<=[^Q=.][\s|])(?:Q ?\d+\.|\(\d\d?\) \d|[1-9]\d?\. |[①-⑳] ?\w)")
+_QUESTION_CONTENT = re.compile(r"[^\W\d①-⑳]{3}|\d *[-+×÷=]")
 
 
 @dataclass(frozen=True)
@@ -61,7 +62,7 @@ def _select_punctuated_labels(candidates: list[Label]) -> list[Label]:
         if label.may_be_decimal:
             follows_label = any(other.precedes_box(label.box) for other in labels)
             return is_page_numbered and has_neighbour and not follows_label
-        return has_neighbour or bool(label.rest.text) or label.number == 1
+        return has_neighbour or bool(_QUESTION_CONTENT.search(label.rest.text))
 
     return list(filter(is_accepted, labels))
 

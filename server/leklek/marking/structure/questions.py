@@ -36,12 +36,16 @@ class Question:
 
 def find_questions(page_lines: list[Line]) -> list[Question]:
     content = separate_labels(page_lines)
-    calculations = find_calculations(content.lines, [label.box for label in content.labels])
+    printed_marks = [line for line in content.lines if wording.PRINTED_MARKS.fullmatch(line.text)]
+    calculations = find_calculations(
+        [line for line in content.lines if line not in printed_marks],
+        obstacles=[label.box for label in content.labels] + [line.box for line in printed_marks],
+    )
     blocks = divide_page(content.labels, content.lines, calculations)
     parents = {block: parent for block in blocks if (parent := _find_parent(block, blocks))}
     questions = []
     for block in merge_duplicates(blocks):
-        only_introduces_parts = block in parents.values() and not select_questions(block)
+        only_introduces_parts = list(parents.values()).count(block) > 1 and not select_questions(block)
         if not (only_introduces_parts or _is_example(block, blocks) or _is_stray_label(block, blocks)):
             questions += _split_block(block, _describe_block(block, parents.get(block), blocks))
     return questions
@@ -93,7 +97,7 @@ def _split_block(block: Block, whole: Question) -> list[Question]:
     calculations = select_questions(block)
     if not calculations and block.kind is BlockKind.QUESTION:
         return [whole]
-    free_lines = block.free_lines
+    free_lines = [line for line in block.free_lines if wording.remove_marks(line.text)]
     if block.label and len(calculations) == 1:
         calculation = attach_distant_answer(calculations[0], free_lines)
         return [
