@@ -49,7 +49,7 @@ test('home and history', async ({ page, t, openFamily, captureScreen }) => {
   await captureScreen('home/history-page-error');
 
   await setAirplaneMode(page, true);
-  await page.getByText(t('home.history.offline')).scrollIntoViewIfNeeded();
+  await page.getByText(t('common.offline.moreHint')).scrollIntoViewIfNeeded();
   await captureScreen('home/history-offline');
 
   await page.getByRole('button', { name: t('common.back'), exact: true }).click();

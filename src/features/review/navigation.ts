@@ -1,3 +1,11 @@
 import type { FeatureRoutes } from '@/navigation/types';
 
-export const reviewRoutes: FeatureRoutes = {};
+import { ManageScansScreen } from './screens/ManageScansScreen';
+import { ReviewScreen } from './screens/ReviewScreen';
+
+export const reviewRoutes: FeatureRoutes = {
+  parentStack: [
+    { name: 'Review', component: ReviewScreen },
+    { name: 'ManageScans', component: ManageScansScreen },
+  ],
+};

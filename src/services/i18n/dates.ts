@@ -18,6 +18,11 @@ export function formatDate(t: TFunction, timestamp: string): string {
   return date.format(t(isCurrentYear ? 'common.date.shortFormat' : 'common.date.longFormat'));
 }
 
+/** Formats the Hong Kong day and month of an ISO `timestamp`. */
+export function formatShortDate(t: TFunction, timestamp: string): string {
+  return convertToHongKongTime(timestamp).format(t('common.date.shortFormat'));
+}
+
 export function formatRelativeDate(t: TFunction, timestamp: string): string {
   const today = convertToHongKongTime().startOf('day');
   switch (today.diff(convertToHongKongTime(timestamp).startOf('day'), 'day')) {

@@ -12,6 +12,8 @@ const LONG_POLL_SECONDS = 10;
 const POLL_INTERVAL_MS = 100;
 // A failing server is not polled at the full rate.
 const ERROR_POLL_INTERVAL_MS = 3_000;
+// Marking a typed answer may take a model call, which the server allows 60 seconds.
+export const MARKING_TIMEOUT_MS = 65_000;
 
 export function getScanQueryKey(scanId: string): string[] {
   return ['scan', scanId];

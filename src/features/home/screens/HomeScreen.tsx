@@ -3,16 +3,16 @@ import { RefreshControl } from 'react-native';
 
 import { Screen } from '@/design-system';
 import { useActiveChild } from '@/services/children/activeChild';
+import { usePullToRefresh } from '@/services/history/usePullToRefresh';
 
 import { HomeHeader } from '../components/HomeHeader';
 import { ReadOnlyCard } from '../components/ReadOnlyCard';
 import { RecentScans } from '../components/RecentScans';
 import { SnapCard } from '../components/SnapCard';
-import { usePullToRefresh } from '../hooks/usePullToRefresh';
 
 export function HomeScreen(): ReactElement {
   const child = useActiveChild();
-  const refreshProps = usePullToRefresh();
+  const refreshProps = usePullToRefresh(child.id);
   return (
     <Screen isTab header={<HomeHeader />} refreshControl={<RefreshControl {...refreshProps} />}>
       {child.archived ? <ReadOnlyCard /> : <SnapCard />}

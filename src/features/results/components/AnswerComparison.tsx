@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { MathText } from '@/components/maths/MathText';
+import { chooseTextVariant } from '@/components/maths/textSize';
 import { VERDICT_TONES, VerdictIcon } from '@/components/VerdictIcon';
 import { Row, spacing, Stack, Text, tones, useIsCompact, useTheme } from '@/design-system';
 import type { Question, Verdict } from '@/services/scans/types';
-
-import { chooseTextVariant } from '../textSize';
 
 interface AnswerTileProps {
   label: string;

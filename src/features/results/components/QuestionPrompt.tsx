@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MathText } from '@/components/maths/MathText';
+import { chooseTextVariant } from '@/components/maths/textSize';
 import { ReadAloudButton } from '@/components/ReadAloudButton';
 import { Badge, Row, Stack, subjectColors, Text, useIsCompact } from '@/design-system';
 import type { Schemas } from '@/services/api/types';
 import { isChecked } from '@/services/scans/questions';
 import type { Question } from '@/services/scans/types';
 import { useTopicName } from '@/services/scans/useTopicName';
-
-import { chooseTextVariant } from '../textSize';
 
 // In characters. A longer question takes the card's whole width, with the read-aloud button above it.
 const MAX_SHORT_LENGTH = 15;

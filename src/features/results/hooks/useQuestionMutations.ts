@@ -2,14 +2,11 @@ import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/r
 
 import { createTimedFetch, unwrapResponse } from '@/services/api/client';
 import type { Schemas } from '@/services/api/types';
-import { getScanQueryKey, useCacheUpdatedScan } from '@/services/scans/queries';
+import { getScanQueryKey, MARKING_TIMEOUT_MS, useCacheUpdatedScan } from '@/services/scans/queries';
 import type { Question, Scan } from '@/services/scans/types';
 import { useServices } from '@/services/ServicesProvider';
 
 export type FlagReason = Schemas['FlagReason'];
-
-// Marking a typed answer may take a model call, which the server allows 60 seconds.
-const MARKING_TIMEOUT_MS = 65_000;
 
 export function useConfirmReadingMutation(question: Question): UseMutationResult<Scan, Error, string> {
   const { api, fetch } = useServices();
