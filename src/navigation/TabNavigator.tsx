@@ -55,12 +55,14 @@ function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs:
 interface TabNavigatorProps {
   tabs: TabRoute[];
   initialRouteName?: string;
+  onTabFocus?: (routeName: string) => void;
 }
 
-export function TabNavigator({ tabs, initialRouteName }: TabNavigatorProps): ReactElement {
+export function TabNavigator({ tabs, initialRouteName, onTabFocus }: TabNavigatorProps): ReactElement {
   return (
     <Tabs.Navigator
       initialRouteName={initialRouteName}
+      screenListeners={({ route }) => ({ focus: () => onTabFocus?.(route.name) })}
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar tabs={tabs} {...props} />}
     >
