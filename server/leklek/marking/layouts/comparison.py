@@ -61,7 +61,7 @@ def _classify_sign(pixels: Pixels, glyphs: list[Box]) -> str | None:
         return ""
     if (
         len(glyphs) == 2
-        and glyphs[0].measure_y_overlap(glyphs[1]) < 0
+        and glyphs[0].measure_x_overlap(glyphs[1]) > 0
         and all(is_dash(glyph) for glyph in glyphs)
     ):
         return "="

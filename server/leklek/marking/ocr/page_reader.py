@@ -22,6 +22,8 @@ from leklek.marking.types import BoundingBox
 
 # Pixels on the longer side, as the app sends them. More would cost time and read no better.
 MAX_READING_SIZE = 2000
+# Pixels on the shorter side, below which no line of text fits.
+MIN_READING_SIZE = 16
 # The length of the shortest sum, "1+1=2".
 MIN_LEGIBLE_CHARACTER_COUNT = 5
 # The detector merges and misses rows on a page that is turned further, so it runs again once level.
@@ -59,6 +61,8 @@ def read_page(image: Image.Image) -> Page | None:
     """Read a photo whose EXIF orientation has been applied. Return None when it has no legible text."""
     scaled = image.convert("RGB")
     scaled.thumbnail((MAX_READING_SIZE, MAX_READING_SIZE))
+    if min(scaled.size) < MIN_READING_SIZE:
+        return None
     # Red is the teacher's, unless nothing else on the page can be read.
     page = _read_grey_page(image, erase_red_ink(np.asarray(scaled)))
     return page or _read_grey_page(image, np.asarray(scaled.convert("L")))

@@ -1,5 +1,6 @@
 """Measure the ink around a strip, independently of what the recogniser reads there."""
 
+import math
 from dataclasses import dataclass
 
 import cv2
@@ -23,7 +24,7 @@ STEM_SWAY = 0.07
 # The paper that the recogniser expects around digits.
 WRITING_MARGIN = 0.27
 # A frame is larger than the loop of any digit. Its outline is erased broadly enough to take its blur.
-MIN_FRAME_SIZE = 0.55
+MIN_FRAME_SIZE = 0.65
 FRAME_OUTLINE_WIDTH = 0.18
 # Width over height, which a slanted dash still reaches.
 MIN_DASH_ELONGATION = 2.5
@@ -39,7 +40,7 @@ class Shapes:
     stems: list[Box]
     # Long horizontal lines, such as underlines.
     rules: list[Box]
-    # The insides of answer boxes and circles.
+    # Answer boxes and circles.
     frames: list[Box]
 
 
@@ -114,18 +115,24 @@ def _find_upright_lines(ink: Pixels, text_height: float, min_length: float) -> P
 
 
 def _find_frames(ink: Pixels, text_height: float) -> list[Pixels]:
-    frames = []
-    contours, _ = cv2.findContours(ink, cv2.RETR_LIST, cv2.CHAIN_APPROX_SIMPLE)
-    # A hole's contour runs the other way round from an outline's, so its oriented area is positive.
-    for hole in (
-        cv2.convexHull(contour) for contour in contours if cv2.contourArea(contour, oriented=True) > 0
-    ):
-        width, height = cv2.minAreaRect(hole)[1]
-        enclosing_area = min(width * height, np.pi * cv2.minEnclosingCircle(hole)[1] ** 2)
-        is_large = min(width, height) >= MIN_FRAME_SIZE * text_height
-        if is_large and cv2.contourArea(hole) >= MIN_FRAME_FILL * enclosing_area:
-            frames.append(hole)
+    # Thickening closes the breaks in a thin outline.
+    thickened = cv2.dilate(ink, np.ones((2, 2), np.uint8))
+    contours, _ = cv2.findContours(thickened, cv2.RETR_LIST, cv2.CHAIN_APPROX_SIMPLE)
+    frames: list[Pixels] = []
+    for hull in sorted(map(cv2.convexHull, contours), key=cv2.contourArea, reverse=True):
+        centre, size, _ = cv2.minAreaRect(hull)
+        is_nested = any(cv2.pointPolygonTest(frame, centre, measureDist=False) > 0 for frame in frames)
+        if min(size) >= MIN_FRAME_SIZE * text_height and not is_nested and _is_frame(hull, thickened):
+            frames.append(hull)
     return frames
+
+
+def _is_frame(hull: Pixels, ink: Pixels) -> bool:
+    """Return whether `hull` is a rectangle or a circle, with ink all the way round."""
+    enclosing_area = min(math.prod(cv2.minAreaRect(hull)[1]), math.pi * cv2.minEnclosingCircle(hull)[1] ** 2)
+    outline = cv2.polylines(np.zeros_like(ink), [hull], True, (1,))
+    inked_share = cv2.mean(cv2.dilate(ink, np.ones((3, 3), np.uint8)), outline)[0]
+    return min(cv2.contourArea(hull) / enclosing_area, inked_share) >= MIN_FRAME_FILL
 
 
 def _draw_ruling(ink: Pixels, text_height: float) -> Pixels:

@@ -7,7 +7,7 @@ from itertools import permutations
 from leklek.marking.layouts.notation import normalize_line
 from leklek.marking.ocr.lines import Line
 from leklek.marking.structure.labels import Label, LabelRank, are_in_one_column, match_label
-from leklek.marking.structure.wording import EXAMPLE, PRINTED_MARKS, WORD
+from leklek.marking.structure.wording import EXAMPLE, MARKS_EACH, PRINTED_MARKS, WORD
 
 # Down a column of questions, at least this share of the numbers rise. Decimals rise by chance only.
 MIN_RISING_SHARE = 0.8
@@ -44,8 +44,9 @@ def separate_labels(page_lines: list[Line]) -> NumberedLines:
 
 
 def _split_line(line: Line) -> list[Line]:
-    """Cut off printed marks, the word "Example", and the next column's question."""
-    indexes = [index for match in PRINTED_MARKS.finditer(line.text) for index in match.span()]
+    """Cut off a question's printed marks, the word "Example", and the next column's question."""
+    own_marks = [match for match in PRINTED_MARKS.finditer(line.text) if not MARKS_EACH.search(match[0])]
+    indexes = [index for match in own_marks for index in match.span()]
     indexes += [match.start() for match in _INNER_LABEL.finditer(line.text)]
     if example := EXAMPLE.match(line.text):
         indexes.append(example.end())
