@@ -19,7 +19,7 @@ from leklek.marking.types import MarkedItem, MarkingOptions, Verdict
 MIN_QUESTION_SUPPORT = 0.7
 MIN_ANSWER_SUPPORT = 0.5
 # One misread digit would explain an answer that is one digit from the right one, so it needs more.
-MIN_NEAR_MISS_SUPPORT = 0.85
+MIN_NEAR_MISS_SUPPORT = 0.78
 
 
 def judge_calculation(

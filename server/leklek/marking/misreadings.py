@@ -35,11 +35,11 @@ def list_answer_misreadings(text: str) -> list[str]:
 
 def list_intended_questions(text: str, question: Question, layout: Layout) -> list[str]:
     """Return what the question read as `text` is if a power, its number or a carry was mistaken."""
-    texts = [text.replace("^", ""), re.sub(r"^\d{1,2}[. ](?=\d)", "", text)]
+    texts = [text.replace("^", ""), re.sub(r"^\d{1,2}[. ](?=\d)|^\(\d+\)", "", text)]
     if question.number_label:
         texts.append(f"{question.number_label}.{text}")
     elif question.numbers:
         texts += [text[1:], text[2:]]
     if layout is Layout.VERTICAL:
-        texts.append(re.sub(r"(?<= )\d(?=\d+ =)", "", text))
+        texts += [re.sub(r"(?<= )\d(?=\d+ =)", "", text), text.replace(".", "")]
     return texts

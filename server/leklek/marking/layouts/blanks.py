@@ -24,7 +24,7 @@ _READ_BLANK = re.compile(
 _NUMBER = re.compile(r"[_\[]*(?P<number>\d(?:[\d .]*\d)?)[_\]]*")
 
 
-def parse_inner_blank(statement: Line) -> Calculation | None:
+def parse_inner_blank(statement: Line, obstacles: list[Box]) -> Calculation | None:
     text = statement.text
     if not _STATEMENT.fullmatch(text):
         return None
@@ -36,7 +36,7 @@ def parse_inner_blank(statement: Line) -> Calculation | None:
         answer = create_field(statement.slice_text(*match.span("number")), NUMBER)
     else:
         outer_box = statement.box.with_margin(OUTER_BLANK_WIDTH * statement.text_height, 0)
-        left = before.box.right if before.text else outer_box.left
+        left = before.box.right if before.text else _find_free_left_edge(outer_box, statement.box, obstacles)
         right = after.box.left if after.text else outer_box.right
         answer = Field(NUMBER, Strip(statement.pixels, statement.box.with_span(left, right)), Line(()))
     return Calculation(
@@ -46,6 +46,12 @@ def parse_inner_blank(statement: Line) -> Calculation | None:
         answer=(answer,),
         is_answer_doubtful=not match["number"] and answer.strip.box.width < statement.text_height / 2,
     )
+
+
+def _find_free_left_edge(row: Box, statement_box: Box, obstacles: list[Box]) -> float:
+    """Return the left edge of `row`, or the end of the question number if that is in it."""
+    level_boxes = [box for box in obstacles if box.measure_y_overlap(row) > 0]
+    return max([row.left, *(box.right for box in level_boxes if box.right <= statement_box.left)])
 
 
 def _is_operand(match: re.Match[str]) -> bool:

@@ -4,7 +4,7 @@ import re
 from dataclasses import dataclass
 from enum import Enum, auto
 
-from leklek.marking.layouts.notation import THOUSANDS_COMMA, format_maths
+from leklek.marking.layouts.notation import format_maths
 from leklek.marking.ocr.geometry import Box
 from leklek.marking.ocr.lines import Line, Strip
 from leklek.marking.ocr.recogniser import DIGITS, replace_lookalikes
@@ -23,8 +23,8 @@ class FieldKind:
 
     def extract_value(self, line: Line) -> Line:
         """Return the characters of the value, or none when `line` is not well formed."""
-        line = line.with_text(THOUSANDS_COMMA.sub(" ", line.text).replace(",", "."))
-        compact = Line(tuple(character for character in line.characters if character.text not in " _"))
+        # A comma is a thousands separator, or a carry written between two digits.
+        compact = Line(tuple(character for character in line.characters if character.text not in " _,"))
         compact = compact.with_text(replace_lookalikes(compact.text, self.alphabet))
         match = self.pattern.fullmatch(compact.text)
         return compact.slice_text(*match.span("value")) if match else Line(())

@@ -56,7 +56,7 @@ def parse_horizontal(statement: Line, statements: list[Line], obstacles: list[Bo
         [] if _FINAL_VALUE.search(statement.text) else find_working(statement, statements, _WORKING_LINE)
     )
     return (
-        parse_inner_blank(statement)
+        parse_inner_blank(statement, obstacles)
         or _parse_line(join_lines([statement, *working]), obstacles)
         or _repair_statement(statement, obstacles)
     )

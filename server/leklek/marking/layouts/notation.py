@@ -6,7 +6,7 @@ import unicodedata
 from leklek.marking.ocr.lines import Line
 
 SUPERSCRIPTS = "⁰¹²³⁴⁵⁶⁷⁸⁹"
-THOUSANDS_COMMA = re.compile(r"(?<=\d),(?=\d{3}(?!\d))")
+_THOUSANDS_COMMA = re.compile(r"(?<=\d),(?=\d{3}(?!\d))")
 UNIT = r"(?:[kcm]?m|k?g|m?[Ll]|公里|厘米|毫米|米|公斤|千克|克|毫升|升|元|角)"
 
 # Both tables map one character to one, so that indexes into a line's text stay valid.
@@ -14,7 +14,8 @@ _VARIANTS = str.maketrans(
     "０１２３４５６７８９±＋－−–—＝≠（）［］＜＞％．：？✕*", "0123456789++----==()[]<>%.:?××"
 )
 _HANDWRITTEN_SIGNS = str.maketrans("十t一二xX:", "++-=××=")
-_SLANTED_ONE = re.compile(r"(?<=[-+×÷( ])/(?=\d)|(?<=\d)/(?= *[-+×÷=)])")
+# A slash that lacks a term on one side.
+_SLANTED_ONE = re.compile(r"(?<![\w)])(?<![\w)] )/|(?<=\d)/(?= *[-+×÷=)])")
 _HANDWRITTEN_SIGN = re.compile(
     r"""
       (?: ^ | (?<=[\d)%]) ) \s* [十t一二] (?= \s* (?:[\d(]|$) )
@@ -29,7 +30,7 @@ _HANDWRITTEN_SIGN = re.compile(
 def normalize_line(line: Line) -> Line:
     text = line.text.translate(_VARIANTS)
     if "=" in text:
-        text = _SLANTED_ONE.sub("1", THOUSANDS_COMMA.sub(" ", text))
+        text = _SLANTED_ONE.sub("1", _THOUSANDS_COMMA.sub(" ", text))
     return line.with_text(_HANDWRITTEN_SIGN.sub(lambda match: match[0].translate(_HANDWRITTEN_SIGNS), text))
 
 

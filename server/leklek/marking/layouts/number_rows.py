@@ -12,7 +12,7 @@ MAX_ROW_GAP = 1.1
 _ROW = re.compile(
     r"""
     (?P<operator>[-+×])? [\s)_]*
-    (?P<number> (?=.*\d|.{1,2}$) [\dA-Za-z|/] (?:[\s.]*[\dA-Za-z|/]){0,8} )   # a digit may read as a letter
+    (?P<number> (?=.*\d|.{1,2}$) [\dA-Za-z|/] (?:[\s.,]*[\dA-Za-z|/]){0,8} )   # a digit may read as a letter
     [\s._]*
     """,
     re.VERBOSE,

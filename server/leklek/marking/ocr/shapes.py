@@ -84,7 +84,7 @@ def crop_without_ruling(pixels: Pixels, box: Box) -> Pixels:
     margin = max(round(box.height / 2), 1)
     darkness = _measure_crop_darkness(crop_box(pixels, box.with_margin(margin, margin)), box.height)
     ink = find_ink(darkness)
-    ruling = _draw_ruling(ink, box.height) | _find_upright_lines(ink, box.height, MIN_CROSSING_HEIGHT)
+    ruling = cv2.max(_draw_ruling(ink, box.height), _find_upright_lines(ink, box.height, MIN_CROSSING_HEIGHT))
     # Where a digit touches a line, the line is kept so that the digit stays whole.
     near_writing = cv2.dilate(cv2.subtract(ink, ruling), np.ones((5, 3), np.uint8))
     writing = np.where(ruling > near_writing, 0, darkness)[margin:-margin, margin:-margin]

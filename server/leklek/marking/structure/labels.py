@@ -18,7 +18,7 @@ _LABEL = re.compile(
     [-*★☆•]? \s*
     (?: Q \s*\.?\s* (?P<prefixed>\d{1,3}) \s*\.?
       | (?P<dotted>[1-9]\d?) \s* (?: [.、](?![.…]) | \)(?![\d.\s]*\d$) )   # "3)18" is a long division
-      | \( \s* (?P<bracketed>\d{1,2}) \s* \) (?!\s*[+×÷=]|-)              # "(3) + 5" is a filled blank
+      | \( \s* (?P<bracketed>\d{1,2}) \s* \) (?!\s*[+×÷=])                # "(3) + 5" is a filled blank
       | (?P<circled>[①-⑳]) (?!.$)                                         # "②2" is two ringed carries
       | \(? (?P<letter>[a-h]) \)
       | (?P<bare>[1-9]\d?) (?= $ | \s* [A-Za-z?:\u4e00-\u9fff] [^=]* $ )
@@ -44,8 +44,8 @@ class Label:
     box: Box
     # The remainder of the label's line.
     rest: Line
-    # As in "1.25×4", which is either question 1 or a decimal.
-    may_be_decimal: bool = False
+    # As in "1.25×4" and "(9)−5", where only the page's numbering tells a label from an operand.
+    may_be_operand: bool = False
     # A number with no punctuation, as in "2 David likes noodles."
     is_bare: bool = False
 
@@ -64,10 +64,12 @@ def match_label(line: Line) -> Label | None:
     if letter := match["letter"]:
         return Label(letter, ord(letter) - ord("a") + 1, LabelRank.LETTER, box, rest)
     if digits := match["prefixed"] or match["dotted"] or match["bare"]:
-        may_be_decimal = bool(match["dotted"] and re.match(r"\.\d", line.text[match.end() - 1 :]))
-        return Label(digits, int(digits), LabelRank.NUMBER, box, rest, may_be_decimal, bool(match["bare"]))
+        may_be_operand = bool(match["dotted"] and re.match(r"\.\d", line.text[match.end() - 1 :]))
+        return Label(digits, int(digits), LabelRank.NUMBER, box, rest, may_be_operand, bool(match["bare"]))
     number = int(match["bracketed"] or unicodedata.numeric(match["circled"]))
-    return Label(str(number), number, LabelRank.BRACKETED, box, rest)
+    return Label(
+        str(number), number, LabelRank.BRACKETED, box, rest, may_be_operand=rest.text.startswith("-")
+    )
 
 
 def are_in_one_column(first: Box, second: Box) -> bool:

@@ -7,7 +7,7 @@ from itertools import permutations
 from leklek.marking.layouts.notation import normalize_line
 from leklek.marking.ocr.lines import Line
 from leklek.marking.structure.labels import Label, LabelRank, are_in_one_column, match_label
-from leklek.marking.structure.wording import EXAMPLE, MARKS_EACH, PRINTED_MARKS, WORD
+from leklek.marking.structure.wording import EXAMPLE, MARKS_EACH, PRINTED_MARKS, PROSE
 
 # Down a column of questions, at least this share of the numbers rise. Decimals rise by chance only.
 MIN_RISING_SHARE = 0.8
@@ -60,7 +60,7 @@ def _select_punctuated_labels(candidates: list[Label]) -> list[Label]:
     def is_accepted(label: Label) -> bool:
         steps = [abs(other.number - label.number) for other in labels if other.rank is label.rank]
         has_neighbour = any(0 < step <= MAX_NUMBER_STEP for step in steps)
-        if label.may_be_decimal:
+        if label.may_be_operand:
             follows_label = any(other.precedes_box(label.box) for other in labels)
             return is_page_numbered and has_neighbour and not follows_label
         return has_neighbour or bool(_QUESTION_CONTENT.search(label.rest.text))
@@ -79,12 +79,13 @@ def _do_numbers_rise(labels: list[Label]) -> bool:
 
 
 def _select_bare_labels(candidates: list[Label], lines: list[Line]) -> list[Label]:
-    """Accept bare numbers that count up down a column, each with words after it."""
-    word_starts = [line.characters[0].box for line in lines if WORD.search(line.text)]
+    """Accept bare numbers that count up down a column, each with a sentence after it."""
+    word_boxes = [line.box for line in lines if PROSE.search(line.text)]
     labels = [
         label
         for label in candidates
-        if label.is_bare and (WORD.search(label.rest.text) or any(map(label.precedes_box, word_starts)))
+        if label.is_bare
+        and any(box.right > label.box.right and box.measure_y_overlap(label.box) > 0 for box in word_boxes)
     ]
     pairs = [
         (upper, lower)

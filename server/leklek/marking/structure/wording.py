@@ -40,7 +40,8 @@ INEXACT_INSTRUCTION = _compile(
 CALCULATION_PROMPT = _compile(
     r"""
     [^\d?]* (?: calculate | evaluate | work\ out | simplify | solve | fill\ in | find\ the\ (?:value|missing)
-             | [計计口]算 | 算一算 | 得[數数] | [直豎竖]式 | 化[簡简] | [約约][簡简分] | 解方程 | 填[上空] | 比[較较] )
+             | [計计口]算 | 算一算 | 得[數数] | [直豎竖]式 | 化[簡简] | [約约][簡简分]
+             | 解方程 | 填[上空] | 比[較较] )
     [^\d?]*
     """
 )
