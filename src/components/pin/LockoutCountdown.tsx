@@ -3,15 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, StateView, Text } from '@/design-system';
-
-/** Formats a duration as m:ss, or h:mm:ss from one hour. */
-function formatCountdown(durationMs: number): string {
-  const totalSeconds = Math.max(Math.ceil(durationMs / 1000), 0);
-  const hours = Math.floor(totalSeconds / 3600);
-  const minutes = String(Math.floor(totalSeconds / 60) % 60);
-  const seconds = String(totalSeconds % 60).padStart(2, '0');
-  return hours > 0 ? `${hours}:${minutes.padStart(2, '0')}:${seconds}` : `${minutes}:${seconds}`;
-}
+import { formatDuration } from '@/services/i18n/dates';
 
 interface LockoutCountdownProps {
   lockedUntilMs: number;
@@ -38,7 +30,7 @@ export function LockoutCountdown({ lockedUntilMs, onEnd, onForgot }: LockoutCoun
   return (
     <StateView expression="worried" title={t('parent.pin.lockedTitle')} hint={t('parent.pin.lockedHint')}>
       <Text role="timer" variant="display" align="center" style={styles.countdown}>
-        {formatCountdown(lockedUntilMs - nowMs)}
+        {formatDuration(Math.ceil((lockedUntilMs - nowMs) / 1000))}
       </Text>
       <Button variant="link" label={t('parent.pin.forgot')} onPress={onForgot} />
     </StateView>

@@ -34,3 +34,12 @@ export function formatRelativeDate(t: TFunction, timestamp: string): string {
       return formatDate(t, timestamp);
   }
 }
+
+/** Formats the whole seconds of a duration as m:ss, or h:mm:ss from one hour. */
+export function formatDuration(durationSeconds: number): string {
+  const totalSeconds = Math.max(Math.floor(durationSeconds), 0);
+  const hours = Math.floor(totalSeconds / 3600);
+  const minutes = String(Math.floor(totalSeconds / 60) % 60);
+  const seconds = String(totalSeconds % 60).padStart(2, '0');
+  return hours > 0 ? `${hours}:${minutes.padStart(2, '0')}:${seconds}` : `${minutes}:${seconds}`;
+}

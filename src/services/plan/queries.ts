@@ -20,3 +20,8 @@ export function usePaidTiersQuery(): UseQueryResult<TierLimits[]> {
     select: selectPaidTiers,
   });
 }
+
+/** False until the plan has loaded; the server has the last word. */
+export function useAreLessonsLocked(): boolean {
+  return usePlanQuery().data?.hasLessons === false;
+}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { QuestionCrop } from '@/components/QuestionCrop';
+import { WatchLessonButton } from '@/components/WatchLessonButton';
 import { Button, Card, spacing } from '@/design-system';
 
 import { AnswerComparison } from './AnswerComparison';
@@ -25,7 +26,11 @@ export function QuestionDetail(props: QuestionViewProps): ReactElement {
     />
   );
   return (
-    <QuestionFrame {...props} action={askWhyButton}>
+    <QuestionFrame
+      {...props}
+      action={askWhyButton}
+      secondaryAction={<WatchLessonButton topic={question.topic} />}
+    >
       <Card style={styles.card}>
         <QuestionPrompt question={question} subject={scan.subject} />
         <QuestionCrop cropPath={question.cropPath} />

@@ -20,6 +20,8 @@ interface QuestionFrameProps extends QuestionViewProps {
   children: ReactNode;
   /** The main action, between the previous and next buttons. */
   action?: ReactElement;
+  /** A full-width button under the main action. */
+  secondaryAction?: ReactElement;
   /** Stays in view above the action and the keyboard. */
   controls?: ReactNode;
 }
@@ -31,6 +33,7 @@ export function QuestionFrame({
   onOpenQuestion,
   children,
   action,
+  secondaryAction,
   controls,
 }: QuestionFrameProps): ReactElement {
   const { t } = useTranslation();
@@ -68,6 +71,7 @@ export function QuestionFrame({
           onPress={() => nextQuestion && onOpenQuestion(nextQuestion)}
         />
       </Row>
+      {secondaryAction}
     </>
   );
   return (

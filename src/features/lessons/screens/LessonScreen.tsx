@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { QueryFallback } from '@/components/QueryFallback';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { Button, Screen, SCREEN_PADDING } from '@/design-system';
+import type { ScreenProps } from '@/navigation/types';
+
+import { LockedNotice } from '../components/LessonNotices';
+import { LessonPlayer } from '../components/LessonPlayer';
+import { useLessonQuery } from '../hooks/useLessonQuery';
+
+export function LessonScreen({ navigation, route }: ScreenProps<'Lesson'>): ReactElement {
+  const { t } = useTranslation();
+  const videoSize = useWindowDimensions().width - 2 * SCREEN_PADDING;
+  const { query, isLocked } = useLessonQuery(route.params.topicCode);
+  // A retry unmounts the failed player, so that a new one loads the new URL.
+  const lesson = query.isSuccess && query.fetchStatus === 'idle' ? query.data : undefined;
+
+  return (
+    <Screen
+      header={<ScreenHeader title={query.data?.title ?? t('lessons.title')} />}
+      footer={<Button variant="secondary" label={t('lessons.backToQuestion')} onPress={navigation.goBack} />}
+    >
+      {isLocked && <LockedNotice />}
+      {lesson && <LessonPlayer lesson={lesson} onRetry={() => void query.refetch()} />}
+      {!isLocked && !lesson && <QueryFallback query={query} skeletonHeights={[videoSize, 24, 72]} />}
+    </Screen>
+  );
+}
