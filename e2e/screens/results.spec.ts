@@ -3,6 +3,11 @@ import { findDemoScan, openDemoResult, openQuestion } from '../support/results';
 
 const SCAN_URL = /\/scans\/[\w-]+\?/;
 
+/** Fails the first download with which the app saves recent results for offline use. */
+function preventOfflineSaving(page) {
+  return page.route('**/image', (route) => route.abort());
+}
+
 async function scrollToEnd(page) {
   await page.getByTestId('score-card').hover();
   await page.mouse.wheel(0, 2000);
@@ -101,6 +106,7 @@ test('ninety questions and the viewer', async ({ page, t, openFamily, captureScr
 });
 
 test('loading, failed and deleted', async ({ page, t, openFamily, captureScreen }) => {
+  await preventOfflineSaving(page);
   const { row } = await findDemoScan({ page, t, openFamily }, 'secondaryRevision');
   const pendingRoute = new Promise((resolve) => page.route(SCAN_URL, resolve, { times: 1 }));
   await row.click();
@@ -120,6 +126,7 @@ test('loading, failed and deleted', async ({ page, t, openFamily, captureScreen 
 });
 
 test('offline', async ({ page, t, openFamily, captureScreen }) => {
+  await preventOfflineSaving(page);
   await openDemoResult({ page, t, openFamily }, 'secondaryRevision');
   await page.context().setOffline(true);
   await page.getByTestId('page-mark').first().click();

@@ -1,5 +1,7 @@
 """Development entry point: the real API and worker, with stand-ins for mail, SMS and the stores."""
 
+import logging
+
 from celery import Celery
 from fastapi.middleware.cors import CORSMiddleware
 from kombu.transport.sqlalchemy import Transport
@@ -13,6 +15,7 @@ from dev.settings import DevSettings, create_settings
 from leklek.app import create_app
 from leklek.billing.verifier import Store
 from leklek.context import Services
+from leklek.core.log_setup import configure_logging
 from leklek.core.task_queue import CeleryTaskQueue, create_celery, create_redis_celery
 from leklek.llm.client import load_optional_model_client
 from leklek.scans.page_marker import PipelinePageMarker
@@ -29,6 +32,8 @@ def create_dev_celery(dev_settings: DevSettings) -> Celery:
     return create_celery(f"sqla+sqlite:///{dev_settings.data_directory / 'broker.sqlite'}")
 
 
+# An entry for each request would bury the sign-in codes in the terminal.
+configure_logging(logging.WARNING)
 dev_settings = DevSettings()
 settings = create_settings(dev_settings)
 celery = create_dev_celery(dev_settings)

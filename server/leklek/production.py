@@ -11,6 +11,7 @@ from leklek.app import create_app
 from leklek.auth.senders import HttpSmsSender, SmtpMailSender
 from leklek.billing.stores.factory import create_store_verifiers
 from leklek.context import Services
+from leklek.core.log_setup import configure_logging
 from leklek.core.task_queue import BROKER_TIMEOUT_SECONDS, CeleryTaskQueue, create_redis_celery
 from leklek.llm.client import ModelClient
 from leklek.scans.page_marker import PipelinePageMarker
@@ -43,6 +44,7 @@ def create_services(settings: ProductionSettings, celery: Celery) -> Services:
     )
 
 
+configure_logging()
 settings = load_settings()
 celery = create_redis_celery(settings.redis_url)
 app = create_app(settings, create_services(settings, celery))

@@ -23,6 +23,17 @@ function deleteIfPresent(entry: File | Directory): void {
   }
 }
 
+async function printPdf(path: string): Promise<void> {
+  try {
+    await printAsync({ uri: getFile(path).uri });
+  } catch (error) {
+    // iOS rejects with this code when the user closes the print dialog.
+    if ((error as { code?: string }).code !== 'ERR_PRINT_INCOMPLETE') {
+      throw error;
+    }
+  }
+}
+
 export const deviceFileStore: FileStore = {
   copyFile: async (sourceUri, path) => new File(sourceUri).copy(prepareFile(path), { overwrite: true }),
   writeFile: async (path, content) => prepareFile(path).write(content),
@@ -41,6 +52,6 @@ export const deviceFileStore: FileStore = {
   deleteDirectory: async (path) => deleteIfPresent(new Directory(Paths.document, path)),
   deleteTemporaryPhotos: async () =>
     TEMPORARY_PHOTO_DIRECTORIES.forEach((name) => deleteIfPresent(new Directory(Paths.cache, name))),
-  printPdf: (path) => printAsync({ uri: getFile(path).uri }),
+  printPdf,
   shareFile: (path, mimeType) => shareAsync(getFile(path).uri, { mimeType }),
 };

@@ -1,6 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import { replaceSavedPages, type SaveContext } from './savedPages';
+import { ignoreDeletedScan, replaceSavedPages, type SaveContext } from './savedPages';
 import { unwrapResponse } from '../api/client';
 import type { Child } from '../api/types';
 import { CHILDREN_QUERY_KEY } from '../children/queries';
@@ -9,7 +9,7 @@ import { getScanQueryKey } from '../scans/queries';
 import type { Scan } from '../scans/types';
 
 // About a week of one child's homework.
-export const SAVED_RESULTS_PER_CHILD = 10;
+const SAVED_RESULTS_PER_CHILD = 10;
 
 /** The newest marked scans in each child's cached history. */
 export function listRecentScans(queryClient: QueryClient): ScanSummary[] {
@@ -21,9 +21,20 @@ export function listRecentScans(queryClient: QueryClient): ScanSummary[] {
   );
 }
 
+async function cacheScan(
+  { api, signal }: SaveContext,
+  queryClient: QueryClient,
+  scanId: string,
+): Promise<void> {
+  const params = { path: { scan_id: scanId } };
+  queryClient.setQueryData(
+    getScanQueryKey(scanId),
+    await unwrapResponse(api.GET('/scans/{scan_id}', { params, signal })),
+  );
+}
+
 /** Fetches whatever the recent results still need in order to open offline. */
 export async function saveRecentResults(context: SaveContext, queryClient: QueryClient): Promise<void> {
-  const { api, signal } = context;
   const scans = listRecentScans(queryClient);
   await replaceSavedPages(
     context,
@@ -31,10 +42,7 @@ export async function saveRecentResults(context: SaveContext, queryClient: Query
   );
   for (const { id } of scans) {
     if (queryClient.getQueryData<Scan>(getScanQueryKey(id))?.status !== 'marked') {
-      const scan = await unwrapResponse(
-        api.GET('/scans/{scan_id}', { params: { path: { scan_id: id } }, signal }),
-      );
-      queryClient.setQueryData(getScanQueryKey(id), scan);
+      await cacheScan(context, queryClient, id).catch(ignoreDeletedScan);
     }
   }
 }

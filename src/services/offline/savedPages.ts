@@ -1,8 +1,9 @@
 // The page photos of recent results. Unlike the image cache, the system never evicts these files.
 import { type ApiClient, unwrapResponse } from '../api/client';
 import type { FileStore } from '../files/types';
+import { isScanDeleted } from '../scans/queries';
 
-export interface PageReference {
+interface PageReference {
   scanId: string;
   pageIndex: number;
 }
@@ -21,6 +22,13 @@ export function getSavedPagesPath(accountId: string): string {
 
 function getFileName({ scanId, pageIndex }: PageReference): string {
   return `${scanId}-${pageIndex}.jpg`;
+}
+
+/** A cached history may still list a scan that another phone has deleted. */
+export function ignoreDeletedScan(error: unknown): void {
+  if (!isScanDeleted({ error })) {
+    throw error;
+  }
 }
 
 async function downloadPage(
@@ -45,7 +53,7 @@ export async function replaceSavedPages(context: SaveContext, pages: PageReferen
     await context.files.deleteFile(`${directoryPath}/${name}`);
   }
   for (const page of pages.filter((expectedPage) => !savedNames.includes(getFileName(expectedPage)))) {
-    await downloadPage(context, page);
+    await downloadPage(context, page).catch(ignoreDeletedScan);
   }
 }
 
