@@ -6,8 +6,12 @@ from random import Random
 from PIL import Image
 
 from dev.handwriting.photograph import photograph_page, photograph_wall
+from dev.handwriting.practice_sheets import fill_in_worksheet
 from dev.handwriting.questions import Question
-from dev.handwriting.worksheet import Worksheet, render_worksheet
+from dev.handwriting.worksheet import RenderedPage, Worksheet, render_worksheet
+from dev.handwriting.writers import HandWriter
+from dev.seed.practice_sheets import render_sample_worksheet
+from leklek.core.school import Subject
 
 SAMPLE_DIRECTORY = Path(__file__).parents[2] / "dev" / "samples"
 JPEG_QUALITY = 75
@@ -119,6 +123,17 @@ def photograph_worksheet(worksheet: Worksheet, seed: int) -> Image.Image:
     return photograph_page(render_worksheet(worksheet, seed), seed).image
 
 
+def photograph_practice_sheet(subject: Subject, wrong_answers: dict[int, str], seed: int) -> Image.Image:
+    """`wrong_answers` is keyed by question number; every other question is answered from the key."""
+    worksheet = render_sample_worksheet(subject)
+    answers = [
+        wrong_answers.get(number, question.answer)
+        for number, question in enumerate(worksheet.content.questions, start=1)
+    ]
+    [page] = fill_in_worksheet(worksheet, answers, HandWriter(seed), Random(seed))
+    return photograph_page(RenderedPage(page, []), seed).image
+
+
 def write_samples() -> None:
     photos = {
         "maths-p3-ten-questions": photograph_worksheet(TEN_QUESTIONS, seed=2),
@@ -129,6 +144,9 @@ def write_samples() -> None:
         "maths-p5-fractions": photograph_worksheet(FRACTIONS, seed=11),
         "english-p3-past-tense": photograph_worksheet(PAST_TENSE, seed=1),
         "chinese-p2-measure-words": photograph_worksheet(MEASURE_WORDS, seed=8),
+        "practice-maths": photograph_practice_sheet(Subject.MATHS, {1: "46", 6: "514"}, seed=2),
+        "practice-english": photograph_practice_sheet(Subject.ENGLISH, {4: "cryed", 10: "knifes"}, seed=5),
+        "practice-chinese": photograph_practice_sheet(Subject.CHINESE, {2: "個"}, seed=8),
         "blank-wall": photograph_wall(seed=0),
     }
     for name, photo in photos.items():

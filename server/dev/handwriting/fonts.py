@@ -5,7 +5,7 @@ from pathlib import Path
 from PIL import ImageFont
 
 NODE_MODULES_DIRECTORY = Path(__file__).parents[3] / "node_modules"
-# Latin-1 and the minus sign are in every Latin font below; the Chinese fonts supply the rest.
+# The Latin fonts supply Latin-1 and the minus sign, and the Chinese fonts the rest.
 LAST_LATIN_CHARACTER = "ÿ"
 
 

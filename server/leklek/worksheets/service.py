@@ -58,14 +58,13 @@ def generate_worksheet(context: AppContext, account: Account, request: Worksheet
         if existing_worksheet := _find_repeat_or_require_quota(session, account, request):
             return existing_worksheet
         child = get_active_child(session, account, request.child_id)
-        worksheet = store_worksheet(session, context.media, child, request.id, rendered)
-        add_usage(session, account.id, Quota.WORKSHEETS, worksheet.created_at)
-        return worksheet
+        return store_worksheet(session, context.media, child, request.id, rendered)
 
 
 def store_worksheet(
     session: Session, media: MediaStore, child: Child, worksheet_id: UUID, rendered: RenderedWorksheet
 ) -> Worksheet:
+    """Add the worksheet, its PDF and its use of quota."""
     content = rendered.content
     worksheet = Worksheet(
         id=worksheet_id,
@@ -84,6 +83,7 @@ def store_worksheet(
         session.flush()
     except IntegrityError:
         raise ApiError(ErrorCode.NOT_FOUND, f"worksheet id {worksheet_id} is not available") from None
+    add_usage(session, child.account_id, Quota.WORKSHEETS, worksheet.created_at)
     media.write_file(worksheet.pdf_key, rendered.pdf)
     return worksheet
 

@@ -7,6 +7,7 @@ import cv2
 import numpy as np
 
 from leklek.marking.practice_sheet.boxes import Stroke, enclose_strokes, find_strokes
+from leklek.marking.practice_sheet.signs import find_bracket, find_minus_or_point
 
 # Strokes to recognise, or notation that their positions stand for, such as "/" and "^".
 Segment = list[Stroke] | str
@@ -20,34 +21,56 @@ MIN_BAR_WIDTH = 0.7
 MIN_BAR_ELONGATION = 2.5
 # Pixels by which a hand-drawn bar strays from the horizontal.
 BAR_TOLERANCE = 3
-# In heights of the symbol before it: how far an exponent's foot is above that symbol's, and its least height.
-MIN_EXPONENT_RISE = 0.4
+# In heights of the symbol before the exponent.
+MIN_EXPONENT_RISE = 0.2
 MIN_EXPONENT_HEIGHT = 0.35
+# In heights of the symbol: how far the tail of a y or q hangs below the foot of a 4 or 9.
+MIN_DESCENT = 0.25
+# Precedes a symbol with such a tail.
+DESCENDER_MARK = "↓"
 
 
-def split_formula(strokes: Sequence[Stroke], has_exponents: bool) -> list[Segment]:
+def split_formula(strokes: Sequence[Stroke], is_algebra: bool) -> list[Segment]:
     segments: list[Segment] = []
+    # The latest symbol that is no exponent.
     base: list[Stroke] = []
-    is_in_exponent = False
-    for column in group_columns(strokes):
-        if fraction := _split_fraction(column, has_exponents):
-            segments += fraction
-            base = []
-            continue
-        is_exponent = has_exponents and bool(base) and _is_raised(column, base)
-        if is_exponent != is_in_exponent:
-            segments.append("^" if is_exponent else " ")
-        is_in_exponent = is_exponent
-        base = base if is_exponent else column
-        if segments and isinstance(segments[-1], list):
-            segments[-1] = segments[-1] + column
+    for column in _group_columns(strokes):
+        is_exponent = is_algebra and bool(base) and _is_raised(column, base)
+        if notation := _split_notation(column, strokes, is_algebra):
+            segments += notation
+            base = column if notation == [")"] else []
+        elif is_exponent:
+            segments += ["^", column, " "]
         else:
-            segments.append(column)
+            if is_algebra and base and _is_descending(column, base):
+                segments.append(DESCENDER_MARK)
+            _extend_run(segments, column)
+            base = column
     return segments
 
 
-def group_columns(strokes: Sequence[Stroke]) -> list[list[Stroke]]:
-    """Group the strokes that are above one another, from left to right."""
+def _extend_run(segments: list[Segment], column: list[Stroke]) -> None:
+    if segments and isinstance(segments[-1], list):
+        segments[-1] = segments[-1] + column
+    else:
+        segments.append(column)
+
+
+def _split_notation(column: list[Stroke], line: Sequence[Stroke], is_algebra: bool) -> list[Segment] | None:
+    if sign := find_minus_or_point(column, line) or (is_algebra and find_bracket(column, line)):
+        return [sign]
+    return _split_fraction(column, is_algebra) or (_split_root(column) if is_algebra else None)
+
+
+def _is_descending(column: list[Stroke], base: list[Stroke]) -> bool:
+    box, base_box = enclose_strokes(column), enclose_strokes(base)
+    return (
+        box.bottom - base_box.bottom >= MIN_DESCENT * box.height and box.top >= base_box.top - BAR_TOLERANCE
+    )
+
+
+def _group_columns(strokes: Sequence[Stroke]) -> list[list[Stroke]]:
+    """Group the strokes that are above one another, from left to right. Each group's widest is first."""
     columns: list[list[Stroke]] = []
     for stroke in sorted(strokes, key=lambda stroke: -stroke.box.width):
         for column in columns:
@@ -61,14 +84,29 @@ def group_columns(strokes: Sequence[Stroke]) -> list[list[Stroke]]:
 
 def _is_raised(column: list[Stroke], base: list[Stroke]) -> bool:
     box, base_box = enclose_strokes(column), enclose_strokes(base)
-    return (
-        base_box.bottom - box.bottom >= MIN_EXPONENT_RISE * base_box.height
-        and box.top < base_box.top
-        and box.height >= MIN_EXPONENT_HEIGHT * base_box.height
+    rise = min(base_box.bottom - box.bottom, base_box.top - box.top)
+    return rise >= MIN_EXPONENT_RISE * base_box.height and box.height >= MIN_EXPONENT_HEIGHT * base_box.height
+
+
+def _split_root(column: list[Stroke]) -> list[Segment] | None:
+    """Split a root sign from the digits under its bar."""
+    sign, *radicand = column
+    if not radicand:
+        return None
+    box = enclose_strokes(radicand)
+    above, level = np.vsplit(
+        sign.mask[:, round(box.left) + BAR_TOLERANCE : round(box.right)], [round(box.top) + BAR_TOLERANCE]
     )
+    is_root = (
+        above.any()
+        and not level.any()
+        and sign.box.bottom > box.centre_y
+        and box.height > sign.box.height / 2
+    )
+    return ["√", radicand, " "] if is_root else None
 
 
-def _split_fraction(column: list[Stroke], has_exponents: bool) -> list[Segment] | None:
+def _split_fraction(column: list[Stroke], is_algebra: bool) -> list[Segment] | None:
     if not _is_stacked(column):
         return None
     box = enclose_strokes(column)
@@ -91,8 +129,8 @@ def _split_fraction(column: list[Stroke], has_exponents: bool) -> list[Segment] 
     else:
         return None
     terms = find_strokes(ink)
-    numerator = split_formula([stroke for stroke in terms if stroke.box.centre_y < bar_y], has_exponents)
-    denominator = split_formula([stroke for stroke in terms if stroke.box.centre_y >= bar_y], has_exponents)
+    numerator = split_formula([stroke for stroke in terms if stroke.box.centre_y < bar_y], is_algebra)
+    denominator = split_formula([stroke for stroke in terms if stroke.box.centre_y >= bar_y], is_algebra)
     return [" (", *numerator, ")/(", *denominator, ")"]
 
 

@@ -2,28 +2,43 @@
 
 import re
 import string
-from collections import defaultdict
-from collections.abc import Sequence
 from dataclasses import dataclass
-
-import cv2
 
 from leklek.marking.ocr.geometry import Pixels
 from leklek.marking.ocr.recogniser import DIGITS, recognise_text
 from leklek.marking.practice_sheet.boxes import BoxContent
-from leklek.marking.practice_sheet.formulas import split_formula
+from leklek.marking.practice_sheet.formula_reader import read_segments
+from leklek.marking.practice_sheet.formulas import DESCENDER_MARK, split_formula
+from leklek.marking.practice_sheet.readings import Reading, add_margins, elect_reading
+from leklek.marking.practice_sheet.signs import find_relation
 from leklek.marking.practice_sheet.types import AnswerKind
 
-# None allows every character that the recogniser knows.
+# Chinese is read with every character that the recogniser knows.
 ALPHABETS = {
     AnswerKind.NUMBER: f"{DIGITS}.-/%",
     AnswerKind.RELATION: "<>=≤≥",
-    AnswerKind.EXPRESSION: f"{DIGITS}+-/()√",
-    AnswerKind.OPTION: "ABCDabcd",
-    AnswerKind.ENGLISH: f"{string.ascii_letters}' ",
-    AnswerKind.CHINESE: None,
+    AnswerKind.EXPRESSION: f"{DIGITS}+-×/()√²³⁴⁵⁶⁷⁸⁹",
+    AnswerKind.OPTION: "abcd",
+    AnswerKind.ENGLISH: f"{string.ascii_lowercase}'- ",
 }
 VARIABLE = re.compile(r"(?<![A-Za-z])[a-z](?![A-Za-z])")
+# Where two factors meet, their brackets often touch and are read as one.
+MERGED_BRACKETS = re.compile(r"(?<=[-+]\d)[()](?=\d*[a-z])")
+FORMULA_REWRITES = [
+    # Each digit of an exponent is marked as raised.
+    (re.compile(r" \^"), ""),
+    # A slash that lacks an operand, or follows a decimal point, is a slanted 1.
+    (re.compile(r"(?<![\w)])/|/(?![\w(√])"), "1"),
+    (re.compile(r"(\.\d*)/"), r"\g<1>1"),
+    # The terms of a stacked fraction are bracketed, which a single term does not need.
+    (re.compile(r"\((\d+|[a-z])\)"), r"\1"),
+    # Anything looks raised beside a descender, and an exponent that touches its letter does not.
+    (re.compile(r"\^(?!\d)"), ""),
+    (re.compile(r"(?<=[a-z])(?=\d)"), "^"),
+    (re.compile(r"(?<=[\w)]) *([-+]) *"), r" \1 "),
+    (re.compile(r"^- "), "-"),
+    (re.compile("-"), "−"),
+]
 
 
 @dataclass(frozen=True)
@@ -36,51 +51,34 @@ class View:
 VIEWS = (View(0.15, stretch=1), View(0.3, stretch=1.3), View(0.45, stretch=1.1), View(0.2, stretch=0.8))
 
 
-@dataclass(frozen=True)
-class Reading:
-    text: str
-    # The mean confidence in `text` over the views, from 0 to 1.
-    support: float
-
-
-def join_readings(readings: Sequence[Reading]) -> Reading:
-    return Reading(
-        "".join(reading.text for reading in readings), min(reading.support for reading in readings)
-    )
-
-
 def read_box(content: BoxContent, kind: AnswerKind, question_text: str) -> Reading:
     if not content.strokes:
         return Reading("", support=1 if content.is_blank else 0)
-    alphabet = ALPHABETS[kind]
+    if kind is AnswerKind.RELATION and (relation := find_relation(content.strokes)):
+        return Reading(relation, support=1)
+    if kind is AnswerKind.NUMBER:
+        return _read_formula(content, ALPHABETS[kind], is_algebra=False)
     if kind is AnswerKind.EXPRESSION:
-        alphabet = f"{alphabet}{''.join(sorted(set(VARIABLE.findall(question_text))))}"
-    if kind not in (AnswerKind.NUMBER, AnswerKind.EXPRESSION):
-        return _read_line(content.draw_strokes(content.strokes), alphabet)
-    return join_readings(
-        [
-            Reading(segment, support=1)
-            if isinstance(segment, str)
-            else _read_line(content.draw_strokes(segment), alphabet)
-            for segment in split_formula(content.strokes, has_exponents=kind is AnswerKind.EXPRESSION)
-        ]
-    )
+        variables = "".join(sorted(set(VARIABLE.findall(question_text))))
+        return _read_formula(content, ALPHABETS[kind] + variables, is_algebra=True)
+    return _read_line(content.draw_strokes(content.strokes), ALPHABETS.get(kind))
+
+
+def _read_formula(content: BoxContent, alphabet: str, is_algebra: bool) -> Reading:
+    reading = read_segments(content, split_formula(content.strokes, is_algebra), alphabet)
+    tailed_letter = next((letter for letter in "yq" if letter in alphabet), r"\1")
+    text = re.sub(f"{DESCENDER_MARK}([49])", tailed_letter, reading.text).replace(DESCENDER_MARK, "")
+    if text.count("(") != text.count(")"):
+        text = MERGED_BRACKETS.sub(")(", text, count=1)
+    for pattern, replacement in FORMULA_REWRITES:
+        text = pattern.sub(replacement, text)
+    return Reading(text.strip(), reading.support)
 
 
 def _read_line(line: Pixels, alphabet: str | None) -> Reading:
-    support_by_text: defaultdict[str, float] = defaultdict(float)
+    readings = []
     for view in VIEWS:
         margin = round(view.margin * line.shape[0])
-        crop = cv2.copyMakeBorder(
-            line, margin, margin, 2 * margin, 2 * margin, cv2.BORDER_CONSTANT, value=(255,)
-        )
-        recognition = recognise_text(crop, alphabet, view.stretch)
-        support_by_text[recognition.text.strip()] += recognition.confidence / len(VIEWS)
-    text = max(support_by_text, key=support_by_text.__getitem__)
-    # Letter case and spacing vary between views of the same word.
-    spellings = [other for other in support_by_text if fold_spelling(other) == fold_spelling(text)]
-    return Reading(text, sum(support_by_text[spelling] for spelling in spellings))
-
-
-def fold_spelling(text: str) -> str:
-    return text.replace(" ", "").casefold()
+        recognition = recognise_text(add_margins(line, 2 * margin, margin), alphabet, view.stretch)
+        readings.append(Reading(recognition.text.strip(), recognition.confidence))
+    return elect_reading(readings)

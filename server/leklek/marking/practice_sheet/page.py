@@ -1,22 +1,18 @@
 """Mark the photo of one worksheet page."""
 
-import re
 from collections.abc import Sequence
 from dataclasses import replace
 
 from PIL.Image import Image
 
-from leklek.core.school import Subject
 from leklek.marking.ocr.recogniser import map_concurrently
 from leklek.marking.practice_sheet.alignment import AlignedPage, align_page
 from leklek.marking.practice_sheet.boxes import BoxContent, extract_box_content
-from leklek.marking.practice_sheet.handwriting import Reading, read_box
+from leklek.marking.practice_sheet.handwriting import read_box
+from leklek.marking.practice_sheet.readings import Reading
 from leklek.marking.practice_sheet.types import BLANK, PageLayout, QuestionLayout, SheetQuestion
 from leklek.marking.practice_sheet.verdicts import convert_to_unsure, mark_reading
 from leklek.marking.types import MarkedItem, MarkingOptions, PageResult, Verdict
-
-# Splitting a stacked fraction brackets both its terms.
-BRACKETED_SINGLE_TERM = re.compile(r"\((\d+|[a-z])\)")
 
 
 def mark_sheet_page(
@@ -40,10 +36,6 @@ def _mark_question(
 ) -> MarkedItem:
     contents = [extract_box_content(page, box.area) for box in layout.boxes]
     reading = _read_answer(contents, layout, question.text)
-    if options.subject is Subject.MATHS:
-        reading = replace(
-            reading, text=BRACKETED_SINGLE_TERM.sub(r"\1", reading.text).replace("- ", "-").replace("-", "−")
-        )
     item = mark_reading(question, reading, page.locate_area(layout.area), options)
     # Writing that reaches the outline may go on beyond it, where it is not read.
     is_cut_off = any(content and content.strokes and content.touches_outline for content in contents)
@@ -57,6 +49,6 @@ def _read_answer(contents: list[BoxContent | None], layout: QuestionLayout, ques
         read_box(content, box.kind, question_text) if content else Reading("", support=0)
         for content, box in zip(contents, layout.boxes, strict=True)
     ]
-    texts = [reading.text.strip() for reading in readings]
+    texts = [reading.text for reading in readings]
     answer = layout.answer_template.replace(BLANK, "{}").format(*texts) if any(texts) else ""
     return Reading(answer, min(reading.support for reading in readings))

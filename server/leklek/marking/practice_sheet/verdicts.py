@@ -1,4 +1,4 @@
-"""Compare a reading with the key, and decide whether it can be trusted."""
+"""Compare a reading with the key."""
 
 from dataclasses import replace
 
@@ -6,26 +6,17 @@ from leklek import maths
 from leklek.core.answer_text import is_accepted_answer
 from leklek.core.school import Subject
 from leklek.marking.calculation import mark_calculation
-from leklek.marking.practice_sheet.handwriting import Reading, fold_spelling
+from leklek.marking.practice_sheet.readings import Reading, fold_spelling
+from leklek.marking.practice_sheet.thresholds import get_min_support
 from leklek.marking.practice_sheet.types import SheetQuestion
-from leklek.marking.second_reading import list_deletions
 from leklek.marking.types import BoundingBox, MarkedItem, MarkingOptions, Verdict, VerdictSource
-
-# The support that a reading needs. A misreading seldom produces the right answer, so a tick needs little.
-MIN_TICK_SUPPORT = 0.1
-MIN_CROSS_SUPPORT = 0.4
-# For a wrong answer that one misread character would explain.
-MIN_NEAR_MISS_SUPPORT = 0.85
-# Chinese has thousands of characters to confuse, many of them one stroke apart.
-MIN_CHINESE_TICK_SUPPORT = 0.5
-MIN_CHINESE_CROSS_SUPPORT = 0.95
 
 
 def mark_reading(
     question: SheetQuestion, reading: Reading, bbox: BoundingBox, options: MarkingOptions
 ) -> MarkedItem:
     item = _mark_answer(question, reading.text, bbox, options)
-    return item if reading.support >= _get_min_support(item, options.subject) else convert_to_unsure(item)
+    return item if reading.support >= get_min_support(item, options.subject) else convert_to_unsure(item)
 
 
 def convert_to_unsure(item: MarkedItem) -> MarkedItem:
@@ -49,10 +40,7 @@ def _mark_answer(
                 calculation, topic_code=question.topic_code, verdict_source=VerdictSource.ANSWER_KEY
             )
     matched_answer = _find_matched_answer(question, answer, options.subject)
-    if matched_answer:
-        verdict = Verdict.CORRECT
-    else:
-        verdict = Verdict.INCORRECT if answer else Verdict.UNANSWERED
+    verdict = Verdict.CORRECT if matched_answer else Verdict.INCORRECT
     return MarkedItem(
         bbox=bbox,
         instruction=question.instruction,
@@ -60,7 +48,7 @@ def _mark_answer(
         student_answer=matched_answer or answer,
         correct_answer=question.answer,
         accepted_answers=question.accepted_answers,
-        verdict=verdict,
+        verdict=verdict if answer else Verdict.UNANSWERED,
         verdict_source=VerdictSource.MODEL if question.is_model_written else VerdictSource.ANSWER_KEY,
         marks_earned=question.marks if matched_answer else 0,
         marks_available=question.marks,
@@ -77,19 +65,3 @@ def _find_matched_answer(question: SheetQuestion, answer: str, subject: Subject)
     return next(
         (key for key in keys if is_accepted_answer(fold_spelling(answer), [fold_spelling(key)])), None
     )
-
-
-def _get_min_support(item: MarkedItem, subject: Subject) -> float:
-    is_chinese = subject is Subject.CHINESE
-    if item.verdict is Verdict.CORRECT:
-        return MIN_CHINESE_TICK_SUPPORT if is_chinese else MIN_TICK_SUPPORT
-    if is_chinese:
-        return MIN_CHINESE_CROSS_SUPPORT
-    keys = (item.correct_answer, *item.accepted_answers)
-    is_near_miss = any(_differ_by_one_character(item.student_answer, key) for key in keys)
-    return MIN_NEAR_MISS_SUPPORT if is_near_miss else MIN_CROSS_SUPPORT
-
-
-def _differ_by_one_character(first_text: str, second_text: str) -> bool:
-    first, second = fold_spelling(first_text), fold_spelling(second_text)
-    return not {first, *list_deletions(first)}.isdisjoint({second, *list_deletions(second)})

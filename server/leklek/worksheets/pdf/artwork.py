@@ -18,7 +18,7 @@ OUTLINE_WIDTH = 3.5
 PATH_COMMAND = re.compile(r"([MLCZ])([^MLCZ]*)")
 # Rows of five, like the fingers of a hand.
 OBJECTS_PER_ROW = 5
-OBJECT_SIZE = 6.4
+OBJECT_SIZE = 9
 GROUP_PADDING = 1.3
 
 
@@ -92,13 +92,12 @@ def draw_paths(canvas: Canvas, paths: Sequence[Path], left: float, top: float, s
 class ObjectFrame:
     """An element: one group of objects in a rounded frame."""
 
-    def __init__(self, shape: PictureShape, group: ObjectGroup, scale: float) -> None:
+    def __init__(self, shape: PictureShape, group: ObjectGroup) -> None:
         self.shape = shape
         self.group = group
-        self.object_size = scale * OBJECT_SIZE
         cell_count = max(group.count, 1)
-        self.width = min(cell_count, OBJECTS_PER_ROW) * self.object_size + 2 * GROUP_PADDING
-        self.height = math.ceil(cell_count / OBJECTS_PER_ROW) * self.object_size + 2 * GROUP_PADDING
+        self.width = min(cell_count, OBJECTS_PER_ROW) * OBJECT_SIZE + 2 * GROUP_PADDING
+        self.height = math.ceil(cell_count / OBJECTS_PER_ROW) * OBJECT_SIZE + 2 * GROUP_PADDING
 
     def draw(self, surface: Surface, left: float, axis_y: float) -> None:
         top = axis_y - self.height / 2
@@ -110,7 +109,7 @@ class ObjectFrame:
             draw_paths(
                 surface.canvas,
                 (*SHAPES[self.shape], *(CROSS if is_crossed else ())),
-                left + GROUP_PADDING + column * self.object_size,
-                top + GROUP_PADDING + row * self.object_size,
-                self.object_size,
+                left + GROUP_PADDING + column * OBJECT_SIZE,
+                top + GROUP_PADDING + row * OBJECT_SIZE,
+                OBJECT_SIZE,
             )

@@ -19,12 +19,10 @@ CHARACTER_WIDTHS = {
 MIN_CHARACTER_COUNTS = {AnswerKind.NUMBER: 3, AnswerKind.EXPRESSION: 10, AnswerKind.ENGLISH: 3}
 BOX_PADDING = 7
 BOX_HEIGHT = 11
-LARGE_BOX_HEIGHT = 14
+LARGE_BOX_HEIGHT = 13
 FRACTION_BOX_HEIGHT = 18
 PICTURE_GAP = 3
-# A single group has the width of two, so its objects can be larger.
-SINGLE_GROUP_SCALE = 1.3
-MIN_ANSWER_GAP = 6
+MIN_ANSWER_GAP = 3
 
 
 def get_font_size(grade: Grade) -> float:
@@ -47,11 +45,9 @@ def typeset_question(content: WorksheetContent, index: int, max_width: float) ->
     lines = wrap_lines(typeset_text(text.replace(answer_format.template, BLANK), size, [answer]), max_width)
     if BLANK not in text:
         return Column(_append_at_right(lines, answer, max_width))
-    if picture is None:
-        return Column(lines)
-    if text == BLANK:
-        return Column([Row([_typeset_picture(picture), Gap(PICTURE_GAP), answer])])
-    return Column([_typeset_picture(picture), *lines])
+    if picture:
+        return Column(_append_at_right([_typeset_picture(picture)], Column(lines), max_width))
+    return Column(lines)
 
 
 def _create_box(kind: AnswerKind, question: SheetQuestion, content: WorksheetContent) -> Box:
@@ -79,8 +75,5 @@ def _append_at_right(lines: list[Row], answer: Element, max_width: float) -> lis
     return [*lines, Row([Gap(max(max_width - answer.width, 0)), answer])]
 
 
-def _typeset_picture(picture: Picture) -> Element:
-    if len(picture.groups) == 1:
-        return ObjectFrame(picture.shape, picture.groups[0], SINGLE_GROUP_SCALE)
-    left, right = (ObjectFrame(picture.shape, group, scale=1) for group in picture.groups)
-    return Row([left, Gap(PICTURE_GAP), right])
+def _typeset_picture(picture: Picture) -> Row:
+    return Row(Row([ObjectFrame(picture.shape, group), Gap(PICTURE_GAP)]) for group in picture.groups)

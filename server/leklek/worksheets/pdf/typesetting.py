@@ -19,7 +19,7 @@ WORD = re.compile(
     """,
     re.VERBOSE,
 )
-OPERAND = r"\([^()]+\) | \d+[a-z]? | (?<![A-Za-z])[a-z](?![a-z]) | _"
+OPERAND = r"\([^()]+\) | \d*√\d+ | \d+[a-z]? | (?<![A-Za-z])[a-z](?![a-z]) | _"
 MATHS_TOKEN = re.compile(
     rf"""
     (?: (?<=\d)\ )? (?P<numerator>{OPERAND}) / (?![hs]\b) (?P<denominator>{OPERAND})  # but not m/s
