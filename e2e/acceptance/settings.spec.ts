@@ -64,9 +64,10 @@ test('acceptance 11: deletion signs out, and the next sign-in offers "Cancel del
   await openParentArea(page, t, 'Settings');
 
   await requestDeletion(page, t);
-  await expect(page.getByText('Your data will be deleted.')).toBeVisible();
+  await expect(page.getByText('Your data will be deleted')).toBeVisible();
   await expect.poll(() => listAccountData(page, account)).toEqual([]);
 
+  await page.getByRole('button', { name: 'Done' }).click();
   await signIn(page, t, account.authUid);
   await expect(page.getByText('Last day to cancel')).toBeVisible();
   await page.reload();
@@ -84,7 +85,7 @@ test('an account with no child can delete its data', async ({ page, t }) => {
 
   await requestDeletion(page, t);
 
-  await expect(page.getByText('Your data will be deleted.')).toBeVisible();
+  await expect(page.getByText('Your data will be deleted')).toBeVisible();
 });
 
 test('after sign-out, the next account finds nothing of the last', async ({ page, t, openFamily }) => {

@@ -62,9 +62,10 @@ test('deletion', async ({ page, t, openFamily, captureScreen }) => {
   await captureScreen('settings/delete-confirm');
 
   await getSheetButton(page, t('settings.delete.confirm')).click();
-  await expect(page.getByText(t('auth.welcome.tagline'))).toBeVisible();
+  await expect(page.getByText(t('auth.deletionReceipt.title'))).toBeVisible();
   await captureScreen('settings/delete-requested');
 
+  await page.getByRole('button', { name: t('common.done') }).click();
   await signIn(page, t, account.authUid);
   await expect(page.getByText(t('settings.pending.deadline', { date: '' }))).toBeVisible();
   await captureScreen('settings/deletion-pending');

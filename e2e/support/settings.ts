@@ -19,7 +19,7 @@ export async function queueScan(page, t) {
   await page.getByRole('button', { name: t('common.close') }).click();
 }
 
-/** Goes from Settings to the welcome screen. */
+/** Goes from Settings to the receipt of a deletion request. */
 export async function requestDeletion(page, t) {
   await page.getByRole('button', { name: t('settings.delete.title') }).click();
   await page.getByRole('heading', { name: t('settings.delete.screenTitle') }).waitFor();

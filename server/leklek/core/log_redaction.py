@@ -35,14 +35,14 @@ def redact_library_entry(_logger: WrappedLogger, _method_name: str, entry: Event
     return entry
 
 
-def describe_exception_chain(exception_info: ExcInfo) -> list[dict[str, object]]:
+def describe_exception_chain(exc_info: ExcInfo) -> list[dict[str, object]]:
     """Return each exception's type and frames, without its message or local variables."""
     return [
         {
             "type": stack.exc_type,
             "frames": [f"{frame.filename}:{frame.lineno} in {frame.name}" for frame in stack.frames],
         }
-        for stack in extract(*exception_info).stacks
+        for stack in extract(*exc_info).stacks
     ]
 
 

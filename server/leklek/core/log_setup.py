@@ -34,6 +34,8 @@ def configure_logging(level: int = logging.INFO) -> None:
     )
     logging.basicConfig(level=level, handlers=[handler], force=True)
     logging.captureWarnings(True)
+    # Otherwise a record that cannot be formatted is printed with its unredacted arguments.
+    logging.raiseExceptions = False
     redirect_uvicorn_loggers()
     connect_celery_signals()
 

@@ -31,6 +31,7 @@ def start_logging():
     yield configure_with_output
     structlog.reset_defaults()
     logging.captureWarnings(False)
+    logging.raiseExceptions = True
     root_logger.handlers = original_handlers
     root_logger.setLevel(original_level)
 
@@ -134,3 +135,9 @@ def test_library_message_is_redacted(log_output, logger_name, arguments, expecte
     logging.getLogger(logger_name).error(*arguments)
 
     assert find_entry(log_output, "source")["event"] == expected_event
+
+
+def test_record_that_cannot_be_formatted_is_not_printed(log_output, capsys):
+    logging.getLogger("celery").error("%d", PRIVATE_TEXT)
+
+    assert PRIVATE_TEXT not in log_output.getvalue() + capsys.readouterr().err

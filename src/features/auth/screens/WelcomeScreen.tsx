@@ -5,18 +5,23 @@ import { useTranslation } from 'react-i18next';
 
 import { LanguageControl } from '@/components/LanguageControl';
 import { LegalLinks } from '@/components/LegalLinks';
-import { Button, Row, Screen, Stack, Text } from '@/design-system';
+import { Button, Notice, Row, Screen, Stack, Text } from '@/design-system';
 import type { ScreenProps } from '@/navigation/types';
+import { useSessionStore } from '@/services/session/sessionStore';
 
-import { SessionEndNotice } from '../components/SessionEndNotice';
+import { DeletionReceipt } from '../components/DeletionReceipt';
 import { WelcomeIllustration } from '../components/WelcomeIllustration';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation();
+  const { deletionCancelDeadline, hasExpired } = useSessionStore();
+  if (deletionCancelDeadline) {
+    return <DeletionReceipt cancelDeadline={deletionCancelDeadline} />;
+  }
   const footer = (
     <Stack>
       <Stack gap="sm">
-        <SessionEndNotice />
+        {hasExpired && <Notice message={t('errors.unauthenticated')} />}
         <Button
           icon={Smartphone}
           label={t('auth.welcome.phone')}

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Mascot, Row, Stack, Text } from '@/design-system';
+import { Card, Mascot, Row, Stack, Text, useIsCompact } from '@/design-system';
 import { formatContact } from '@/services/account/contacts';
 import { useAccountQuery } from '@/services/account/queries';
 
 export function AccountCard(): ReactElement | null {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const account = useAccountQuery().data;
   if (!account) {
     return null;
@@ -14,7 +15,7 @@ export function AccountCard(): ReactElement | null {
   return (
     <Card isRow>
       <Row gap="sm">
-        <Mascot size={44} />
+        {!isCompact && <Mascot size={44} />}
         <Stack flex={1}>
           <Text variant="caption" isSecondary>
             {t('settings.signedInAs')}

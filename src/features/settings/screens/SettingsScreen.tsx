@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { ParentTabHeader } from '@/components/ParentTabHeader';
 import { ListGroup, ListRow, Screen, Text } from '@/design-system';
 import { useChildrenQuery } from '@/services/children/queries';
-import { APP_VERSION, BUILD_NUMBER } from '@/services/release';
+import { APP_VERSION } from '@/services/release';
 
 import { AccountCard } from '../components/AccountCard';
 import { ExportRow } from '../components/ExportRow';
@@ -57,7 +57,7 @@ export function SettingsScreen(): ReactElement {
         />
       </ListGroup>
       <Text variant="caption" isSecondary align="center">
-        {t('settings.version', { version: APP_VERSION, build: BUILD_NUMBER })}
+        {t('settings.version', { version: APP_VERSION })}
       </Text>
     </Screen>
   );
