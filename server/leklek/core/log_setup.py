@@ -28,14 +28,13 @@ def configure_logging(level: int = logging.INFO) -> None:
     handler = logging.StreamHandler()
     handler.setFormatter(
         ProcessorFormatter(
+            use_get_message=False,
             foreign_pre_chain=[*SHARED_PROCESSORS, redact_library_entry],
             processors=[ProcessorFormatter.remove_processors_meta, structlog.processors.JSONRenderer()],
         )
     )
     logging.basicConfig(level=level, handlers=[handler], force=True)
     logging.captureWarnings(True)
-    # Otherwise a record that cannot be formatted is printed with its unredacted arguments.
-    logging.raiseExceptions = False
     redirect_uvicorn_loggers()
     connect_celery_signals()
 
