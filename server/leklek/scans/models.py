@@ -3,7 +3,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Index, and_, literal_column, or_
+from sqlalchemy import ForeignKey, Index, and_, bindparam, literal_column, or_
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from leklek.children.models import Child
@@ -135,7 +135,8 @@ class QuestionItem(Base):
         return self.corrected_at is not None
 
 
-IS_MISTAKE = QuestionItem.verdict.in_(MISTAKE_VERDICTS)
+# Sent as literals, because SQLite does not match bound IN values with a partial index.
+IS_MISTAKE = QuestionItem.verdict.in_(bindparam(None, MISTAKE_VERDICTS, literal_execute=True))
 IS_OPEN_MISTAKE = and_(IS_MISTAKE, QuestionItem.corrected_at.is_(None))
 # The keyword is valid on both databases; true() would reach the migration as SQLite's 1.
 NEEDS_REVIEW = or_(

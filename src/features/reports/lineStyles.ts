@@ -7,5 +7,5 @@ export const POINT_SIZE = 8;
 export const LINE_STYLES: Record<Subject, { pointShape: 'circular' | 'rectangular'; dashes?: number[] }> = {
   maths: { pointShape: 'circular' },
   english: { pointShape: 'rectangular' },
-  chinese: { pointShape: 'circular', dashes: [4, 4] },
+  chinese: { pointShape: 'circular', dashes: [3, 3] },
 };

@@ -8,10 +8,10 @@ P3_MATHS = Course(
     Subject.MATHS,
     "三年級 數學每週練習",
     (
-        Section("maths.times_tables", 4),
-        Section("maths.addition_carrying", 2, mistake_weight=10),
-        Section("maths.subtraction_borrowing", 2, mistake_weight=14),
-        Section("maths.multiplication", 2, mistake_weight=2),
+        Section("maths.times_tables", 2, mistake_weight=4),
+        Section("maths.addition_carrying", 3, mistake_weight=9),
+        Section("maths.subtraction_borrowing", 3, mistake_weight=10),
+        Section("maths.multiplication", 2),
         Section("maths.division_facts", 2),
     ),
     weekly_mistake_counts=((5,), (5, 4), (5,), (4,), (4, 3), (3,), (3,), (3, 2)),
@@ -21,8 +21,8 @@ P3_ENGLISH = Course(
     Subject.ENGLISH,
     "P3 English: weekly grammar",
     (
-        Section("english.simple_past", 4, mistake_weight=3),
-        Section("english.plurals", 3),
+        Section("english.simple_past", 4, mistake_weight=5),
+        Section("english.plurals", 3, mistake_weight=3),
         Section("english.be_have_can", 3),
     ),
     weekly_mistake_counts=((2,), (3, 2), (2, 1), (2, 1), (1,), (), (2, 1), (1,)),
@@ -32,9 +32,9 @@ P3_CHINESE = Course(
     Subject.CHINESE,
     "三年級 中文語文練習",
     (
-        Section("chinese.measure_words", 3, mistake_weight=8),
-        Section("chinese.connectives", 3),
-        Section("chinese.confusable_characters", 3),
+        Section("chinese.measure_words", 3, mistake_weight=12),
+        Section("chinese.connectives", 3, mistake_weight=8),
+        Section("chinese.confusable_characters", 3, mistake_weight=5),
     ),
     weekly_mistake_counts=((3,), (3, 2), (3,), (4, 3), (3,), (), (3,), (3, 2)),
 )
@@ -44,14 +44,20 @@ S1_COURSES = (
         Grade.S1,
         Subject.MATHS,
         "S1 Mathematics: weekly exercise",
-        (Section("maths.directed_numbers", 4, mistake_weight=8), Section("maths.powers_roots", 4)),
+        (
+            Section("maths.directed_numbers", 4, mistake_weight=8),
+            Section("maths.powers_roots", 4, mistake_weight=3),
+        ),
         weekly_mistake_counts=((3,), (3,), (3, 2), (2,), (), (), (2,), (2, 1)),
     ),
     Course(
         Grade.S1,
         Subject.ENGLISH,
         "S1 English: grammar revision",
-        (Section("english.passive_voice", 3, mistake_weight=5), Section("english.gerunds_infinitives", 3)),
+        (
+            Section("english.passive_voice", 3, mistake_weight=3),
+            Section("english.gerunds_infinitives", 3, mistake_weight=2),
+        ),
         weekly_mistake_counts=((3,), (3, 2), (3, 2), (2,), (2,), (), (2,), (2, 1)),
     ),
     Course(
@@ -68,7 +74,7 @@ K2_COURSES = (
         Grade.K2,
         Subject.MATHS,
         "低班 數一數，算一算",
-        (Section("maths.addition_within_10", 3, mistake_weight=3), Section("maths.number_order", 3)),
+        (Section("maths.addition_within_10", 3), Section("maths.number_order", 3)),
         weekly_mistake_counts=((2,), (2,), (), (2, 1), (1,), (), (1,), (1,)),
     ),
     Course(

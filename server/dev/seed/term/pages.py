@@ -28,7 +28,7 @@ def create_page(course: Course, mistake_count: int) -> DemoPage:
             questions += create_calculations(section, course.grade, random)
         else:
             questions += create_bank_questions(section, course.grade, page_index)
-    for index in choose_mistake_indexes(course, mistake_count, random):
+    for index in choose_mistake_indexes(course, mistake_count):
         questions[index] = add_mistake(questions[index], course.grade)
     return DemoPage(
         course.page_title,
@@ -39,9 +39,11 @@ def create_page(course: Course, mistake_count: int) -> DemoPage:
     )
 
 
-def choose_mistake_indexes(course: Course, mistake_count: int, random: Random) -> set[int]:
-    weights = [section.mistake_weight for section in course.sections for _ in range(section.question_count)]
-    indexes: set[int] = set()
-    while len(indexes) < mistake_count:
-        indexes.update(random.choices(range(len(weights)), weights))
-    return indexes
+def choose_mistake_indexes(course: Course, mistake_count: int) -> list[int]:
+    # Each further mistake in a section has a lower priority, which shares them out by weight.
+    priorities = [
+        section.mistake_weight / rank
+        for section in course.sections
+        for rank in range(section.question_count, 0, -1)
+    ]
+    return sorted(range(len(priorities)), key=lambda index: -priorities[index])[:mistake_count]

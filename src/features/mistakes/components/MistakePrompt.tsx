@@ -60,16 +60,18 @@ export function MistakePrompt({ mistake, correctedAnswer }: MistakePromptProps):
           <Badge label={getTopicName(topic)} backgroundColor={subjectColors[subject].tint} />
         </Row>
       )}
-      {instruction !== null && <MathText isSecondary>{instruction}</MathText>}
-      <Row gap="xxs">
-        <Stack flex={1}>
-          <MathText variant={chooseTextVariant(questionText, isCompact)}>{questionText}</MathText>
-        </Stack>
-        <ReadAloudButton
-          label={t('results.readAloud.question')}
-          text={[instruction, questionText].join('\n')}
-        />
-      </Row>
+      <Stack gap="xxs" style={isCompact && styles.questionFirst}>
+        {instruction !== null && <MathText isSecondary>{instruction}</MathText>}
+        <Row gap="xxs">
+          <Stack flex={1}>
+            <MathText variant={chooseTextVariant(questionText, isCompact)}>{questionText}</MathText>
+          </Stack>
+          <ReadAloudButton
+            label={t('results.readAloud.question')}
+            text={[instruction, questionText].join('\n')}
+          />
+        </Row>
+      </Stack>
       {correctedAnswer ? (
         <CorrectedAnswer answer={correctedAnswer} />
       ) : (
@@ -82,4 +84,8 @@ export function MistakePrompt({ mistake, correctedAnswer }: MistakePromptProps):
   );
 }
 
-const styles = StyleSheet.create({ answer: { maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  answer: { maxWidth: '100%' },
+  // Above a small phone's keyboard there is room for the question or its instruction, not both.
+  questionFirst: { flexDirection: 'column-reverse' },
+});

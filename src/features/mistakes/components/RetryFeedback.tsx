@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -33,6 +34,7 @@ export function RetryFeedback({ mistake, hint, wrongTryCount }: RetryFeedbackPro
         {offersSteps ? (
           <Button
             variant="link"
+            icon={Lightbulb}
             label={t('mistakes.fix.seeSteps')}
             onPress={() =>
               navigation.navigate('Question', { scanId: mistake.scanId, questionId: mistake.id })

@@ -44,12 +44,14 @@ function FixAction(): ReactElement {
 
 export function SummaryCard({ summary }: { summary: MistakeSummary }): ReactElement {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
+  const isOnline = useIsOnline();
   const { openCount, correctedCount } = summary;
   return (
     <Card backgroundColor={palette.apricot} style={styles.card}>
       <Row gap="xs">
         <Stack flex={1} gap="xxs">
-          <Text role="heading" variant="title">
+          <Text role="heading" variant={isCompact ? 'heading' : 'title'}>
             {t('mistakes.openCount', { count: openCount })}
           </Text>
           <Text variant="caption">
@@ -58,7 +60,7 @@ export function SummaryCard({ summary }: { summary: MistakeSummary }): ReactElem
               : t('mistakes.firstHint')}
           </Text>
         </Stack>
-        <Mascot expression={useIsOnline() ? 'think' : 'asleep'} size={useIsCompact() ? 64 : 88} isAnimated />
+        <Mascot expression={isOnline ? 'smile' : 'asleep'} size={isCompact ? 64 : 88} isAnimated />
       </Row>
       <FixAction />
     </Card>

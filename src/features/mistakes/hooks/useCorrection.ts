@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import * as Haptics from 'expo-haptics';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { createTimedFetch, unwrapResponse } from '@/services/api/client';
 import type { Schemas } from '@/services/api/types';
@@ -60,6 +61,7 @@ export function useCorrection(mistake: Mistake): Correction {
 
   function submitAnswer(isSelfChecked: boolean): void {
     if (answer.trim() !== '' && !mutation.isPending) {
+      Keyboard.dismiss();
       mutation.mutate({ answer, isSelfChecked });
     }
   }

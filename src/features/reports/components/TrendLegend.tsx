@@ -7,7 +7,7 @@ import { type Subject, SUBJECTS } from '@/services/scans/subjects';
 
 import { LINE_STYLES, LINE_THICKNESS, POINT_SIZE } from '../lineStyles';
 
-const SAMPLE_WIDTH = 28;
+const SAMPLE_WIDTH = 22;
 
 function LineSample({ subject }: { subject: Subject }): ReactElement {
   const color = subjectColors[subject].line;
@@ -37,7 +37,7 @@ function LineSample({ subject }: { subject: Subject }): ReactElement {
 export function TrendLegend(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Row aria-hidden canWrap gap="sm">
+    <Row aria-hidden canWrap gap="xs">
       {SUBJECTS.map((subject) => (
         <Row key={subject} gap="xxs">
           <LineSample subject={subject} />
