@@ -48,6 +48,7 @@ export function renderScanScreen(Screen, { child = AMY, ...options } = {}) {
     Processing: RouteName,
     Result: RouteName,
     Paywall: RouteName,
+    Worksheet: RouteName,
   };
   return renderScreen(RootScreen, { otherScreens, services: { files: createMemoryFileStore() }, ...options });
 }

@@ -146,7 +146,7 @@ def write_samples() -> None:
         "chinese-p2-measure-words": photograph_worksheet(MEASURE_WORDS, seed=8),
         "practice-maths": photograph_practice_sheet(Subject.MATHS, {1: "46", 6: "514"}, seed=2),
         "practice-english": photograph_practice_sheet(Subject.ENGLISH, {4: "cryed", 10: "knifes"}, seed=5),
-        "practice-chinese": photograph_practice_sheet(Subject.CHINESE, {2: "個"}, seed=8),
+        "practice-chinese": photograph_practice_sheet(Subject.CHINESE, {2: "張"}, seed=8),
         "blank-wall": photograph_wall(seed=0),
     }
     for name, photo in photos.items():

@@ -1,7 +1,9 @@
 from random import Random
 
+import cv2
+import numpy as np
 import pytest
-from hypothesis import given
+from hypothesis import given, settings
 from hypothesis import strategies as st
 from PIL import ImageDraw
 
@@ -9,12 +11,18 @@ from dev.handwriting.practice_sheets import PIXELS_PER_MM
 from dev.handwriting.writers import HandWriter
 from leklek.core.locale import Locale
 from leklek.core.school import Grade, Subject
+from leklek.marking.practice_sheet.boxes import BoxContent, find_strokes
 from leklek.marking.practice_sheet.codes import CODE_ALPHABET, PageCode, format_page_code, parse_page_code
+from leklek.marking.practice_sheet.handwriting import read_box
 from leklek.marking.practice_sheet.page import mark_sheet_page
+from leklek.marking.practice_sheet.readings import Reading
+from leklek.marking.practice_sheet.types import AnswerKind
+from leklek.marking.practice_sheet.verdicts import mark_reading
 from leklek.marking.types import MarkingOptions, Verdict
 from tests.fixtures.worksheets import create_sheet_question, render_questions, write_answers
 
 SUM = create_sheet_question("36 + 47 = _", "83")
+POINTS = st.tuples(st.integers(0, 59), st.integers(0, 59))
 
 
 def mark_image(worksheet, image):
@@ -134,6 +142,29 @@ def test_answer_that_runs_out_of_its_box_is_unsure(worksheet, blank_page, box_ar
     HandWriter(seed=2).write_text(blank_page, "83", right - 40, bottom - 20, size_px=56)
 
     assert mark_image(worksheet, blank_page).items[0].verdict is Verdict.UNSURE
+
+
+@pytest.mark.parametrize(
+    ("text", "key", "read_text"), [("3/4 + 3/4 = _", "1 1/2", "11/2"), ("2 kg = _ g", "2000", "2.000")]
+)
+def test_separator_that_reading_loses_is_never_crossed(text, key, read_text):
+    options = MarkingOptions(Subject.MATHS, Grade.P5, Locale.EN)
+
+    item = mark_reading(create_sheet_question(text, key), Reading(read_text, support=1), None, options)
+
+    assert item.verdict is Verdict.UNSURE
+
+
+@settings(max_examples=25)
+@given(st.lists(st.tuples(POINTS, POINTS), min_size=1, max_size=6), st.sampled_from(AnswerKind))
+def test_any_strokes_give_a_reading(lines, kind):
+    ink = np.zeros((60, 60), np.uint8)
+    for start, end in lines:
+        cv2.line(ink, start, end, 1, thickness=2)
+
+    reading = read_box(BoxContent(ink * 200, find_strokes(ink)), kind, "Simplify x + y")
+
+    assert 0 <= round(reading.support, 3) <= 1
 
 
 def test_covered_box_is_unsure_rather_than_unanswered(worksheet, blank_page, box_area):

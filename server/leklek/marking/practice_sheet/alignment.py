@@ -23,7 +23,9 @@ PIXELS_PER_MM = 8
 
 
 def read_page_code(image: Image) -> PageCode | None:
-    barcodes = zxingcpp.read_barcodes(image.convert("L"), formats=zxingcpp.BarcodeFormat.QRCode)
+    barcodes = zxingcpp.read_barcodes(
+        image.convert("L"), zxingcpp.BarcodeFormats(zxingcpp.BarcodeFormat.QRCode)
+    )
     return next(filter(None, (parse_page_code(barcode.text) for barcode in barcodes)), None)
 
 

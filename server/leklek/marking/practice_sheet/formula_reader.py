@@ -25,6 +25,7 @@ PRINT_BASELINE = 45
 END_MARGIN = 12
 # The recogniser places a character this many pixels to the left of its centre.
 POSITION_BIAS = 3
+# Of 255: a paler pixel is the blur between two symbols.
 MAX_INK_LEVEL = 190
 PRINT_FONT = cv2.FONT_HERSHEY_SIMPLEX
 PRINTED_SIGNS = ("-", ".")
@@ -61,7 +62,9 @@ def read_segments(content: BoxContent, segments: Sequence[Segment], alphabet: st
     for segment, segment_tiles in zip(segments, tiles_by_segment, strict=True):
         readings = [next(tile_readings) for _ in segment_tiles]
         symbols += [Reading(segment, support=1)] if isinstance(segment, str) else readings
-    return Reading("".join(symbol.text for symbol in symbols), min(symbol.support for symbol in symbols))
+    return Reading(
+        "".join(symbol.text for symbol in symbols), min((symbol.support for symbol in symbols), default=0)
+    )
 
 
 def _create_tiles(content: BoxContent, segment: Segment) -> list[Pixels]:

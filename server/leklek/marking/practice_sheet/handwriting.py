@@ -8,7 +8,8 @@ from leklek.marking.ocr.geometry import Pixels
 from leklek.marking.ocr.recogniser import DIGITS, recognise_text
 from leklek.marking.practice_sheet.boxes import BoxContent
 from leklek.marking.practice_sheet.formula_reader import read_segments
-from leklek.marking.practice_sheet.formulas import DESCENDER_MARK, split_formula
+from leklek.marking.practice_sheet.formula_text import format_formula
+from leklek.marking.practice_sheet.formulas import split_formula
 from leklek.marking.practice_sheet.readings import Reading, add_margins, elect_reading
 from leklek.marking.practice_sheet.signs import find_relation
 from leklek.marking.practice_sheet.types import AnswerKind
@@ -22,23 +23,6 @@ ALPHABETS = {
     AnswerKind.ENGLISH: f"{string.ascii_lowercase}'- ",
 }
 VARIABLE = re.compile(r"(?<![A-Za-z])[a-z](?![A-Za-z])")
-# Where two factors meet, their brackets often touch and are read as one.
-MERGED_BRACKETS = re.compile(r"(?<=[-+]\d)[()](?=\d*[a-z])")
-FORMULA_REWRITES = [
-    # Each digit of an exponent is marked as raised.
-    (re.compile(r" \^"), ""),
-    # A slash that lacks an operand, or follows a decimal point, is a slanted 1.
-    (re.compile(r"(?<![\w)])/|/(?![\w(√])"), "1"),
-    (re.compile(r"(\.\d*)/"), r"\g<1>1"),
-    # The terms of a stacked fraction are bracketed, which a single term does not need.
-    (re.compile(r"\((\d+|[a-z])\)"), r"\1"),
-    # Anything looks raised beside a descender, and an exponent that touches its letter does not.
-    (re.compile(r"\^(?!\d)"), ""),
-    (re.compile(r"(?<=[a-z])(?=\d)"), "^"),
-    (re.compile(r"(?<=[\w)]) *([-+]) *"), r" \1 "),
-    (re.compile(r"^- "), "-"),
-    (re.compile("-"), "−"),
-]
 
 
 @dataclass(frozen=True)
@@ -66,13 +50,7 @@ def read_box(content: BoxContent, kind: AnswerKind, question_text: str) -> Readi
 
 def _read_formula(content: BoxContent, alphabet: str, is_algebra: bool) -> Reading:
     reading = read_segments(content, split_formula(content.strokes, is_algebra), alphabet)
-    tailed_letter = next((letter for letter in "yq" if letter in alphabet), r"\1")
-    text = re.sub(f"{DESCENDER_MARK}([49])", tailed_letter, reading.text).replace(DESCENDER_MARK, "")
-    if text.count("(") != text.count(")"):
-        text = MERGED_BRACKETS.sub(")(", text, count=1)
-    for pattern, replacement in FORMULA_REWRITES:
-        text = pattern.sub(replacement, text)
-    return Reading(text.strip(), reading.support)
+    return Reading(format_formula(reading.text, alphabet), reading.support)
 
 
 def _read_line(line: Pixels, alphabet: str | None) -> Reading:

@@ -7,7 +7,7 @@ from leklek.core.answer_text import LETTER_CASE_TOPICS
 from leklek.core.school import Subject
 from leklek.marking.practice_sheet.handwriting import ALPHABETS
 from leklek.marking.practice_sheet.readings import fold_spelling
-from leklek.marking.practice_sheet.types import AnswerKind
+from leklek.marking.practice_sheet.types import AnswerKind, SheetQuestion
 from leklek.marking.second_reading import list_deletions
 from leklek.marking.types import MarkedItem, Verdict
 
@@ -33,22 +33,34 @@ SIMILAR_SHAPES = {
     "cl": "d",
     "rn": "m",
 }
+THOUSANDS_SEPARATOR = re.compile(r"\.(?=\d{3}\b)")
 
 
-def get_min_support(item: MarkedItem, subject: Subject) -> float:
-    if subject is Subject.ENGLISH and item.student_answer and _depends_on_unread_details(item):
+def get_min_support(item: MarkedItem, question: SheetQuestion, subject: Subject) -> float:
+    if item.student_answer and _depends_on_unread_details(item, question, subject):
         return math.inf
     if item.verdict is Verdict.CORRECT:
         return MIN_TICK_SUPPORTS[subject]
-    keys = map(fold_spelling, (item.correct_answer, *item.accepted_answers))
-    is_near_miss = any(fold_spelling(item.student_answer) in _list_misreadings(key) for key in keys)
-    return MIN_NEAR_MISS_SUPPORT if is_near_miss else MIN_CROSS_SUPPORTS[subject]
+    return MIN_NEAR_MISS_SUPPORT if _is_near_miss(item, question, subject) else MIN_CROSS_SUPPORTS[subject]
 
 
-def _depends_on_unread_details(item: MarkedItem) -> bool:
-    """English is read without capitals, digits or most punctuation."""
-    has_unread_character = not set(item.correct_answer.lower()) <= set(ALPHABETS[AnswerKind.ENGLISH])
-    return has_unread_character or item.topic_code in LETTER_CASE_TOPICS
+def _depends_on_unread_details(item: MarkedItem, question: SheetQuestion, subject: Subject) -> bool:
+    if subject is Subject.ENGLISH:
+        # English is read without capitals, digits or most punctuation.
+        has_unread_character = not set(question.answer.lower()) <= set(ALPHABETS[AnswerKind.ENGLISH])
+        return has_unread_character or question.topic_code in LETTER_CASE_TOPICS
+    # On one line, 1 1/2 is read as 11/2, and 1,000 as 1.000.
+    answer = THOUSANDS_SEPARATOR.sub("", fold_spelling(item.student_answer))
+    return item.verdict is Verdict.INCORRECT and answer == fold_spelling(question.answer)
+
+
+def _is_near_miss(item: MarkedItem, question: SheetQuestion, subject: Subject) -> bool:
+    answer = fold_spelling(item.student_answer)
+    if subject is Subject.CHINESE and not answer.isascii():
+        # A misreading seldom lands on a printed option, unless the options are meant to look alike.
+        return answer not in question.text or question.topic_code == "chinese.confusable_characters"
+    keys = (question.answer, *question.accepted_answers)
+    return any(answer in _list_misreadings(fold_spelling(key)) for key in keys)
 
 
 def _list_misreadings(key: str) -> list[str]:

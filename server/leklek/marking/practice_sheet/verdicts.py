@@ -16,7 +16,11 @@ def mark_reading(
     question: SheetQuestion, reading: Reading, bbox: BoundingBox, options: MarkingOptions
 ) -> MarkedItem:
     item = _mark_answer(question, reading.text, bbox, options)
-    return item if reading.support >= get_min_support(item, options.subject) else convert_to_unsure(item)
+    return (
+        item
+        if reading.support >= get_min_support(item, question, options.subject)
+        else convert_to_unsure(item)
+    )
 
 
 def convert_to_unsure(item: MarkedItem) -> MarkedItem:

@@ -7,13 +7,14 @@ from typing import Protocol
 from reportlab.pdfgen.canvas import Canvas
 
 from leklek.marking.practice_sheet.types import AnswerBox, AnswerKind, Rectangle
-from leklek.worksheets.pdf.colors import INK, SECONDARY_INK
+from leklek.worksheets.pdf.colors import INK, RULE, SECONDARY_INK
 
 STROKE_WIDTH = 0.35
 # Clear paper around an answer box, so that marking can tell its outline from the print beside it.
 BOX_CLEARANCE = 1.5
 FRACTION_PADDING = 0.7
 LINE_GAP = 1.2
+LEADER_DOT_SPACING = 3
 
 
 @dataclass(frozen=True)
@@ -41,6 +42,16 @@ class Gap:
 
     def draw(self, surface: Surface, left: float, axis_y: float) -> None:
         pass
+
+
+@dataclass(frozen=True)
+class Leader(Gap):
+    """A dotted line that leads the eye across a gap."""
+
+    def draw(self, surface: Surface, left: float, axis_y: float) -> None:
+        surface.canvas.setFillColor(RULE)
+        for offset in range(LEADER_DOT_SPACING, int(self.width) - 1, LEADER_DOT_SPACING):
+            surface.canvas.circle(left + self.width - offset, axis_y, STROKE_WIDTH, stroke=0, fill=1)
 
 
 class Row:

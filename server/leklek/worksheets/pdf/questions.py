@@ -4,7 +4,7 @@ from leklek.core.school import Grade, Subject
 from leklek.marking.practice_sheet.types import BLANK, AnswerKind, SheetQuestion
 from leklek.worksheets.answer_format import find_answer_format
 from leklek.worksheets.pdf.artwork import ObjectFrame
-from leklek.worksheets.pdf.elements import Box, Column, Element, Gap, Row, wrap_lines
+from leklek.worksheets.pdf.elements import Box, Column, Element, Gap, Leader, Row, wrap_lines
 from leklek.worksheets.pdf.typesetting import typeset_maths, typeset_prose
 from leklek.worksheets.pictures import Picture, find_picture, remove_counters
 from leklek.worksheets.types import WorksheetContent
@@ -23,6 +23,8 @@ LARGE_BOX_HEIGHT = 13
 FRACTION_BOX_HEIGHT = 18
 PICTURE_GAP = 3
 MIN_ANSWER_GAP = 3
+# The least room for working under a question such as "Solve …".
+WORKING_HEIGHT = 12
 
 
 def get_font_size(grade: Grade) -> float:
@@ -44,7 +46,7 @@ def typeset_question(content: WorksheetContent, index: int, max_width: float) ->
     # A text such as "15 ÷ 4 = _…_" spells the template out itself.
     lines = wrap_lines(typeset_text(text.replace(answer_format.template, BLANK), size, [answer]), max_width)
     if BLANK not in text:
-        return Column(_append_at_right(lines, answer, max_width))
+        return Column([*_append_at_right(lines, answer, max_width), Gap(height=WORKING_HEIGHT)])
     if picture:
         return Column(_append_at_right([_typeset_picture(picture)], Column(lines), max_width))
     return Column(lines)
@@ -71,9 +73,10 @@ def _create_box(kind: AnswerKind, question: SheetQuestion, content: WorksheetCon
 def _append_at_right(lines: list[Row], answer: Element, max_width: float) -> list[Row]:
     spare_width = max_width - lines[-1].width - answer.width
     if spare_width >= MIN_ANSWER_GAP:
-        return [*lines[:-1], Row([lines[-1], Gap(spare_width), answer])]
+        return [*lines[:-1], Row([lines[-1], Leader(spare_width), answer])]
     return [*lines, Row([Gap(max(max_width - answer.width, 0)), answer])]
 
 
 def _typeset_picture(picture: Picture) -> Row:
-    return Row(Row([ObjectFrame(picture.shape, group), Gap(PICTURE_GAP)]) for group in picture.groups)
+    frames = [ObjectFrame(picture.shape, group) for group in picture.groups]
+    return Row(Row([frame, Gap(PICTURE_GAP, frame.height + PICTURE_GAP)]) for frame in frames)

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from functools import cache
 from importlib.resources import files
 from itertools import groupby
+from typing import Final
 
 from reportlab.lib.colors import Color
 from reportlab.pdfbase.pdfmetrics import registerFont
@@ -20,7 +21,7 @@ LINE_HEIGHT = 1.25
 BASELINE_DROP = 0.36
 # The Chinese font ships in one weight, so bold is drawn by stroking the outline as well as filling it.
 BOLD_OUTLINE_WIDTH = 0.03
-FILL_AND_STROKE_MODE = 2
+FILL_AND_STROKE_MODE: Final = 2
 
 
 @cache

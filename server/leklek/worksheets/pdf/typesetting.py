@@ -10,10 +10,9 @@ from leklek.worksheets.pdf.text import Text
 # What stays together on a line.
 WORD = re.compile(
     r"""
-    [（「『《]*
-    (?: （[^（）]{1,24}）                                          # short options in Chinese
-      | (?: \([^()]{1,40}\) | \d\ (?=\d+/) | [^\s\u2E80-\uFFEF] ){1,40}  # brackets and mixed numbers too
-      | .
+    (?: （[^（）]{1,24}）                                                 # options in Chinese
+      | (?: \([^()]{1,40}\) | \d\ (?=\d+/) | [^\s\u2E80-\uFFEF] ){1,40}  # a word, brackets or a mixed number
+      | [（「『《]* .                                                     # a Chinese character
     )
     [，。、；：？！）」』》]* \s*
     """,

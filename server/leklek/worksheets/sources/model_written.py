@@ -56,7 +56,7 @@ def request_questions(
     locale: Locale,
     recent_texts: Sequence[str],
 ) -> list[SheetQuestion]:
-    """Return the usable questions of one request for `topics`, which share a subject. None if it fails."""
+    """Return the usable questions of one request for `topics`, which share a subject."""
     subject = topics[0].subject
     request = {
         "subject": subject,
