@@ -17,7 +17,7 @@ from leklek.marking.types import MarkedItem, MarkingOptions, Verdict
 
 # The support that a reading needs for a cross.
 MIN_QUESTION_SUPPORT = 0.7
-MIN_ANSWER_SUPPORT = 0.5
+MIN_ANSWER_SUPPORT = 0.45
 # One misread digit would explain an answer that is one digit from the right one, so it needs more.
 MIN_NEAR_MISS_SUPPORT = 0.78
 

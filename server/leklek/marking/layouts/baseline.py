@@ -10,6 +10,8 @@ from leklek.marking.ocr.shapes import find_shapes, is_dash
 # In heights of its base: an exponent is smaller than this, and its foot is raised by at least this.
 MAX_EXPONENT_HEIGHT = 0.85
 MIN_EXPONENT_RISE = 0.35
+# The upper fragment of a faint digit is small and raised too, but ends no higher than its neighbour.
+MIN_EXPONENT_OVERSHOOT = 0.06
 
 
 def restore_powers(line: Line) -> Line | None:
@@ -55,7 +57,7 @@ def _raise_exponents(run: Line, glyphs: list[Box]) -> str:
             texts[index].isdecimal()
             and (texts[base_index].isalnum() or texts[base_index] == ")")
             and base.height / 3 <= glyph.height <= MAX_EXPONENT_HEIGHT * base.height
-            and glyph.top < base.top
+            and base.top - glyph.top >= MIN_EXPONENT_OVERSHOOT * base.height
             and all(
                 sign.centre_y - glyph.centre_y >= glyph.height / 3
                 for sign in signs

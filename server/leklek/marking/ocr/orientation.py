@@ -1,8 +1,10 @@
 """Turn a photo upright and level its text."""
 
 import math
+import re
+from collections.abc import Callable
 from dataclasses import dataclass
-from heapq import nlargest
+from itertools import accumulate
 from statistics import median
 
 import cv2
@@ -16,14 +18,19 @@ from leklek.marking.types import BoundingBox
 
 # Length over thickness from which a region shows the direction of its text.
 MIN_LINE_ELONGATION = 2
-# The longest lines, cut to this many heights, are read in each rotation.
-SAMPLE_LINE_COUNT = 4
+# In line heights: how much of one line, and how much text in all, is read in each rotation.
 SAMPLE_LINE_HEIGHTS = 4
+SAMPLE_TOTAL_HEIGHTS = 20
+# Most photos are upright, so another rotation has to be this many times more legible.
+UPRIGHT_PREFERENCE = 1.2
 # Only upright text gives this many legible characters, so the other rotations need not be read.
 CERTAIN_CHARACTER_COUNT = 12
 CERTAIN_SHARE = 0.8
 # Below this tilt the page is not resampled, which would only blur it.
 MIN_TILT_DEGREES = 1.5
+
+# Letters and digits, less those that a dash, an equals sign, a plus or a ring reads as either way up.
+_ORIENTED_CHARACTER = re.compile(r"[^\W_一二十Ⅱ01IlOo]")
 
 
 @dataclass(frozen=True)
@@ -74,28 +81,35 @@ class Rotation:
 
 def find_rotation_degrees(pixels: Pixels, regions: list[TextRegion]) -> int:
     """Return the clockwise rotation (0, 90, 180 or 270) that makes the text upright."""
-    widest = nlargest(SAMPLE_LINE_COUNT, regions, key=lambda region: region.width - region.height)
-    tallest = nlargest(SAMPLE_LINE_COUNT, regions, key=lambda region: region.height - region.width)
-    is_sideways = sum(region.height - region.width for region in widest + tallest) > 0
+    widest = _select_samples(regions, lambda region: region.width / region.height)
+    tallest = _select_samples(regions, lambda region: region.height / region.width)
+    is_sideways = sum(region.height - region.width for region in regions) > 0
     scores = {}
     for degrees in (90, 270, 0, 180) if is_sideways else (0, 180, 90, 270):
-        samples = [
-            np.rot90(_crop_region(pixels, region), -degrees // 90)
-            for region in (tallest if degrees % 180 else widest)
-        ]
-        recognitions = map_concurrently(
-            recognise_text, [crop[:, : SAMPLE_LINE_HEIGHTS * len(crop)] for crop in samples]
-        )
-        confidences = [
-            character.confidence
-            for recognition in recognitions
-            for character in recognition.characters
-            if character.text.isalnum()
-        ]
+        confidences = _read_confidences(pixels, tallest if degrees % 180 else widest, degrees)
         scores[degrees] = sum(confidence >= LEGIBLE_CONFIDENCE for confidence in confidences)
         if scores[degrees] >= max(CERTAIN_CHARACTER_COUNT, CERTAIN_SHARE * len(confidences)):
             break
-    return max(scores, key=scores.__getitem__)
+    return max(scores, key=lambda degrees: scores[degrees] * (UPRIGHT_PREFERENCE if degrees == 0 else 1))
+
+
+def _select_samples(
+    regions: list[TextRegion], measure_elongation: Callable[[TextRegion], float]
+) -> list[TextRegion]:
+    """Return the most elongated regions: a few lines, or many fragments."""
+    ordered = sorted(regions, key=measure_elongation, reverse=True)
+    totals = accumulate(min(measure_elongation(region), SAMPLE_LINE_HEIGHTS) for region in ordered)
+    return [region for region, total in zip(ordered, totals, strict=True) if total <= SAMPLE_TOTAL_HEIGHTS]
+
+
+def _read_confidences(pixels: Pixels, regions: list[TextRegion], degrees: int) -> list[float]:
+    """Return the confidence of each letter or digit that is read once the regions are turned by `degrees`."""
+    crops = [np.rot90(_crop_region(pixels, region), -degrees // 90) for region in regions]
+    recognitions = map_concurrently(
+        recognise_text, [crop[:, : SAMPLE_LINE_HEIGHTS * len(crop)] for crop in crops]
+    )
+    characters = [character for recognition in recognitions for character in recognition.characters]
+    return [character.confidence for character in characters if _ORIENTED_CHARACTER.match(character.text)]
 
 
 def measure_tilt_degrees(regions: list[TextRegion]) -> float:

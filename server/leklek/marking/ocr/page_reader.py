@@ -1,7 +1,8 @@
 """Turn a photo into lines of text."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
+import cv2
 import numpy as np
 from PIL import Image
 
@@ -63,9 +64,16 @@ def read_page(image: Image.Image) -> Page | None:
     scaled.thumbnail((MAX_READING_SIZE, MAX_READING_SIZE))
     if min(scaled.size) < MIN_READING_SIZE:
         return None
+    grey = erase_red_ink(np.asarray(scaled))
+    page = _read_grey_page(image, grey) or _read_turned_page(image, grey)
     # Red is the teacher's, unless nothing else on the page can be read.
-    page = _read_grey_page(image, erase_red_ink(np.asarray(scaled)))
     return page or _read_grey_page(image, np.asarray(scaled.convert("L")))
+
+
+def _read_turned_page(image: Image.Image, grey: Pixels) -> Page | None:
+    """Read after a quarter turn. On a sideways page of fractions, stacks are detected as lines."""
+    page = _read_grey_page(image.rotate(-90, expand=True), cv2.rotate(grey, cv2.ROTATE_90_CLOCKWISE))
+    return page and replace(page, rotation_degrees=(page.rotation_degrees + 90) % 360)
 
 
 def _read_grey_page(image: Image.Image, grey: Pixels) -> Page | None:
