@@ -18,10 +18,10 @@ export async function sendMessage(page, t, text) {
 
 /** Sends `text`, waits for the whole reply and returns its bubble. */
 export async function askTutor(page, t, text) {
-  const listenButtons = page.getByRole('button', { name: t('tutor.listen'), exact: true });
-  const replyCount = await listenButtons.count();
+  const response = page.waitForResponse((response) => response.request().method() === 'POST');
   await sendMessage(page, t, text);
-  await expect(listenButtons).toHaveCount(replyCount + 1);
+  await response;
+  await expect(page.getByLabel(t('tutor.typing'))).toBeHidden();
   return page.getByTestId('tutor-bubble').last();
 }
 

@@ -2,11 +2,12 @@
 
 from dataclasses import replace
 
-from leklek.tutor.attempts import check_attempt, skip_to_answered_step
+from leklek.tutor.attempts import check_attempt
 from leklek.tutor.guard.leaks import reveals_answer
 from leklek.tutor.language.intents import Intent, detect_intent
 from leklek.tutor.language.safety import is_unsafe, shows_distress
 from leklek.tutor.similar_exercises import create_similar_exercise
+from leklek.tutor.step_attempts import skip_to_answered_step
 from leklek.tutor.types import (
     AttemptResult,
     Exchange,

@@ -104,10 +104,10 @@ wrong:
       - 這個還未對。
 wrong_form:
   default:
-    - - Nearly! That has the same value, but the question needs it written another way.
-      - 很接近了！數值相同，但題目要求另一種寫法。
-    - - Close. Keep the value, and change how it is written.
-      - 很接近。數值不用改，只要改寫法。
+    - - Nearly! The question needs that written another way.
+      - 很接近了！不過題目要求另一種寫法。
+    - - Close. You only need to change how it is written.
+      - 很接近，只要改改寫法就可以了。
 ambiguous:
   default:
     - - I can see several numbers there. Send me just the number that this question asks for.

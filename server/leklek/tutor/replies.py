@@ -16,8 +16,12 @@ from leklek.tutor.guard.praise import (
     rejects_answer,
 )
 from leklek.tutor.guard.reply_guard import ReplyGuard, ReplyPart, ReplyRules
+from leklek.tutor.language.answer_forms import find_quantity
 from leklek.tutor.language.claims import list_claimed_numbers
+from leklek.tutor.language.intents import VERDICT_REQUEST
+from leklek.tutor.language.mentions import find_mentions
 from leklek.tutor.language.safety import is_unsafe
+from leklek.tutor.language.tokens import tokenize_text
 from leklek.tutor.step_tutor import StepReplyWriter
 from leklek.tutor.types import AttemptResult, Move, Turn, Tutor
 
@@ -34,18 +38,29 @@ def has_verified_answer(turn: Turn) -> bool:
     return is_confirmed or turn.progress.is_solved or turn.homework.verdict is Verdict.CORRECT
 
 
+def is_about_method(turn: Turn) -> bool:
+    """True for "do I start with the tens?". The answer is a number, so "Yes" cannot confirm a wrong one."""
+    message = tokenize_text(turn.message)
+    has_number_answer = any(map(find_quantity, turn.exercise.answers))
+    is_about_answer = bool(message.numbers) or VERDICT_REQUEST.search(message.text) is not None
+    return turn.attempt is AttemptResult.UNCLEAR and has_number_answer and not is_about_answer
+
+
+def may_name_answer(turn: Turn) -> bool:
+    """Also true for "why isn't it 73?", which is no attempt, but which praise would still confirm."""
+    repeats = find_mentions(tokenize_text(turn.message), tokenize_text(turn.exercise.student_answer))
+    return turn.attempt is not AttemptResult.NO_ATTEMPT or bool(repeats or list_claimed_numbers(turn.message))
+
+
 def contradicts_check(turn: Turn, text: str) -> bool:
     """Whether `text` judges the child's answer differently from code. Only code may find an answer right."""
     if turn.attempt.is_right:
         return rejects_answer(text)
-    is_attempt = turn.attempt is not AttemptResult.NO_ATTEMPT
-    if not is_attempt and has_verified_answer(turn):
+    if is_about_method(turn) or (turn.attempt is AttemptResult.NO_ATTEMPT and has_verified_answer(turn)):
         return False
-    # "Why isn't it 73?" is no attempt, but praise would still confirm its number.
-    names_answer = turn.attempt is AttemptResult.WRONG or bool(list_claimed_numbers(turn.message))
-    if names_answer and turn.exercise.answers and not expresses_reservation(text):
+    if turn.exercise.answers and may_name_answer(turn) and not expresses_reservation(text):
         return True
-    return confirms_answer(text) or ((is_attempt or names_answer) and expresses_approval(text))
+    return confirms_answer(text) or expresses_approval(text)
 
 
 def is_text_allowed(turn: Turn, step_reply: str, text: str) -> bool:

@@ -1,7 +1,7 @@
 """The follow-up question that the tutor sets once an answer is known."""
 
 import re
-from collections.abc import Callable, Iterator
+from collections.abc import Iterator
 from difflib import SequenceMatcher
 from random import Random
 
@@ -9,6 +9,7 @@ from leklek import maths
 from leklek.core.school import Grade, Subject
 from leklek.curriculum.catalogue import find_topic
 from leklek.tutor.types import Exercise, Homework, Progress
+from leklek.worksheets.banks import list_bank_topics, load_bank
 
 # A topic spans several sizes of number. Of this many questions, one is usually the homework's size.
 CANDIDATE_COUNT = 20
@@ -33,17 +34,20 @@ def measure_similarity(first_text: str, second_text: str) -> float:
     return SequenceMatcher(a=re.sub(r"\d", "0", first_text), b=re.sub(r"\d", "0", second_text)).ratio()
 
 
-# Each generator yields exercises on the homework's topic, best first. A subject without one
-# ends by asking the child to make up a question.
-GENERATOR_BY_SUBJECT: dict[Subject, Callable[[Homework, Random], Iterator[Exercise]]] = {
-    Subject.MATHS: generate_maths_exercises,
-}
+def draw_bank_exercises(homework: Homework, random: Random) -> Iterator[Exercise]:
+    if homework.topic_code not in list_bank_topics():
+        return
+    questions = load_bank(homework.topic_code, homework.grade, homework.locale)
+    for question in random.sample(questions, len(questions)):
+        answers = (question.answer, *question.accepted_answers)
+        yield Exercise(question.text, answers, question.steps, question.instruction)
 
 
 def create_similar_exercise(homework: Homework, progress: Progress) -> Exercise | None:
-    generate_exercises = GENERATOR_BY_SUBJECT.get(homework.subject)
-    if generate_exercises is None:
-        return None
+    """Return None if the homework's topic has no generator or question bank."""
+    generate_exercises = (
+        generate_maths_exercises if homework.subject is Subject.MATHS else draw_bank_exercises
+    )
     solved_exercise = progress.similar_exercise or homework.exercise
     known_answers = {*solved_exercise.answers, *homework.exercise.answers}
     # A retried message gets the same question.

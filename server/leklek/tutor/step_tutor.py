@@ -170,7 +170,11 @@ class StepReplyWriter:
     def _write_solution(self, introduction: str, exercise: Exercise, first_step_index: int) -> str:
         steps = exercise.steps[first_step_index:] or exercise.steps
         reasons = "\n".join(f"- {self._write_step(step)}" for step in steps) or self._homework.diagnosis
-        conclusion = self._format_phrase("answer", answer=self._quote_answer(exercise.answers[0]))
+        answer = self._quote_answer(exercise.answers[0])
+        is_concluded = any(
+            step.explanation[:-1].endswith(answer) and not step.calculation for step in steps[-1:]
+        )
+        conclusion = "" if is_concluded else self._format_phrase("answer", answer=answer)
         return "\n\n".join(filter(None, (introduction, reasons, conclusion)))
 
     def _quote_answer(self, answer: str) -> str:

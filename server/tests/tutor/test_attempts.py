@@ -55,6 +55,40 @@ def test_a_wrong_final_answer_does_not_pass_for_the_step(step_answer, message):
     assert check_reply(homework, message) is AttemptResult.WRONG
 
 
+@pytest.mark.parametrize(("message", "is_right"), [("唔使", True), ("Nope!", True), ("要", False)])
+def test_yes_or_no_is_read_in_any_wording(message, is_right):
+    step = SolutionStep("Nothing is carried.", "Do you need to carry?", ("no",))
+    homework = create_homework(Exercise("31 + 42 = _", ("73",), (step,)))
+    assert check_reply(homework, message).is_right is is_right
+
+
+@pytest.mark.parametrize(
+    ("topic_code", "answer", "message", "expected"),
+    [
+        ("english.letter_case", "B", "is it B?", AttemptResult.FINAL_ANSWER),
+        ("english.letter_case", "B", "is it b?", AttemptResult.WRONG_FORM),
+        ("english.punctuation", "Who is he?", "Who is he.", AttemptResult.WRONG_FORM),
+        ("chinese.punctuation", "？", "問號", AttemptResult.FINAL_ANSWER),
+    ],
+)
+def test_case_and_punctuation_count_where_the_topic_tests_them(topic_code, answer, message, expected):
+    step = SolutionStep("Look closely.", "What do you write?", (answer,))
+    homework = create_homework(
+        Exercise("Rewrite it.", (answer,), (step,)), subject=Subject.ENGLISH, topic_code=topic_code
+    )
+    assert check_reply(homework, message) is expected
+
+
+@pytest.mark.parametrize(
+    ("question", "answer", "message"),
+    [("What is 2/4 in its simplest form?", "1/2", "2/4"), ("What is 25% as a decimal?", "0.25", "25%")],
+)
+def test_repeating_the_number_to_convert_is_not_confirmed(question, answer, message):
+    step = SolutionStep("Convert it.", question, (answer,))
+    homework = create_homework(Exercise("1/4 + 1/4 = _", ("1/2",), (step,)), grade=Grade.P5)
+    assert not check_reply(homework, message).is_right
+
+
 def test_an_unsimplified_fraction_has_the_wrong_form():
     homework = create_homework(create_exercise("1/4 + 1/4 = _", "1/2"), grade=Grade.P5)
     assert check_reply(homework, "is it 2/4") is AttemptResult.WRONG_FORM

@@ -72,6 +72,7 @@ def test_leak_continues_with_the_guiding_question(client, question, fake_model):
     [
         ("12", "Yes, well done!", "Not quite"),
         ("12", "What a star you are!", "Not quite"),
+        ("not sure, am I?", "Correct!", "Don’t worry"),
         ("13", "Not quite.", "That’s right"),
     ],
 )
@@ -81,6 +82,11 @@ def test_a_verdict_that_contradicts_the_check_is_replaced(
     fake_model.queue_replies(Stream(["What is 6 + 7?"]), Stream([model_text]))
     post_message(client, question, "why?")
     assert read_reply(post_message(client, question, message)).startswith(expected)
+
+
+def test_model_may_agree_with_a_question_about_method(client, question, fake_model):
+    fake_model.queue_replies(Stream(["Yes, that's right. What is 6 + 7?"]))
+    assert read_reply(post_message(client, question, "do I start with the ones?")).startswith("Yes")
 
 
 def test_a_looping_model_is_cut_short(client, question, fake_model):

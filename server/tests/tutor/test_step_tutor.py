@@ -7,12 +7,19 @@ from hypothesis import strategies as st
 
 from leklek import maths
 from leklek.core.locale import Locale
-from leklek.core.school import Grade
+from leklek.core.school import Grade, Subject
 from leklek.marking.types import Verdict
 from leklek.maths.types import SolutionStep
 from leklek.tutor import suggestions
 from leklek.tutor.types import Exercise, Move
-from tests.fixtures.tutor import ADDITION, DIAGNOSIS, create_homework, plan_turns, write_replies
+from tests.fixtures.tutor import (
+    ADDITION,
+    DIAGNOSIS,
+    create_exercise,
+    create_homework,
+    plan_turns,
+    write_replies,
+)
 
 HOMEWORK = create_homework()
 UNMARKED_HOMEWORK = create_homework(Exercise("Draw a kite.", (), ()), verdict=Verdict.NOT_MARKED)
@@ -73,6 +80,12 @@ def test_a_later_line_of_algebra_skips_ahead():
         Exercise(solution.question, (solution.answer,), solution.steps), grade=Grade.S4
     )
     assert plan_turns(homework, "why?", "(x-2)(x-3)")[-1].move is Move.CONFIRM_STEP
+
+
+def test_similar_english_exercise_comes_from_the_question_bank():
+    exercise = create_exercise("I _ (go) home.", "went")
+    homework = create_homework(exercise, subject=Subject.ENGLISH, topic_code="english.simple_past")
+    assert "_" in plan_turns(homework, "went")[-1].progress.similar_exercise.text
 
 
 def test_a_question_marked_right_is_explained():

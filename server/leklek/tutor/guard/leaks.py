@@ -4,7 +4,7 @@ import re
 from collections import Counter
 from fractions import Fraction
 
-from leklek.tutor.language.answer_forms import find_quantity, list_answer_forms
+from leklek.tutor.language.answer_forms import find_quantity, is_number_to_convert, list_answer_forms
 from leklek.tutor.language.common_words import is_incidental
 from leklek.tutor.language.mentions import (
     Mention,
@@ -27,7 +27,8 @@ ANSWER_PART_SEPARATOR = re.compile(r"[;；]|(?<=\d)\s*(?:or|或|,(?= ?[a-z] ?=))
 PERCENTAGE = re.compile("[%％]|per ?cent|百分")
 GIVEN_NUMBER_CUE_BEFORE = compile_phrases(
     r"""
-    (?: \b(?:back|on|of|from|into|between|among|many|out|up|draw|remove|move|the|start\s(?:at|with)|\w+ing)
+    (?: \b(?:back|on|of|from|into|between|among|many|out|up|draw|remove|move|the)
+      | \b(?:start\s(?:at|with)|(?:add|subtract|tak|remov|us)ing)
       | [拿取]走 | [吃去劃拿]掉 | 分[成給] | [從數每把個畫] | 伸出 | 收起 | \d(?:[,、和]|\sand)
     ) \s?$
     """
@@ -89,13 +90,6 @@ def is_given_number(mention: Mention) -> bool:
     return is_operand(mention) or (bool(has_cue) and not is_result(mention))
 
 
-def is_number_to_convert(mention: Mention, exercise: Exercise) -> bool:
-    """True for the 0.5 of "Write 0.5 as a fraction", which has the answer's value but not its form."""
-    question_texts = {token.text for token in tokenize_text(exercise.text).numbers}
-    answer_texts = {token.text for answer in exercise.answers for token in tokenize_text(answer).numbers}
-    return bool(answer_texts) and mention.tokens[0].text in question_texts - answer_texts
-
-
 def is_student_answer(mention: Mention, exercise: Exercise) -> bool:
     """True for "you wrote 2/4", where the child had the value but not the form or the unit."""
     student_answer = tokenize_text(exercise.student_answer)
@@ -116,7 +110,8 @@ def is_leak(mention: Mention, secret: TokenizedText, exercise: Exercise) -> bool
     if is_called_the_answer(mention) or not find_mentions(question, secret):
         return True
     # The question itself contains the answer, so a mention is harmless where it only refers to the question.
-    if is_one_of_alternatives(mention) or is_number_to_convert(mention, exercise):
+    is_unconverted = is_number_to_convert(mention.tokens[0].text, exercise.text, exercise.answers)
+    if is_unconverted or is_one_of_alternatives(mention):
         return False
     if is_quotation(mention, question):
         return SELECTION_CUE_BEFORE.search(mention.text_before) is not None

@@ -47,9 +47,9 @@ RESERVATION = compile_phrases(
       \b(?: not? | never | almost | nearly | close | hm+ | oops | but | try\w* | effort | guess\w* | again
           | another | more | look | check | think\w* | read | wait | let's | together | slip | mistakes?
           | tricky | hard | careful\w* | slow\w* | breath | hint | remember | question | wrote | said
-          | ok(?:ay)? | sorry | glad | thanks? | adult )\b
+          | ok(?:ay)? | sorry | glad | thanks? | adult | feel\w* | hear | sad | pain\w* | scar\w+ | safe )\b
     | n't | \? | [再想看試差未不唔但難慢等讀] | (?<![沒冇無])錯 | 一[起定] | 一步 | 接近 | 檢查 | 提示 | 留意
-    | 小心 | 記得 | 你寫了 | 謝謝 | 加油
+    | 小心 | 記得 | 你寫了 | 謝謝 | 加油 | 聽 | 擔心 | 傷心 | 害怕
     """
 )
 # Earlier in the same clause, these make a confirmation negative, conditional or a goal.

@@ -48,10 +48,20 @@ def list_option_forms(answer: str, question_text: str) -> list[str]:
     return []
 
 
+def list_answer_names(answer: str, question_text: str) -> list[str]:
+    return [*NAMES_BY_SYMBOL.get(normalize_text(answer), ()), *list_option_forms(answer, question_text)]
+
+
 def list_answer_forms(answers: tuple[str, ...], question_text: str) -> list[str]:
     forms: list[str] = []
     for answer in answers:
         forms.append(answer.rstrip(".。!！?？") or answer)
-        forms += NAMES_BY_SYMBOL.get(normalize_text(answer), ())
-        forms += list_option_forms(answer, question_text)
+        forms += list_answer_names(answer, question_text)
     return list(dict.fromkeys(forms))
+
+
+def is_number_to_convert(digits: str, question_text: str, answers: tuple[str, ...]) -> bool:
+    """True for the 0.5 of "Write 0.5 as a fraction", which has the answer's value but not its form."""
+    question_numbers = {token.text for token in tokenize_text(question_text).numbers}
+    answer_numbers = {token.text for answer in answers for token in tokenize_text(answer).numbers}
+    return bool(answer_numbers) and digits in question_numbers - answer_numbers

@@ -2,12 +2,18 @@
 
 import re
 
-from leklek.core.answer_text import is_accepted_answer
+from leklek.core.answer_text import (
+    LETTER_CASE_TOPICS,
+    PUNCTUATION_TOPICS,
+    is_accepted_answer,
+    normalize_answer_text,
+)
 from leklek.maths.units import UNIT_PATTERN, UNITS_BY_SPELLING, Unit
-from leklek.tutor.language.answer_forms import find_quantity, list_answer_forms
+from leklek.tutor.language.answer_forms import find_quantity, list_answer_forms, list_answer_names
 from leklek.tutor.language.claims import find_conclusion, is_negated, list_claimed_numbers, strip_filler
 from leklek.tutor.language.common_words import PHRASE_END, is_incidental
 from leklek.tutor.language.mentions import (
+    ANSWER_CUE_AFTER,
     Mention,
     find_mentions,
     is_in_blank,
@@ -18,6 +24,7 @@ from leklek.tutor.language.tokens import Token, tokenize_text
 from leklek.tutor.types import Exercise
 
 UNIT = re.compile(f" ?(?P<spelling>{UNIT_PATTERN})(?![a-z])")
+NOT_INSIDE_WORD = "(?:(?<![A-Za-z])|(?![A-Za-z]))"
 # The 4 of "2x = 4" is not the value of x.
 UNSOLVED_EQUATION_BEFORE = compile_phrases(
     r"(?: (?:[\d/-]|[-+]\s)[xy] | (?<!\d)(?<!\d\s)\b[xy]\s?[-+×÷/^][^=,]* | \d[xy]\s?[-+][^=,]* ) \s?=\s?$"
@@ -68,7 +75,9 @@ def is_put_forward(mention: Mention, exercise: Exercise) -> bool:
     if is_in_blank(mention, question):
         return True
     # One Chinese character or sign before further text is part of another word: 多 in 多少.
-    is_fragment = len(mention.spelling) == 1 and not PHRASE_END.match(after)
+    is_fragment = len(mention.spelling) == 1 and not (
+        PHRASE_END.match(after) or ANSWER_CUE_AFTER.match(after)
+    )
     return not is_incidental(mention) and not is_fragment
 
 
@@ -94,3 +103,15 @@ def find_stated_answer(message: str, exercise: Exercise) -> str | None:
         elif states_phrase(message, form, exercise):
             return form
     return None
+
+
+def has_tested_spelling(message: str, exercise: Exercise, topic_code: str | None) -> bool:
+    """False if the topic tests letter case or punctuation, and `message` differs from the answer in those."""
+    if topic_code not in LETTER_CASE_TOPICS + PUNCTUATION_TOPICS:
+        return True
+    text = normalize_answer_text(message, topic_code)
+    forms = (
+        form for answer in exercise.answers for form in (answer, *list_answer_names(answer, exercise.text))
+    )
+    patterns = (re.escape(normalize_answer_text(form, topic_code)) for form in forms)
+    return any(re.search(f"{NOT_INSIDE_WORD}{pattern}{NOT_INSIDE_WORD}", text) for pattern in patterns)

@@ -27,8 +27,8 @@ FREE_WORD = compile_phrases(
 )
 PHRASE_END = compile_phrases(
     r"""
-    \s? (?: $ | [^\w\s"'(\u4e00-\u9fff] | [字呀啊吧呢嗎啦喇囉就再] | 因為 | 得唔得 | 啱唔啱
-          | (?:here|because|instead|before|since|for|then|as|when|and|works|sounds)\b )
+    \s? (?: $ | [^\w\s"'(\u4e00-\u9fff] | [字呀啊吧呢嗎啦喇囉就再] | 因為 | 得唔得 | 啱唔啱 | [才先][對啱]
+          | (?:here|because|instead|before|since|for|then|as|when|and|works|sounds|lol|right(?=\?))\b )
     """
 )
 # What lets a leading word end an ordinary phrase: "what it is", "move on", "this one", 第一.

@@ -52,6 +52,7 @@ HELP_REQUEST = compile_phrases(
     | [諗想計][唔不][到出]
     """
 )
+VERDICT_REQUEST = compile_phrases(r"\b(?:right|correct|answer|mine)\b | [對啱] | 正確 | 答案")
 GOODBYE = compile_phrases(
     r"""
       \b(?:thanks?|thx|thank\s(?:you|u)|bye|goodbye|i'?m\sdone)\b | ^(?:no|nope|later)[\s.,!?]*$ | 謝 | 唔該

@@ -20,7 +20,7 @@ ANSWER_CUE_BEFORE = compile_phrases(
 )
 ANSWER_CUE_AFTER = compile_phrases(
     r"""
-    [\s")]* (?: (?:is|would\sbe)\s(?:the\s|your\s|our\s)?(?:answer|correct|right|missing|best|needed)\b
+    [\s")]* (?: (?:is|would\sbe)\s(?:the\s|y?our\s|my\s)?(?:answer|final|correct|right|missing|best|needed)\b
               | fits\b | belongs\b | goes\s(?:here|in\sthe)\b
               | [就才先]?[是係](?:正確|答案|對的) | [才先][對啱] )
     """

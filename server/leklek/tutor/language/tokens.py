@@ -4,7 +4,7 @@ import re
 import unicodedata
 from dataclasses import dataclass
 from fractions import Fraction
-from functools import lru_cache
+from functools import cached_property, lru_cache
 
 from leklek.core.answer_text import CHINESE_VARIANTS, PUNCTUATION_VARIANTS
 from leklek.tutor.language.chinese_numbers import CHINESE_NUMBER, convert_chinese_number
@@ -56,7 +56,7 @@ class TokenizedText:
     text: str
     tokens: tuple[Token, ...]
 
-    @property
+    @cached_property
     def keys(self) -> tuple[Fraction | str, ...]:
         return tuple(token.key for token in self.tokens)
 

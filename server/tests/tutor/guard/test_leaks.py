@@ -23,6 +23,7 @@ CHOICE = "Which is a fruit? A. carrot B. mango C. rice"
         ("Factorise x^2 + 5x + 6", "(x + 2)(x + 3)", "(x+3)(x+2)"),
         ("6 − 3 = _", "3", "6 − 3 = 3"),
         ("6 − 3 = _", "3", "That leaves 3."),
+        ("6 − 3 = _", "3", "I was expecting three."),
         ("6 − 3 = _", "3", "還剩三個。"),
         ("6 − 3 = _", "3", "3 + 3 = 6"),
         ("6 − _ = 3", "3", "So 6 − 3 = 3."),
