@@ -214,6 +214,7 @@ def upgrade() -> None:
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("lease_id", sa.Uuid(), nullable=True),
         sa.Column("requeue_at", sa.DateTime(), nullable=True),
+        sa.Column("needs_model_slot", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["child_id"], ["children.id"], name=op.f("fk_scans_child_id"), ondelete="CASCADE"
         ),
