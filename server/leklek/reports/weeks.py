@@ -1,11 +1,12 @@
 """Scores by Hong Kong week, which starts on Monday at 00:00."""
 
 from collections.abc import Sequence
+from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.orm import Session, load_only
+from sqlalchemy.orm import Session
 
 from leklek.core.clock import HONG_KONG_TIMEZONE, get_utc_now
 from leklek.core.school import Subject
@@ -16,6 +17,14 @@ WEEK = timedelta(weeks=1)
 # About half a school term, and as many points as a small phone's chart can show.
 REPORT_WEEK_COUNT = 8
 HAS_SCORE = Scan.score_available > 0
+
+
+@dataclass(frozen=True)
+class ScanScore:
+    subject: Subject
+    created_at: datetime
+    score_earned: float
+    score_available: float
 
 
 def get_week_start(timestamp: datetime) -> datetime:
@@ -43,7 +52,7 @@ def choose_period_start(session: Session, child_id: UUID) -> datetime:
     return current_start
 
 
-def calculate_percentage(scans: Sequence[Scan]) -> int | None:
+def calculate_percentage(scans: Sequence[ScanScore]) -> int | None:
     if not scans:
         return None
     marks_earned = sum(scan.score_earned for scan in scans)
@@ -52,7 +61,7 @@ def calculate_percentage(scans: Sequence[Scan]) -> int | None:
     return int(100 * marks_earned / marks_available + 0.5)
 
 
-def summarize_week(starts_at: datetime, scans: Sequence[Scan]) -> WeekScores:
+def summarize_week(starts_at: datetime, scans: Sequence[ScanScore]) -> WeekScores:
     week_scans = [scan for scan in scans if starts_at <= scan.created_at < starts_at + WEEK]
     percentage_by_subject = {
         subject.value: calculate_percentage([scan for scan in week_scans if scan.subject is subject])
@@ -62,9 +71,10 @@ def summarize_week(starts_at: datetime, scans: Sequence[Scan]) -> WeekScores:
 
 
 def list_week_scores(session: Session, child_id: UUID, period_start: datetime) -> list[WeekScores]:
-    scans = session.scalars(
-        select(Scan)
-        .options(load_only(Scan.subject, Scan.created_at, Scan.score_earned, Scan.score_available))
-        .where(Scan.child_id == child_id, Scan.created_at >= period_start, HAS_SCORE)
-    ).all()
+    rows = session.execute(
+        select(Scan.subject, Scan.created_at, Scan.score_earned, Scan.score_available).where(
+            Scan.child_id == child_id, Scan.created_at >= period_start, HAS_SCORE
+        )
+    )
+    scans = [ScanScore(*row) for row in rows]
     return [summarize_week(period_start + index * WEEK, scans) for index in range(REPORT_WEEK_COUNT)]

@@ -73,6 +73,7 @@ class Scan(Base):
     attempt_count: Mapped[int] = mapped_column(default=0)
     lease_id: Mapped[UUID | None]
     requeue_at: Mapped[datetime | None]
+    needs_model_slot: Mapped[bool] = mapped_column(default=False)
 
     child: Mapped[Child] = relationship()
     items: Mapped[list["QuestionItem"]] = relationship(
@@ -160,6 +161,8 @@ Index(
     QuestionItem.scan_id,
     QuestionItem.position,
     QuestionItem.id,
+    QuestionItem.flagged_wrong,
+    QuestionItem.verdict,
     sqlite_where=NEEDS_REVIEW,
     postgresql_where=NEEDS_REVIEW,
 )

@@ -81,6 +81,7 @@ export function TrendChart({ weeks }: { weeks: WeekScores[] }): ReactElement {
             dataSet={SUBJECTS.flatMap((subject) => createLines(weeks, subject))}
             interpolateMissingValues={false}
             disableScroll
+            overflowBottom={POINT_SIZE}
             width={plotWidth}
             height={PLOT_HEIGHT}
             spacing={weekWidth}

@@ -26,7 +26,11 @@ export function WeakestTopics({
       title={t(weakestTopic.isWeak ? 'reports.weakest.title' : 'reports.weakest.mildTitle')}
     >
       {topics.map((topicMastery) => (
-        <MasteryBar key={topicMastery.topic.code} topicMastery={topicMastery} />
+        <MasteryBar
+          key={topicMastery.topic.code}
+          topicMastery={topicMastery}
+          showsCounts={!topicMastery.isWeak}
+        />
       ))}
       {!child.archived && (
         <MakeWorksheetButton child={child} topics={topics} initialSubject={weakestTopic.topic.subject} />

@@ -1,4 +1,5 @@
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import { Image } from 'expo-image';
 
 import { unwrapResponse } from '@/services/api/client';
 import type { Schemas } from '@/services/api/types';
@@ -57,6 +58,8 @@ export function useDeleteScanMutation(): UseMutationResult<void, Error, ScanSumm
     },
     onSuccess: (_result, scan) => {
       queryClient.removeQueries({ queryKey: getScanQueryKey(scan.id) });
+      // The image cache cannot drop single entries.
+      void Image.clearDiskCache();
       return refreshPlanAndWork(queryClient, scan.childId);
     },
   });
