@@ -422,7 +422,7 @@ def upgrade() -> None:
         )
         batch_op.create_index(
             "ix_question_items_review",
-            ["scan_id", "position", "id"],
+            ["scan_id", "position", "id", "flagged_wrong", "verdict"],
             unique=False,
             sqlite_where=sa.text("flagged_wrong = true OR verdict = 'not_marked'"),
             postgresql_where=sa.text("flagged_wrong = true OR verdict = 'not_marked'"),
