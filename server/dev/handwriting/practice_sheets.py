@@ -1,5 +1,6 @@
 """Print a practice worksheet's PDF and fill in its answer boxes by hand."""
 
+import re
 from collections.abc import Sequence
 from random import Random
 
@@ -38,7 +39,8 @@ def write_in_box(image: Image.Image, text: str, area: Rectangle, writer: TextWri
     """Write `text` at a random size and position, smaller where it would not fit `area`."""
     size_px = round(random.uniform(MIN_FONT_SIZE_MM, MAX_FONT_SIZE_MM) * PIXELS_PER_MM)
     layer = Image.new("RGBA", ((len(text) + 2) * size_px, 4 * size_px))
-    writer.write_text(layer, text, size_px, 2.5 * size_px, size_px)
+    # Without the space, a minus sign would merge with the bar of a fraction.
+    writer.write_text(layer, re.sub(r"^−(?=\d+/)", "− ", text), size_px, 2.5 * size_px, size_px)
     handwriting = layer.crop(layer.getbbox())
     width, height = int(area.width * PIXELS_PER_MM), int(area.height * PIXELS_PER_MM)
     handwriting.thumbnail((width, height))

@@ -1,5 +1,6 @@
 import pytest
 
+from leklek.llm.slots import ROUTE_MODEL_SLOTS
 from tests.fixtures.fake_model import Completion, HttpError
 from tests.fixtures.worksheets import add_mastery, post_worksheet
 
@@ -106,3 +107,9 @@ def test_no_connection_is_held_during_the_model_request(client, context, child, 
     post_worksheet(client, child)
 
     assert connection_counts == [0]
+
+
+def test_worksheet_is_made_without_a_model_slot(client, child, fake_model, monkeypatch):
+    monkeypatch.setattr(ROUTE_MODEL_SLOTS, "free_count", 0)
+
+    assert (post_worksheet(client, child, topicCount=1).status_code, fake_model.requests) == (200, [])

@@ -47,7 +47,7 @@ class View:
 VIEWS = (
     View("3", gap=0.1, margin=0.2, stretch=1),
     View("8", gap=0.25, margin=0.35, stretch=1.3),
-    View("5", gap=0.05, margin=0.1, stretch=0.75),
+    View("5", gap=0.2, margin=0.15, stretch=1.15),
     View("2", gap=0.15, margin=0.5, stretch=1.1),
 )
 

@@ -12,6 +12,8 @@ FORMULA_REWRITES = [
     # A slash that lacks an operand, or follows a decimal point, is a slanted 1.
     (re.compile(r"(?<![\w)])/|/(?![\w(√])"), "1"),
     (re.compile(r"(\.\d*)/"), r"\g<1>1"),
+    # So is a bracket that stands where a term belongs.
+    (re.compile(r"(?<=[-+]) ?[()](?=\)|$)"), "1"),
     # The terms of a stacked fraction are bracketed, which a single term does not need.
     (re.compile(r"\((\d+|[a-z])\)"), r"\1"),
     # Anything looks raised beside a descender, and an exponent that touches its letter does not.

@@ -7,6 +7,7 @@ import cv2
 import numpy as np
 
 from leklek.marking.practice_sheet.boxes import Stroke, enclose_strokes, find_strokes
+from leklek.marking.practice_sheet.exponents import detach_exponent, is_raised
 from leklek.marking.practice_sheet.signs import find_bracket, find_minus_or_point
 
 # Strokes to recognise, or notation that their positions stand for, such as "/" and "^".
@@ -21,9 +22,6 @@ MIN_BAR_WIDTH = 0.7
 MIN_BAR_ELONGATION = 2.5
 # Pixels by which a hand-drawn bar strays from the horizontal.
 BAR_TOLERANCE = 3
-# In heights of the symbol before the exponent.
-MIN_EXPONENT_RISE = 0.2
-MIN_EXPONENT_HEIGHT = 0.35
 # In heights of the symbol: how far the tail of a y or q hangs below the foot of a 4 or 9.
 MIN_DESCENT = 0.25
 # Precedes a symbol with such a tail.
@@ -31,11 +29,13 @@ DESCENDER_MARK = "↓"
 
 
 def split_formula(strokes: Sequence[Stroke], is_algebra: bool) -> list[Segment]:
+    if is_algebra:
+        strokes = [part for stroke in strokes for part in detach_exponent(stroke)]
     segments: list[Segment] = []
     # The latest symbol that is no exponent.
     base: list[Stroke] = []
     for column in _group_columns(strokes):
-        is_exponent = is_algebra and bool(base) and _is_raised(column, base)
+        is_exponent = is_algebra and bool(base) and is_raised(column, base)
         if notation := _split_notation(column, strokes, is_algebra):
             segments += notation
             base = column if notation == [")"] else []
@@ -80,12 +80,6 @@ def _group_columns(strokes: Sequence[Stroke]) -> list[list[Stroke]]:
         else:
             columns.append([stroke])
     return sorted(columns, key=lambda column: enclose_strokes(column).centre_x)
-
-
-def _is_raised(column: list[Stroke], base: list[Stroke]) -> bool:
-    box, base_box = enclose_strokes(column), enclose_strokes(base)
-    rise = min(base_box.bottom - box.bottom, base_box.top - box.top)
-    return rise >= MIN_EXPONENT_RISE * base_box.height and box.height >= MIN_EXPONENT_HEIGHT * base_box.height
 
 
 def _split_root(column: list[Stroke]) -> list[Segment] | None:

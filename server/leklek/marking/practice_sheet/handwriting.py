@@ -32,7 +32,7 @@ class View:
     stretch: float
 
 
-VIEWS = (View(0.15, stretch=1), View(0.3, stretch=1.3), View(0.45, stretch=1.1), View(0.2, stretch=0.8))
+VIEWS = (View(0.15, stretch=1), View(0.3, stretch=1.3), View(0.45, stretch=1.1), View(0.2, stretch=1.6))
 
 
 def read_box(content: BoxContent, kind: AnswerKind, question_text: str) -> Reading:

@@ -13,10 +13,10 @@ from leklek.marking.types import MarkedItem, Verdict
 
 # A misreading seldom produces the right answer, so a tick needs little. Chinese needs more for both,
 # because it has thousands of characters, many of them one stroke apart.
-MIN_TICK_SUPPORTS = {Subject.MATHS: 0.1, Subject.ENGLISH: 0.1, Subject.CHINESE: 0.5}
-MIN_CROSS_SUPPORTS = {Subject.MATHS: 0.5, Subject.ENGLISH: 0.7, Subject.CHINESE: 0.95}
+MIN_TICK_SUPPORTS = {Subject.MATHS: 0.03, Subject.ENGLISH: 0.03, Subject.CHINESE: 0.5}
+MIN_CROSS_SUPPORTS = {Subject.MATHS: 0.4, Subject.ENGLISH: 0.4, Subject.CHINESE: 0.95}
 # For a wrong answer that a common misreading of the right one would explain.
-MIN_NEAR_MISS_SUPPORT = 0.995
+MIN_NEAR_MISS_SUPPORT = 0.99
 # What some people's handwriting is taken for, such as a crossed 7 or a closed 4.
 SIMILAR_SHAPES = {
     "0": "6",
@@ -29,7 +29,10 @@ SIMILAR_SHAPES = {
     "b": "6",
     "q": "9g",
     "y": "49",
+    "f": "t",
     "l": "i",
+    "n": "z",
+    "v": "u",
     "cl": "d",
     "rn": "m",
 }

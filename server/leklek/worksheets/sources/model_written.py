@@ -12,6 +12,7 @@ from leklek.core.school import Grade, Subject
 from leklek.curriculum.catalogue import Topic
 from leklek.llm.client import ModelClient, ModelError
 from leklek.llm.content import create_data_part, load_prompt
+from leklek.llm.slots import ROUTE_MODEL_SLOTS
 from leklek.marking.practice_sheet.types import BLANK, SheetQuestion
 from leklek.worksheets.pdf.text import is_printable
 
@@ -68,7 +69,8 @@ def request_questions(
     }
     prompt = load_prompt("leklek.worksheets", "questions")
     try:
-        reply = model_client.request_json(prompt, [create_data_part(request)], WrittenWorksheet)
+        with ROUTE_MODEL_SLOTS.reserve_slot():
+            reply = model_client.request_json(prompt, [create_data_part(request)], WrittenWorksheet)
     except ModelError as error:
         logger.warning("worksheet_model_failed", error=str(error))
         return []
