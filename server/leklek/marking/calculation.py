@@ -24,7 +24,7 @@ def mark_calculation(
     solution = maths.solve_question(question_text, options.grade, options.locale, student_answer)
     if solution is None:
         return None
-    verdict = judge_answer(question_text, student_answer, options)
+    verdict = _judge_answer(question_text, student_answer, options)
     diagnosis = (
         maths.diagnose_mistake(question_text, student_answer, options.grade, options.locale, working_lines)
         if verdict is Verdict.INCORRECT
@@ -48,7 +48,7 @@ def mark_calculation(
     )
 
 
-def judge_answer(question_text: str, student_answer: str, options: MarkingOptions) -> Verdict:
+def _judge_answer(question_text: str, student_answer: str, options: MarkingOptions) -> Verdict:
     if not student_answer.strip():
         return Verdict.UNANSWERED
     match maths.check_answer(question_text, student_answer, options.grade):

@@ -2,6 +2,7 @@
 
 import re
 
+from leklek.marking.layouts.baseline import restore_powers
 from leklek.marking.layouts.fields import Calculation, Layout, create_parts
 from leklek.marking.layouts.notation import format_maths
 from leklek.marking.layouts.statements import find_working
@@ -12,7 +13,13 @@ from leklek.marking.ocr.lines import Line
 _SIDE = r"(?:[-+×÷\d\s.()/%]|[a-z](?![a-z\d]))+"
 _EQUATION = re.compile(rf"(?=.*[a-z]){_SIDE}={_SIDE}")
 _WORKING_LINE = re.compile(r".*=")
-_SOLUTION = re.compile(r"[,;，]? *(?<![^\s,;，:])[a-zX×] *= *(?P<value>-? ?\d[\d ./]*)$")
+_SOLUTION = re.compile(
+    r"""
+    [,;，]? \s* (?<![^\s,;，:]) [a-zX×]     # the unknown, with no coefficient
+    \s* = \s* (?P<value> -? \s? \d[\d ./]* ) $
+    """,
+    re.VERBOSE,
+)
 
 
 def parse_equation(statement: Line, statements: list[Line]) -> Calculation | None:
@@ -21,6 +28,7 @@ def parse_equation(statement: Line, statements: list[Line]) -> Calculation | Non
     equation, *working = statement.split_at([solution.start()] if solution and is_solved_inline else [])
     if not _EQUATION.fullmatch(equation.text) or _SOLUTION.match(equation.text):
         return None
+    checked = restore_powers(equation)
     working = working or find_working(statement, statements, _WORKING_LINE)
     for index, line in enumerate(working):
         if solution := _SOLUTION.match(line.text):
@@ -29,6 +37,7 @@ def parse_equation(statement: Line, statements: list[Line]) -> Calculation | Non
                 box=enclose_boxes(part.box for part in [equation, *working[: index + 1]]),
                 question=create_parts(equation),
                 answer=create_parts(line.slice_text(*solution.span("value"))),
+                is_question_doubtful=checked is None or checked.text != equation.text,
                 working_lines=tuple(format_maths(step.text) for step in working[:index]),
             )
     return None

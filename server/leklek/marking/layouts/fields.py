@@ -31,9 +31,9 @@ class FieldKind:
 
 
 def _create_answer_kind(alphabet: str, value_pattern: str) -> FieldKind:
-    # Working may precede the value. A full stop, or a unit or a correction in brackets, may follow it.
-    pattern = re.compile(rf"(?:.*=)?\(?(?P<value>{value_pattern})\)?\.?(?:\([^-+×÷]*)?")
-    return FieldKind(DIGITS + "+-×÷=().," + alphabet, pattern, overrun=0.25)
+    # Working or a dollar sign may precede the value; a unit or a correction in brackets may follow it.
+    pattern = re.compile(rf"(?:.*=)?\(?\$?(?P<value>{value_pattern})\)?\.?(?:\([^-+×÷]*)?")
+    return FieldKind(DIGITS + "+-×÷=().,$" + alphabet, pattern, overrun=0.25)
 
 
 NUMBER = FieldKind(DIGITS + ".,", re.compile(r"\.?(?P<value>\d+(?:\.\d+)?)\.?"))

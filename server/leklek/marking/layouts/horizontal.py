@@ -36,11 +36,22 @@ _QUESTION = re.compile(
     re.VERBOSE,
 )
 # What is left of a question number that a teacher has circled or ticked.
-_DAMAGED_LABEL = re.compile(r"[^-+×÷=]{0,5}\) *(?=\d)|[^-+×÷\d(\[√$_□口=]{1,2} +(?=\d)")
+_DAMAGED_LABEL = re.compile(
+    r"""
+      [^-+×÷=]{0,5} \) \s* (?=\d)               # up to a closing bracket
+    | [^-+×÷\d(\[√$_□口=]{1,2} \s+ (?=\d)       # or a stray mark and a gap
+    """,
+    re.VERBOSE,
+)
 _FINAL_VALUE = re.compile(r"=[^-+×÷=]*\d[^-+×÷=]*$")
 _WORKING_LINE = re.compile("=")
 _FRACTION = re.compile(
-    r"[._ ]*(?P<sign>-?) *(?:(?P<whole>[^-+×÷/ ]{1,3}) +)?(?P<fraction>\d+/\d+)(?P<rest>.*)"
+    r"""
+    [._ ]* (?P<sign>-?) \s*
+    (?: (?P<whole>[^-+×÷/ ]{1,3}) \s+ )?        # a handwritten digit may be read as any character
+    (?P<fraction>\d+/\d+) (?P<rest>.*)
+    """,
+    re.VERBOSE,
 )
 _FINAL_UNIT = re.compile(rf"(?<![\u4e00-\u9fff]){UNIT}$")
 # Digits and signs, and at most a few misread characters.

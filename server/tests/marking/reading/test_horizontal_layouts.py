@@ -63,6 +63,7 @@ def other_forms():
     sheet.write_text("83", x + 15, 1000, RED)
     sheet.answer_question("8.  64 − 29 =", "35", 80, 1110, color=FAINT_PENCIL)
     sheet.answer_question("9.  25 + 25 =", "50", 80, 1220, color=RED)
+    sheet.answer_question("10.  $2.50 + $1.30 =", "$3.80", 80, 1330)
     return describe_items(mark_image(sheet.image))
 
 
@@ -78,6 +79,7 @@ def other_forms():
         pytest.param("7", "45 + 38 = _ [73] incorrect", id="correction in red"),
         pytest.param("8", "64 − 29 = _ [35] correct", id="faint pencil"),
         pytest.param("9", "25 + 25 = _ [] unsure", id="answer in red"),
+        pytest.param("10", "$2.50 + $1.30 = _ [3.80] correct", id="money"),
     ],
 )
 def test_other_form_is_marked(other_forms, number, expected):
