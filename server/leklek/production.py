@@ -1,11 +1,8 @@
 """Production entry point: `uvicorn leklek.production:app` and `celery -A leklek.production:celery`."""
 
-import sys
-
 from celery import Celery
 from limits.storage import RedisStorage
 from limits.strategies import MovingWindowRateLimiter
-from pydantic import ValidationError
 
 from leklek.app import create_app
 from leklek.auth.senders import HttpSmsSender, SmtpMailSender
@@ -15,16 +12,8 @@ from leklek.core.log_setup import configure_logging
 from leklek.core.task_queue import BROKER_TIMEOUT_SECONDS, CeleryTaskQueue, create_redis_celery
 from leklek.llm.client import ModelClient
 from leklek.scans.page_marker import PipelinePageMarker
-from leklek.settings import ProductionSettings
+from leklek.settings import ProductionSettings, load_production_settings
 from leklek.worker import register_all_tasks
-
-
-def load_settings() -> ProductionSettings:
-    try:
-        return ProductionSettings()
-    except ValidationError as error:
-        problems = [f"  {str(problem['loc'][0]).upper()}: {problem['msg']}" for problem in error.errors()]
-        sys.exit("\n".join(["Missing or invalid environment variables:", *problems]))
 
 
 def create_services(settings: ProductionSettings, celery: Celery) -> Services:
@@ -45,7 +34,7 @@ def create_services(settings: ProductionSettings, celery: Celery) -> Services:
 
 
 configure_logging()
-settings = load_settings()
+settings = load_production_settings()
 celery = create_redis_celery(settings.redis_url)
 app = create_app(settings, create_services(settings, celery))
 register_all_tasks(celery, app.state.context)

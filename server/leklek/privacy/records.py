@@ -3,7 +3,7 @@
 from typing import IO
 from uuid import UUID
 
-from pydantic_core import to_json
+from pydantic import TypeAdapter
 from sqlalchemy import ColumnElement, Table, select
 from sqlalchemy.orm import Session
 
@@ -22,6 +22,7 @@ SECRET_COLUMN_NAMES = {
 # Those that a table has put its rows in reading order.
 SORT_COLUMN_NAMES = ("child_id", "scan_id", "question_item_id", "position", "created_at")
 BATCH_ROW_COUNT = 200
+ROW_ADAPTER = TypeAdapter(dict[str, object])
 
 
 def list_exported_tables() -> list[Table]:
@@ -50,5 +51,5 @@ def write_records(session: Session, table: Table, account_id: UUID, output_file:
     output_file.write(b"[")
     for index, row in enumerate(session.execute(statement).mappings()):
         output_file.write(b",\n" if index else b"\n")
-        output_file.write(to_json(dict(row), indent=2, by_alias=False))
+        output_file.write(ROW_ADAPTER.dump_json(dict(row), indent=2, by_alias=False))
     output_file.write(b"\n]\n")

@@ -1,7 +1,8 @@
+import { Buffer } from 'node:buffer';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClient, QueryObserver } from '@tanstack/react-query';
 import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
-import { Buffer } from 'node:buffer';
 
 import { MAX_CACHE_BYTES } from './cacheLimit';
 import { createPersistOptions } from './persistence';
