@@ -9,11 +9,10 @@ test.each([
   [{ code: 'maths.loci', hasLesson: false }, 0],
   [null, 0],
 ])('the topic %j has %d "Watch lesson" buttons', async (topic, expectedCount) => {
-  renderScreen(() => <WatchLessonButton topic={topic} />, {
-    routes: { 'GET /plan': createTierPlan('basic') },
-  });
+  const routes = { 'GET /plan': createTierPlan('basic') };
+  const { queryClient } = renderScreen(() => <WatchLessonButton topic={topic} />, { routes });
 
-  await waitFor(() =>
-    expect(screen.queryAllByRole('button', { name: 'Watch lesson' })).toHaveLength(expectedCount),
-  );
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+
+  expect(screen.queryAllByRole('button', { name: 'Watch lesson' })).toHaveLength(expectedCount);
 });

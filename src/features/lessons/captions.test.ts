@@ -1,4 +1,10 @@
-import { findCurrentCaption, findNextCaption, getPreviousStartSeconds, splitSpokenLines } from './captions';
+import {
+  findCurrentCaption,
+  findNextCaption,
+  getPreviousStartSeconds,
+  keepCalculationsTogether,
+  splitSpokenLines,
+} from './captions';
 
 const CAPTIONS = [{ startSeconds: 1.5 }, { startSeconds: 10 }, { startSeconds: 20 }];
 
@@ -22,7 +28,15 @@ test.each([
 
 test.each([
   ['en', '因為 marks the reason. Books take 本.', ['因為', 'marks the reason. Books take', '本.']],
-  ['zh-Hant', '動詞要加 -ed。', ['動詞要加 -ed。']],
+  ['zh-Hant', '要說 an egg。', ['要說 an egg。']],
 ])('splits a caption in %s into lines for one voice each', (locale, text, expected) => {
   expect(splitSpokenLines(text, locale)).toEqual(expected);
+});
+
+test('a suffix is spoken as its letters', () => {
+  expect(splitSpokenLines('Add -s or -es.', 'en')).toEqual(['Add S or E S.']);
+});
+
+test('a calculation has no space that a line can break at', () => {
+  expect(keepCalculationsTogether('So 8 − 2 = 6').split(' ')).toHaveLength(2);
 });

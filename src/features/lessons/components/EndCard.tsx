@@ -11,7 +11,7 @@ export function EndCard({ onReplay }: { onReplay: () => void }): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.surface }]}>
-      <StateView expression="cheer" title={t('lessons.ended.title')} hint={t('lessons.ended.hint')}>
+      <StateView isSmall expression="cheer" title={t('lessons.ended.title')}>
         <Button
           isSmall
           variant="tinted"

@@ -6,7 +6,7 @@ import { ReadAloudButton } from '@/components/ReadAloudButton';
 import { Card, Mascot, MIN_TOUCH_SIZE, Pressable, Row, spacing, Text, tones } from '@/design-system';
 import { useLocale } from '@/services/i18n/useLocale';
 
-import { splitSpokenLines } from '../captions';
+import { keepCalculationsTogether, splitSpokenLines } from '../captions';
 import type { Caption } from '../types';
 
 interface TranscriptProps {
@@ -40,7 +40,7 @@ export function Transcript({ captions, currentCaption, onSeek }: TranscriptProps
             onPress={() => onSeek(caption.startSeconds)}
             style={[styles.caption, caption === currentCaption && styles.currentCaption]}
           >
-            <Text>{caption.text}</Text>
+            <Text>{keepCalculationsTogether(caption.text)}</Text>
           </Pressable>
         </Fragment>
       ))}

@@ -15,7 +15,7 @@ export function LessonScreen({ navigation, route }: ScreenProps<'Lesson'>): Reac
   const { t } = useTranslation();
   const videoSize = useWindowDimensions().width - 2 * SCREEN_PADDING;
   const { query, isLocked } = useLessonQuery(route.params.topicCode);
-  // A retry unmounts the failed player, so that a new one loads the new URL.
+  // A retry shows the loading state, and its result gets a new player.
   const lesson = query.isSuccess && query.fetchStatus === 'idle' ? query.data : undefined;
 
   return (
@@ -24,7 +24,9 @@ export function LessonScreen({ navigation, route }: ScreenProps<'Lesson'>): Reac
       footer={<Button variant="secondary" label={t('lessons.backToQuestion')} onPress={navigation.goBack} />}
     >
       {isLocked && <LockedNotice />}
-      {lesson && <LessonPlayer lesson={lesson} onRetry={() => void query.refetch()} />}
+      {lesson && (
+        <LessonPlayer key={query.dataUpdatedAt} lesson={lesson} onRetry={() => void query.refetch()} />
+      )}
       {!isLocked && !lesson && <QueryFallback query={query} skeletonHeights={[videoSize, 24, 72]} />}
     </Screen>
   );
