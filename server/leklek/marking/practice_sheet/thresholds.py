@@ -14,7 +14,7 @@ from leklek.marking.types import MarkedItem, Verdict
 # A misreading seldom produces the right answer, so a tick needs little. Chinese needs more for both,
 # because it has thousands of characters, many of them one stroke apart.
 MIN_TICK_SUPPORTS = {Subject.MATHS: 0.03, Subject.ENGLISH: 0.03, Subject.CHINESE: 0.5}
-MIN_CROSS_SUPPORTS = {Subject.MATHS: 0.4, Subject.ENGLISH: 0.4, Subject.CHINESE: 0.95}
+MIN_CROSS_SUPPORTS = {Subject.MATHS: 0.4, Subject.ENGLISH: 0.55, Subject.CHINESE: 0.95}
 # For a wrong answer that a common misreading of the right one would explain.
 MIN_NEAR_MISS_SUPPORT = 0.99
 # What some people's handwriting is taken for, such as a crossed 7 or a closed 4.
