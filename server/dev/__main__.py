@@ -37,9 +37,7 @@ def run_api() -> None:
 @cli.command("worker")
 def run_worker() -> None:
     schedule_path = dev_settings.data_directory / "beat-schedule"
-    celery.worker_main(
-        ["--quiet", "worker", "--pool=threads", "--concurrency=2", "--beat", f"--schedule={schedule_path}"]
-    )
+    celery.worker_main(["--quiet", "worker", "--beat", f"--schedule={schedule_path}"])
 
 
 if __name__ == "__main__":

@@ -1,10 +1,30 @@
 """Environment variables, grouped by the service that they configure. See docs/configuration.md."""
 
+import sys
 from pathlib import Path
-from typing import Literal
+from typing import Annotated, Literal
 
-from pydantic import Field, FilePath, SecretStr, ValidationInfo, field_validator
-from pydantic_settings import BaseSettings, SettingsConfigDict
+import limits
+import phonenumbers
+from pydantic import (
+    AfterValidator,
+    Field,
+    FilePath,
+    SecretStr,
+    ValidationError,
+    ValidationInfo,
+    field_validator,
+)
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+
+def validate_rate(rate: str) -> str:
+    limits.parse(rate)
+    return rate
+
+
+Rate = Annotated[str, AfterValidator(validate_rate)]
+HttpUrlText = Annotated[str, Field(pattern="^https?://")]
 
 
 class EnvironmentSettings(BaseSettings):
@@ -12,7 +32,7 @@ class EnvironmentSettings(BaseSettings):
 
 
 class StorageSettings(EnvironmentSettings):
-    database_url: str
+    database_url: str = Field(pattern=r"^(sqlite|postgresql(\+psycopg)?)://")
     media_directory: Path
 
 
@@ -20,13 +40,25 @@ class Settings(StorageSettings):
     """What request handlers and tasks read, under any entry point."""
 
     secret_key: SecretStr = Field(min_length=32)
-    code_limit_per_recipient: str = "5/hour"
+    code_limit_per_recipient: Rate = "5/hour"
     # Mobile carriers put many phones behind one address.
-    code_limit_per_client: str = "30/hour"
+    code_limit_per_client: Rate = "30/hour"
+    # Unreadable and failed scans use no quota, so only this bounds the work that they cause.
+    scan_limit_per_account: Rate = "60/hour"
+    # Anyone can request a code, and messages to some regions pay a share of their price to the requester.
+    sms_regions: Annotated[frozenset[str], NoDecode] = frozenset({"HK", "MO", "CN"})
+
+    @field_validator("sms_regions", mode="before")
+    @classmethod
+    def parse_sms_regions(cls, value: str | frozenset[str]) -> frozenset[str]:
+        regions = frozenset(value.upper().replace(",", " ").split()) if isinstance(value, str) else value
+        if unknown_regions := regions - phonenumbers.SUPPORTED_REGIONS:
+            raise ValueError(f"unknown ISO 3166 region codes: {', '.join(sorted(unknown_regions))}")
+        return regions
 
 
 class ModelSettings(EnvironmentSettings):
-    model_base_url: str
+    model_base_url: HttpUrlText
     model_name: str
     model_api_key: SecretStr
 
@@ -37,7 +69,7 @@ class SmtpSettings(EnvironmentSettings):
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr = SecretStr("")
-    smtp_sender: str
+    smtp_sender: str = Field(pattern=".@.")
 
 
 class StoreSettings(EnvironmentSettings):
@@ -62,6 +94,15 @@ class StoreSettings(EnvironmentSettings):
 
 
 class ProductionSettings(Settings, ModelSettings, SmtpSettings, StoreSettings):
-    redis_url: str
-    sms_gateway_url: str | None = None
+    redis_url: str = Field(pattern="^rediss?://")
+    sms_gateway_url: HttpUrlText | None = None
     sms_gateway_token: SecretStr | None = None
+
+
+def load_production_settings() -> ProductionSettings:
+    """Read the environment, or exit with the name of each variable that is missing or invalid."""
+    try:
+        return ProductionSettings()
+    except ValidationError as error:
+        problems = [f"  {str(problem['loc'][0]).upper()}: {problem['msg']}" for problem in error.errors()]
+        sys.exit("\n".join(["Missing or invalid environment variables:", *problems]))

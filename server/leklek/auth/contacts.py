@@ -23,6 +23,13 @@ def normalize_phone(text: str) -> str:
     return phonenumbers.format_number(number, PhoneNumberFormat.E164)
 
 
+def require_sms_region(phone: str, sms_regions: frozenset[str]) -> None:
+    """Raise unless the E.164 number `phone` belongs to one of `sms_regions`."""
+    region = phonenumbers.region_code_for_number(phonenumbers.parse(phone))
+    if region not in sms_regions:
+        raise ApiError(ErrorCode.SMS_REGION_UNSUPPORTED, f"region {region} is not in SMS_REGIONS")
+
+
 def normalize_email(text: str) -> str:
     try:
         _, address = validate_email(unicodedata.normalize("NFKC", text).strip())

@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from leklek.accounts.schemas import AccountResponse
 from leklek.auth.codes import consume_code, send_code
-from leklek.auth.contacts import normalize_contact, normalize_email, normalize_phone
+from leklek.auth.contacts import normalize_contact, normalize_email, normalize_phone, require_sms_region
 from leklek.auth.dependencies import ClientAddress, CurrentAuthSession
 from leklek.auth.schemas import (
     CodeSentResponse,
@@ -12,21 +12,22 @@ from leklek.auth.schemas import (
     VerifyResponse,
 )
 from leklek.auth.sessions import create_session_token, get_or_create_account
-from leklek.dependencies import Context, DatabaseSession
+from leklek.dependencies import Context, DatabaseSession, limit_route_concurrency
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
 
-@router.post("/phone-code")
+@router.post("/phone-code", dependencies=[limit_route_concurrency()])
 def send_phone_code(
     body: PhoneCodeRequest, client_address: ClientAddress, context: Context
 ) -> CodeSentResponse:
     contact = normalize_phone(body.phone)
+    require_sms_region(contact, context.settings.sms_regions)
     send_code(context, contact, body.locale, client_address)
     return CodeSentResponse(contact=contact)
 
 
-@router.post("/email-link")
+@router.post("/email-link", dependencies=[limit_route_concurrency()])
 def send_email_link(
     body: EmailLinkRequest, client_address: ClientAddress, context: Context
 ) -> CodeSentResponse:

@@ -5,7 +5,7 @@ from leklek.accounts.models import Account
 from leklek.billing.schemas import Purchase
 from leklek.billing.service import sync_purchase
 from leklek.core.rate_limits import enforce_rate_limit
-from leklek.dependencies import Context
+from leklek.dependencies import Context, limit_route_concurrency
 from leklek.quotas.plan import build_plan
 from leklek.quotas.schemas import PlanResponse
 
@@ -15,7 +15,7 @@ PURCHASE_LIMIT_PER_ACCOUNT = "60/hour"
 router = APIRouter(prefix="/billing", tags=["billing"])
 
 
-@router.post("/purchases")
+@router.post("/purchases", dependencies=[limit_route_concurrency()])
 def submit_purchase(body: Purchase, account: DetachedAccount, context: Context) -> PlanResponse:
     """Verify a purchase with its store and return the resulting plan."""
     enforce_rate_limit(context.services.rate_limiter, PURCHASE_LIMIT_PER_ACCOUNT, "purchase", str(account.id))

@@ -8,6 +8,7 @@ from leklek.core.schemas import ApiModel
 class ErrorCode(StrEnum):
     INVALID_REQUEST = "invalid_request"
     INVALID_PHONE = "invalid_phone"
+    SMS_REGION_UNSUPPORTED = "sms_region_unsupported"
     INVALID_EMAIL = "invalid_email"
     INVALID_CODE = "invalid_code"
     INVALID_IMAGE = "invalid_image"
@@ -36,6 +37,7 @@ class ErrorCode(StrEnum):
 STATUS_BY_ERROR_CODE = {
     ErrorCode.INVALID_REQUEST: 422,
     ErrorCode.INVALID_PHONE: 422,
+    ErrorCode.SMS_REGION_UNSUPPORTED: 422,
     ErrorCode.INVALID_EMAIL: 422,
     ErrorCode.INVALID_CODE: 401,
     ErrorCode.INVALID_IMAGE: 422,

@@ -3,7 +3,7 @@ from fastapi import APIRouter
 from leklek.accounts.dependencies import DetachedAccount
 from leklek.auth.codes import consume_code, send_code
 from leklek.auth.dependencies import ClientAddress, CurrentAccount
-from leklek.dependencies import Context, DatabaseSession
+from leklek.dependencies import Context, DatabaseSession, limit_route_concurrency
 from leklek.parent_pin import service
 from leklek.parent_pin.dependencies import ParentAccount
 from leklek.parent_pin.reset_tokens import create_reset_token, verify_reset_token
@@ -29,7 +29,7 @@ def verify_pin(body: PinRequest, account: CurrentAccount, session: DatabaseSessi
     service.verify_pin(session, context.settings, account, body.pin)
 
 
-@router.post("/reset-code", status_code=204)
+@router.post("/reset-code", status_code=204, dependencies=[limit_route_concurrency()])
 def send_pin_reset_code(account: DetachedAccount, client_address: ClientAddress, context: Context) -> None:
     send_code(context, account.auth_uid, account.locale, client_address)
 

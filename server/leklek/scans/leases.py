@@ -32,6 +32,8 @@ class Lease:
     id: UUID
     scan_id: UUID
     attempt_number: int
+    # Whether an earlier attempt was postponed because the model was busy.
+    needs_model_slot: bool
 
 
 def update_processing_scans() -> Update:
@@ -47,7 +49,7 @@ def acquire_lease(context: AppContext, scan_id: UUID) -> Lease | None:
     """Return `None` if the scan is finished, deleted or leased to another worker."""
     lease_id = uuid4()
     with context.create_session.begin() as session:
-        attempt_number = session.scalar(
+        scan = session.scalar(
             update_processing_scans()
             .filter_by(id=scan_id, lease_id=None)
             .values(
@@ -55,9 +57,9 @@ def acquire_lease(context: AppContext, scan_id: UUID) -> Lease | None:
                 attempt_count=Scan.attempt_count + 1,
                 requeue_at=get_utc_now() + REQUEUE_TIMEOUT,
             )
-            .returning(Scan.attempt_count)
+            .returning(Scan)
         )
-    return None if attempt_number is None else Lease(lease_id, scan_id, attempt_number)
+    return None if scan is None else Lease(lease_id, scan_id, scan.attempt_count, scan.needs_model_slot)
 
 
 def renew_lease(session: Session, lease: Lease) -> Scan | None:
@@ -70,12 +72,17 @@ def renew_lease(session: Session, lease: Lease) -> Scan | None:
     )
 
 
-def release_lease(context: AppContext, lease: Lease, delay_seconds: float) -> None:
-    """Return the scan to the queue, for another attempt after `delay_seconds`."""
+def release_lease(
+    context: AppContext, lease: Lease, delay_seconds: float, *, is_model_busy: bool = False
+) -> None:
+    """Return the scan to the queue for `delay_seconds`. With `is_model_busy`, the attempt does not count."""
     with context.create_session.begin() as session:
         scan = renew_lease(session, lease)
         if scan is None:
             return
+        if is_model_busy:
+            scan.needs_model_slot = True
+            scan.attempt_count -= 1
         scan.lease_id = None
         scan.requeue_at = get_utc_now() + timedelta(seconds=delay_seconds) + REQUEUE_TIMEOUT
     enqueue_marking(context, lease.scan_id, delay_seconds)

@@ -9,6 +9,7 @@ from PIL.Image import Image
 from leklek.llm.client import ModelClient
 from leklek.marking.practice_sheet.codes import PageCode
 from leklek.marking.practice_sheet.types import PageLayout, SheetQuestion
+from leklek.marking.slots import OCR_SLOTS
 from leklek.marking.types import MarkingOptions, PageResult
 
 
@@ -47,11 +48,13 @@ class PipelinePageMarker:
     def read_page_code(self, image: Image) -> PageCode | None:
         from leklek.marking.practice_sheet.alignment import read_page_code
 
-        return read_page_code(image)
+        with OCR_SLOTS:
+            return read_page_code(image)
 
     def mark_sheet_page(
         self, image: Image, layout: PageLayout, questions: Sequence[SheetQuestion], options: MarkingOptions
     ) -> PageResult:
         from leklek.marking.practice_sheet.page import mark_sheet_page
 
-        return mark_sheet_page(image, layout, questions, options)
+        with OCR_SLOTS:
+            return mark_sheet_page(image, layout, questions, options)

@@ -6,7 +6,7 @@ from fastapi import APIRouter, File, Query
 from leklek.accounts.dependencies import DetachedAccount
 from leklek.auth.dependencies import CurrentAccount
 from leklek.children.service import get_child
-from leklek.dependencies import Context, DatabaseSession
+from leklek.dependencies import Context, DatabaseSession, limit_route_concurrency
 from leklek.scans import history, questions, submission
 from leklek.scans.image_router import router as image_router
 from leklek.scans.polling import wait_for_scan
@@ -21,7 +21,9 @@ router = APIRouter(tags=["scans"])
 router.include_router(image_router)
 
 
-@router.post("/scans", status_code=202, max_body_size=MAX_UPLOAD_BYTES)
+@router.post(
+    "/scans", status_code=202, max_body_size=MAX_UPLOAD_BYTES, dependencies=[limit_route_concurrency()]
+)
 def submit_scan(
     upload: Annotated[ScanUpload, File()], account: CurrentAccount, session: DatabaseSession, context: Context
 ) -> ScanResponse:

@@ -12,6 +12,7 @@ from leklek.context import AppContext
 from leklek.core.clock import get_utc_now
 from leklek.core.errors import ApiError, ErrorCode
 from leklek.core.media import MediaStore
+from leklek.core.rate_limits import enforce_rate_limit
 from leklek.quotas.service import require_quota
 from leklek.quotas.tiers import Quota
 from leklek.scans.images import Jpeg, normalize_page
@@ -29,9 +30,13 @@ def submit_scan(session: Session, context: AppContext, account: Account, upload:
     if len(upload.pages) > MAX_PAGE_COUNT:
         message = f"pages has {len(upload.pages)} files; the limit is {MAX_PAGE_COUNT}"
         raise ApiError(ErrorCode.TOO_MANY_PAGES, message)
+    if existing_scan := find_scan(session, account, upload.id):
+        return existing_scan
+    enforce_scan_limit(context, account)
     jpegs = [normalize_page(page.file, page_index) for page_index, page in enumerate(upload.pages)]
 
     lock_account(session, account.id)
+    # A parallel repeat may have been stored while the pages were decoded.
     if existing_scan := find_scan(session, account, upload.id):
         return existing_scan
     scan = insert_scan(session, account, upload)
@@ -43,6 +48,7 @@ def submit_scan(session: Session, context: AppContext, account: Account, upload:
 
 def retry_scan(session: Session, context: AppContext, account: Account, scan_id: UUID) -> Scan:
     """Queue a failed scan again. Any other scan is returned unchanged, so a repeat is harmless."""
+    enforce_scan_limit(context, account)
     lock_account(session, account.id)
     scan = get_scan(session, account, scan_id)
     if scan.status is not ScanStatus.FAILED:
@@ -53,6 +59,17 @@ def retry_scan(session: Session, context: AppContext, account: Account, scan_id:
     session.commit()
     enqueue_marking(context, scan.id)
     return scan
+
+
+def enforce_scan_limit(context: AppContext, account: Account) -> None:
+    """Call it before `lock_account`, because it can wait for Redis."""
+    rate = context.settings.scan_limit_per_account
+    try:
+        enforce_rate_limit(context.services.rate_limiter, rate, "scans", str(account.id))
+    except ApiError as error:
+        # Scans are accepted while Redis is down, and queued once it is back.
+        if error.code is not ErrorCode.SERVICE_UNAVAILABLE:
+            raise
 
 
 def insert_scan(session: Session, account: Account, upload: ScanUpload) -> Scan:

@@ -4,6 +4,7 @@ from celery import Celery
 from celery.bootsteps import StartStopStep
 
 from leklek.context import AppContext
+from leklek.marking.slots import WORKER_THREAD_COUNT
 from leklek.scans.leases import MARK_SCAN_TASK, requeue_overdue_scans
 from leklek.scans.processing import process_scan
 
@@ -24,5 +25,7 @@ def register_tasks(celery: Celery, context: AppContext) -> None:
         def start(self, parent: object) -> None:
             context.services.page_marker.load_models()
 
+    # Threads share one copy of the OCR models.
+    celery.conf.update(worker_pool="threads", worker_concurrency=WORKER_THREAD_COUNT)
     celery.steps["worker"].add(LoadModelsStep)
     celery.add_periodic_task(RECOVERY_INTERVAL_SECONDS, recover_scans.s())

@@ -9,6 +9,7 @@ from leklek.core.errors import ApiError, ErrorCode
 from leklek.core.rate_limits import enforce_rate_limit
 from leklek.core.school import Subject
 from leklek.llm.client import ModelError
+from leklek.llm.slots import ROUTE_MODEL_SLOTS
 from leklek.marking.calculation import mark_calculation
 from leklek.marking.model.arithmetic import find_single_quantity
 from leklek.marking.model.judge import judge_typed_answer
@@ -87,7 +88,8 @@ def mark_with_model(
     enforce_rate_limit(context.services.rate_limiter, MODEL_JUDGEMENT_RATE, "typed_answer", account_key)
     page_image = decode_image(read_page(context.media, question.scan, question.page_index))
     try:
-        return judge_typed_answer(item, answer, page_image, options, model_client)
+        with ROUTE_MODEL_SLOTS.reserve_slot():
+            return judge_typed_answer(item, answer, page_image, options, model_client)
     except ModelError as error:
         raise ApiError(ErrorCode.SERVICE_UNAVAILABLE, f"model did not judge the answer: {error}") from None
 

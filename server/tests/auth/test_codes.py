@@ -142,3 +142,14 @@ def test_unset_sms_gateway_is_reported_as_unavailable(settings, services):
     client = TestClient(create_app(settings, replace(services, sms_sender=None)))
 
     assert request_code(client).json()["code"] == "sms_unavailable"
+
+
+@pytest.mark.parametrize("phone", ["+853 6612 3456", "+86 131 2345 6789"])
+def test_code_is_sent_to_macao_and_the_mainland(anonymous_client, phone):
+    assert request_code(anonymous_client, phone).status_code == 200
+
+
+@pytest.mark.parametrize("phone", ["+44 7400 123456", pytest.param("+881 6 1234 5678", id="satellite")])
+def test_no_code_is_sent_outside_the_sms_regions(anonymous_client, outbox, phone):
+    assert request_code(anonymous_client, phone).json()["code"] == "sms_region_unsupported"
+    assert outbox.body_by_recipient == {}

@@ -4,6 +4,8 @@ import pytest
 
 from dev.samples import SAMPLE_DIRECTORY
 from leklek.core.school import Subject
+from leklek.llm.slots import ROUTE_MODEL_SLOTS
+from leklek.marking.slots import SCAN_MODEL_SLOTS
 from leklek.marking.types import Verdict, VerdictSource
 from leklek.scans.leases import MARK_SCAN_TASK
 from leklek.scans.page_marker import PipelinePageMarker
@@ -131,3 +133,29 @@ def test_question_stays_unsure_while_the_model_is_unavailable(client, unsure_que
 
     assert response.json()["code"] == "service_unavailable"
     assert fetch_scan(client, unsure_question.scan_id)["questions"][0]["verdict"] == "unsure"
+
+
+def test_scan_sends_no_request_without_a_model_slot(scan_id, fake_model, task_queue, monkeypatch):
+    monkeypatch.setattr(SCAN_MODEL_SLOTS, "free_count", 0)
+
+    task_queue.run_task(MARK_SCAN_TASK, scan_id)
+
+    assert fake_model.requests == []
+
+
+def test_page_of_calculations_needs_no_model_slot(client, child, task_queue, monkeypatch):
+    monkeypatch.setattr(SCAN_MODEL_SLOTS, "free_count", 0)
+    page = (SAMPLE_DIRECTORY / "maths-p3-ten-questions.jpg").read_bytes()
+    scan_id = upload_scan(client, child, [page]).json()["id"]
+
+    task_queue.run_task(MARK_SCAN_TASK, scan_id)
+
+    assert fetch_scan(client, scan_id)["status"] == "marked"
+
+
+def test_reading_is_refused_without_a_model_slot(client, unsure_question, fake_model, monkeypatch):
+    monkeypatch.setattr(ROUTE_MODEL_SLOTS, "free_count", 0)
+
+    response = client.post(f"/questions/{unsure_question.id}/reading", json={"answer": "travelled"})
+
+    assert (response.json()["code"], fake_model.requests) == ("service_unavailable", [])
