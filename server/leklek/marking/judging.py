@@ -20,6 +20,8 @@ MIN_QUESTION_SUPPORT = 0.7
 MIN_ANSWER_SUPPORT = 0.45
 # One misread digit would explain an answer that is one digit from the right one, so it needs more.
 MIN_NEAR_MISS_SUPPORT = 0.78
+# Writing that is read in more ways than this, beside the best, is illegible.
+MAX_RIVAL_COUNT = 1
 
 
 def judge_calculation(
@@ -72,7 +74,9 @@ def is_surely_wrong(answer: Reading, correct_answer: str) -> bool:
     if answer.text and answer.text in list_answer_misreadings(correct_answer):
         return False
     is_near_miss = not set(list_deletions(answer.text)).isdisjoint(list_deletions(correct_answer))
-    return answer.support >= (MIN_NEAR_MISS_SUPPORT if is_near_miss else MIN_ANSWER_SUPPORT)
+    if is_near_miss:
+        return answer.support >= MIN_NEAR_MISS_SUPPORT
+    return answer.support >= MIN_ANSWER_SUPPORT and len(answer.rivals) <= MAX_RIVAL_COUNT
 
 
 def _is_question_misunderstood(item: MarkedItem, layout: Layout) -> bool:

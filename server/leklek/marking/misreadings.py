@@ -23,7 +23,7 @@ SIMILAR_CHARACTERS = {
 def list_answer_misreadings(text: str) -> list[str]:
     """Return what a correctly written `text` may be read as."""
     clipped = [part for index in range(1, len(text)) for part in (text[:index], text[index:])]
-    with_frame_edge = [f"1{text}", f"{text}1"]
+    with_frame_edge = [f"{text[:index]}1{text[index:]}" for index in range(len(text) + 1)]
     with_speck = [f"{text[:index]}.{text[index:]}" for index in range(1, len(text))]
     with_similar_character = [
         text[:index] + other + text[index + 1 :]

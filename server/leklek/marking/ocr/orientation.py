@@ -23,7 +23,7 @@ SAMPLE_LINE_HEIGHTS = 4
 SAMPLE_TOTAL_HEIGHTS = 20
 # Most photos are upright, so another rotation has to be this many times more legible.
 UPRIGHT_PREFERENCE = 1.2
-# Only upright text gives this many legible characters, so the other rotations need not be read.
+# When whole lines give this many legible characters, the other rotations need not be read.
 CERTAIN_CHARACTER_COUNT = 12
 CERTAIN_SHARE = 0.8
 # Below this tilt the page is not resampled, which would only blur it.
@@ -86,11 +86,17 @@ def find_rotation_degrees(pixels: Pixels, regions: list[TextRegion]) -> int:
     is_sideways = sum(region.height - region.width for region in regions) > 0
     scores = {}
     for degrees in (90, 270, 0, 180) if is_sideways else (0, 180, 90, 270):
-        confidences = _read_confidences(pixels, tallest if degrees % 180 else widest, degrees)
+        samples = tallest if degrees % 180 else widest
+        confidences = _read_confidences(pixels, samples, degrees)
         scores[degrees] = sum(confidence >= LEGIBLE_CONFIDENCE for confidence in confidences)
-        if scores[degrees] >= max(CERTAIN_CHARACTER_COUNT, CERTAIN_SHARE * len(confidences)):
-            break
-    return max(scores, key=lambda degrees: scores[degrees] * (UPRIGHT_PREFERENCE if degrees == 0 else 1))
+        is_legible = scores[degrees] >= max(CERTAIN_CHARACTER_COUNT, CERTAIN_SHARE * len(confidences))
+        if is_legible and len(samples) * SAMPLE_LINE_HEIGHTS <= SAMPLE_TOTAL_HEIGHTS:
+            return degrees
+    best = max(scores, key=lambda degrees: scores[degrees] * (UPRIGHT_PREFERENCE if degrees == 0 else 1))
+    # The recogniser also reads vertical writing, once it is turned anticlockwise. A page of stacked
+    # fractions is therefore legible a quarter turn short of upright as well.
+    next_degrees = (best + 90) % 360
+    return next_degrees if scores[next_degrees] > scores[best] / 2 else best
 
 
 def _select_samples(

@@ -2,6 +2,8 @@ import numpy as np
 import pytest
 from PIL import Image, ImageFilter, ImageOps
 
+from leklek.marking.ocr.detector import TextRegion
+from leklek.marking.ocr.orientation import find_rotation_degrees
 from leklek.marking.ocr.recogniser import DIGITS, recognise_text
 from leklek.marking.page import read_page
 from tests.marking.reading.drawing import RED, Sheet, mark_image
@@ -22,6 +24,18 @@ def test_turned_photo_is_set_upright(image, degrees):
     page = read_page(image.rotate(degrees, expand=True))
 
     assert (page.rotation_degrees, page.image.tobytes()) == (degrees, image.tobytes())
+
+
+def test_page_of_stacked_fractions_is_not_taken_for_vertical_writing():
+    sheet = Sheet()
+    regions = []
+    for index, fraction in enumerate(["2/3", "3/5", "4/7", "5/8", "2/5", "3/4", "5/6", "3/8"], start=1):
+        right = sheet.print_text(fraction, 100 * index, 200)
+        regions.append(TextRegion((100 * index + right) / 2, 188, width=40, height=76, angle_degrees=0))
+        right = sheet.print_text(f"{index + 22}.", 100 * index, 400)
+        regions.append(TextRegion((100 * index + right) / 2, 388, width=64, height=44, angle_degrees=0))
+
+    assert find_rotation_degrees(np.array(sheet.image.convert("L")), regions) == 0
 
 
 def test_boxes_of_a_tilted_photo_cover_its_writing(image):
