@@ -100,6 +100,8 @@ class Storyboard:
             heading=build_heading(beat.section, self._locale),
             stage=[] if beat.starts_scene else self._keyframe.stage,
             caption=build_caption(text),
+            # The mascot's face matches its words at once, but a cheer waits for the result on the stage.
+            mood=self._keyframe.mood if beat.mood == "cheer" and not beat.starts_scene else beat.mood,
         )
         self._add_shot(keyframe, hold_seconds=0)
 

@@ -52,13 +52,14 @@ def _generate_frames(storyboard: Storyboard) -> Iterator[av.VideoFrame]:
 def write_video(storyboard: Storyboard, path: Path) -> None:
     with av.open(path, "w", options={"movflags": "+faststart"}) as container:
         stream = container.add_stream("libx264", FRAMES_PER_SECOND, ENCODER_OPTIONS)
-        stream.width = stream.height = FRAME_SIZE_PX
-        stream.pix_fmt = "yuv420p"
+        codec = stream.cctx
+        codec.width = codec.height = FRAME_SIZE_PX
+        codec.pix_fmt = "yuv420p"
         # OpenCV converts sRGB with the limited-range BT.601 matrix; untagged, players assume BT.709.
-        stream.codec_context.colorspace = Colorspace.ITU601
-        stream.codec_context.color_range = ColorRange.MPEG
-        stream.codec_context.color_primaries = ColorPrimaries.BT709
-        stream.codec_context.color_trc = ColorTrc.IEC61966_2_1
+        codec.colorspace = Colorspace.ITU601
+        codec.color_range = ColorRange.MPEG
+        codec.color_primaries = ColorPrimaries.BT709
+        codec.color_trc = ColorTrc.IEC61966_2_1
         for index, frame in enumerate(_generate_frames(storyboard)):
             frame.pts = index
             container.mux(stream.encode(frame))

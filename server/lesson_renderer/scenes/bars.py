@@ -1,6 +1,8 @@
 from dataclasses import replace
 from fractions import Fraction
 
+from pydantic import Field
+
 from lesson_renderer.drawing.actor import Actor, Motion
 from lesson_renderer.drawing.colors import CREAM, FILL_COLORS, INK, ColorName
 from lesson_renderer.drawing.geometry import distribute_centers
@@ -18,7 +20,7 @@ SLIDE = Motion(duration_seconds=1.2)
 class Bar(ScriptModel):
     parts: int
     # The number of parts in each colour, from the left. A colour that changes bar slides across.
-    shaded: dict[ColorName, int] = {}
+    shaded: dict[ColorName, int] = Field(default_factory=dict)
     label: str = ""
 
 

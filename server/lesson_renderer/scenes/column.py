@@ -1,3 +1,5 @@
+from pydantic import Field
+
 from lesson_renderer.drawing.actor import Actor, Motion
 from lesson_renderer.drawing.colors import GREEN, INK, LAVENDER, PURPLE, RED
 from lesson_renderer.drawing.geometry import Point
@@ -20,8 +22,8 @@ class ColumnForm(ScriptModel):
     bottom: str
     answer: str = ""
     # Small numbers above the columns: a carry, or the value after borrowing.
-    notes: dict[int, str] = {}
-    crossed_columns: list[int] = []
+    notes: dict[int, str] = Field(default_factory=dict)
+    crossed_columns: list[int] = Field(default_factory=list)
     active_column: int | None = None
     is_wrong: bool = False
 

@@ -15,7 +15,7 @@ GROUP_GAP = 14
 LABEL_HEIGHT = 50
 # All counters set off within this time, however many there are.
 STAGGER_SECONDS = 1.4
-HOP = Motion(duration_seconds=0.9, hop_height=44)
+HOP = Motion(duration_seconds=1.2, hop_height=44)
 LABEL_MOTION = Motion(entrance_delay_seconds=STAGGER_SECONDS + HOP.duration_seconds / 2)
 
 

@@ -1,5 +1,7 @@
 from statistics import fmean
 
+from pydantic import Field
+
 from lesson_renderer.drawing.actor import Actor, Motion
 from lesson_renderer.drawing.colors import FILL_COLORS, LAVENDER, WHITE, ColorName
 from lesson_renderer.drawing.geometry import distribute_centers
@@ -33,7 +35,7 @@ class Grid(SceneState):
     # The size in pixels stays fixed, so more rows or columns cut the same area into smaller cells.
     width: int = 300
     height: int = 300
-    regions: list[Region] = []
+    regions: list[Region] = Field(default_factory=list)
     # The number of columns to the left of a gap.
     split_after: int | None = None
 

@@ -9,7 +9,7 @@ from lesson_renderer.drawing.colors import FILL_COLORS
 from lesson_renderer.drawing.geometry import LayoutError, Point, distribute_centers
 from lesson_renderer.drawing.shapes import Box, Label, Picture, Shape
 
-# 14 points when the 720 px frame fills a 320-point screen.
+# 12 points in the player on a 320-point screen.
 MIN_TEXT_SIZE_PX = 32
 MAX_ROW_WIDTH = 620
 SPACE_WIDTH_EM = 0.24

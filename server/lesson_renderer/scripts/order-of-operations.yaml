@@ -48,7 +48,7 @@ sections:
     - rows: ["[2 + 4|coral] × 3 = 18 ✗", "2 + [4 × 3|blue] = 14 ✓"]
   recap:
     - caption:
-        en: Brackets first. Then × and ÷. Then + and −.
+        en: Brackets first. Then multiply and divide. Then add and subtract.
         zh: 先算括號，再算乘除，最後算加減。
       scene: tiles
       rows: ["[(  )|purple]"]

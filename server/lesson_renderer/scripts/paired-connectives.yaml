@@ -21,12 +21,12 @@ sections:
         en: It rains, yet I still go out to play. That is a surprise!
         zh: 下雨了，我仍然去玩。結果和預料的相反！
       scene: tiles
-      rows: ["下雨了，", "我仍然去玩。", "[因為|blue] [所以|blue]  [雖然] [但是]"]
+      rows: ["[雖然]        [因為|blue]", "下雨了，", "我仍然去玩。", "[但是]        [所以|blue]"]
     - caption:
         en: "A surprise needs the other pair: 雖然 and 但是."
         zh: 意思有轉折，要用「雖然」和「但是」。
-      rows: ["[雖然] 下雨了，", "我仍然去玩。", "[因為|blue] [所以|blue]  [但是]"]
-    - rows: ["[雖然] 下雨了，", "[但是] 我仍然去玩。", "[因為|blue] [所以|blue]"]
+      rows: ["[雖然] 下雨了，", "我仍然去玩。", "[但是]        [所以|blue]"]
+    - rows: ["[雖然] 下雨了，", "[但是] 我仍然去玩。"]
       mood: cheer
   mistake:
     - caption:

@@ -10,7 +10,8 @@ sections:
       scene: grid
       columns: 10
       rows: 10
-      headline: "[20%|blue]"
+      regions: [{color: blue, columns: 1, rows: 1}]
+      headline: "[1%|blue] = 1/100"
     - caption:
         en: Shade 20 of them. That is 20%, or 0.2.
         zh: 把 100 格中的 20 格塗色，就是 20%，即是 0.2。
