@@ -8,6 +8,7 @@ from leklek.auth.router import router as auth_router
 from leklek.billing.router import router as billing_router
 from leklek.children.router import router as children_router
 from leklek.context import Services, create_context
+from leklek.core.cache_control import NoStoreMiddleware
 from leklek.core.error_handlers import register_error_handlers
 from leklek.core.errors import ErrorResponse
 from leklek.core.request_log import RequestLogMiddleware
@@ -62,6 +63,7 @@ def create_api() -> FastAPI:
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
         generate_unique_id_function=lambda route: route.name,
     )
+    api.add_middleware(NoStoreMiddleware)
     register_error_handlers(api)
     for router in ROUTERS:
         api.include_router(router)

@@ -70,4 +70,4 @@ def get_worksheet_pdf(
     worksheet_id: UUID, account: CurrentAccount, session: DatabaseSession, context: Context
 ) -> PdfResponse:
     worksheet = repository.get_worksheet(session, account, worksheet_id)
-    return PdfResponse(context.media.get_path(worksheet.pdf_key), headers={"Cache-Control": "private"})
+    return PdfResponse(context.media.get_path(worksheet.pdf_key))

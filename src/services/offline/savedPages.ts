@@ -36,8 +36,10 @@ async function downloadPage(
   page: PageReference,
 ): Promise<void> {
   const params = { path: { scan_id: page.scanId, page_index: page.pageIndex } };
+  // The response is cacheable for expo-image, but sign-out cannot clear the disk cache behind `fetch`.
+  const headers = { 'Cache-Control': 'no-store' };
   const content = await unwrapResponse(
-    api.GET('/scans/{scan_id}/pages/{page_index}/image', { params, parseAs: 'arrayBuffer', signal }),
+    api.GET('/scans/{scan_id}/pages/{page_index}/image', { params, headers, parseAs: 'arrayBuffer', signal }),
   );
   if (!signal.aborted) {
     await files.writeFile(`${getSavedPagesPath(accountId)}/${getFileName(page)}`, new Uint8Array(content));
