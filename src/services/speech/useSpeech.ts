@@ -4,6 +4,7 @@ import { useCallback, useId } from 'react';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 
+import { getVoiceOptions, listSelectableVoices } from './voices';
 import type { Locale } from '../api/types';
 
 export interface Utterance {
@@ -17,7 +18,6 @@ interface SpeechControls {
   stopSpeaking: () => void;
 }
 
-const VOICE_LANGUAGES: Record<Locale, string> = { en: 'en-GB', 'zh-Hant': 'zh-HK' };
 // A fraction of the normal rate, at which a young child can follow a calculation.
 const SPEECH_RATE = 0.9;
 
@@ -43,12 +43,13 @@ async function startPlayback(ownerId: string, utterances: Utterance[]): Promise<
 
   usePlaybackStore.setState({ playback });
   await Speech.stop();
+  const voices = await listSelectableVoices();
   if (!isCurrent()) {
     return;
   }
   for (const utterance of utterances) {
     Speech.speak(utterance.text, {
-      language: VOICE_LANGUAGES[utterance.locale],
+      ...getVoiceOptions(voices, utterance.locale),
       rate: SPEECH_RATE,
       // The system's audio session on iOS is not muted by the silent switch.
       useApplicationAudioSession: false,
