@@ -3,16 +3,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { palette, Row, spacing, Text } from '@/design-system';
+import { palette, Row, spacing, Text, useAnnouncement } from '@/design-system';
 import { useIsOnline } from '@/services/network/network';
 
 export function OfflineBanner(): ReactElement | null {
   const { t } = useTranslation();
-  if (useIsOnline()) {
+  const isOnline = useIsOnline();
+  useAnnouncement(isOnline ? undefined : t('common.offline.banner'));
+  if (isOnline) {
     return null;
   }
   return (
-    <Row role="status" aria-live="polite" gap="xs" justify="center" style={styles.banner}>
+    <Row role="status" gap="xs" justify="center" style={styles.banner}>
       <CloudOff color={palette.white} size={16} />
       <Text variant="caption" weight="bold" color={palette.white}>
         {t('common.offline.banner')}

@@ -1,8 +1,13 @@
 import fc from 'fast-check';
 
-import { getStateFromPath } from './linking';
+import { useSessionStore } from '@/services/session/sessionStore';
 
-jest.mock('expo-linking', () => ({ createURL: () => 'leklek://' }));
+import { getStateFromPath, signInLinking } from './linking';
+
+jest.mock('expo-linking', () => ({
+  createURL: () => 'leklek://',
+  getInitialURL: async () => 'leklek://sign-in?contact=a%40example.com&code=012345',
+}));
 
 test('a sign-in link carries any e-mail address to the code screen', () => {
   fc.assert(
@@ -23,4 +28,12 @@ test.each([
   'ParentArea?contact=a&code=1',
 ])('the link %j opens no screen', (path) => {
   expect(getStateFromPath(path)).toBeUndefined();
+});
+
+test('a link that launched a signed-in app does not open after signing out', async () => {
+  useSessionStore.setState({ session: { token: 'token', accountId: 'account-1' } });
+
+  useSessionStore.setState({ session: null });
+
+  expect(await signInLinking.getInitialURL()).toBeNull();
 });

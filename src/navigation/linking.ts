@@ -1,6 +1,8 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { createURL, getInitialURL } from 'expo-linking';
 
+import { useSessionStore } from '@/services/session/sessionStore';
+
 import type { RouteParams } from './routes';
 
 type LinkState = ReturnType<NonNullable<LinkingOptions<RouteParams>['getStateFromPath']>>;
@@ -18,6 +20,13 @@ export function getStateFromPath(path: string): LinkState {
 }
 
 let isLaunchUrlConsumed = false;
+
+// Linking is off while signed in, so a restored session would leave the launch URL for the next sign-out.
+useSessionStore.subscribe(({ session }) => {
+  if (session) {
+    isLaunchUrlConsumed = true;
+  }
+});
 
 /** The navigator remounts on sign-out, and must not reopen the link that launched the app. */
 async function consumeLaunchUrl(): Promise<string | null> {

@@ -4,8 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { IconButton, Row, spacing, Stack, Text, tones, useTheme } from '@/design-system';
+import { IconButton, Row, spacing, Stack, Text, tones, useAnnouncement, useTheme } from '@/design-system';
+import { useLocale } from '@/services/i18n/useLocale';
 
+import { convertToUtterance } from '../maths/convertToUtterance';
 import { MathText } from '../maths/MathText';
 
 const UNFINISHED_MIXED_NUMBER = /\d \d*$/;
@@ -27,13 +29,14 @@ interface AnswerDisplayProps {
 export function AnswerDisplay({ label, value, onDelete, onOpenKeyboard }: AnswerDisplayProps): ReactElement {
   const { t } = useTranslation();
   const { card, colors } = useTheme();
+  useAnnouncement(convertToUtterance(value, useLocale()).text);
   return (
     <Stack gap="xxs">
       <Row
         gap="xxs"
         style={[styles.frame, { backgroundColor: colors.surface, borderRadius: card.rowRadius }]}
       >
-        <Stack flex={1} role="status" aria-live="polite" testID="answer-display">
+        <Stack flex={1} role="status" testID="answer-display">
           {value === '' ? (
             <Text color={colors.placeholder}>{label}</Text>
           ) : (

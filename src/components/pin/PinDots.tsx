@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-import { PILL_RADIUS, spacing, tones, useTheme } from '@/design-system';
+import { PILL_RADIUS, spacing, tones, useAnnouncement, useTheme } from '@/design-system';
 
 export const PIN_LENGTH = 4;
 
@@ -32,13 +32,15 @@ export function PinDots({ filledCount, hasError, isBusy }: PinDotsProps): ReactE
   const isAnimated = !useReducedMotion();
   const emptyStyle = { borderColor: hasError ? tones.incorrect.solid : colors.placeholder };
   const filledStyle = { borderColor: colors.primary, backgroundColor: colors.primary };
+  const label = t('parent.pin.progress', { entered: filledCount, total: PIN_LENGTH });
+  useAnnouncement(filledCount > 0 ? label : undefined);
   return (
     <Animated.View
       accessible
       role="status"
-      aria-live="polite"
+
       aria-busy={isBusy}
-      aria-label={t('parent.pin.progress', { entered: filledCount, total: PIN_LENGTH })}
+      aria-label={label}
       style={[styles.row, isAnimated && hasError && SHAKE, isAnimated && isBusy && PULSE]}
     >
       {Array.from({ length: PIN_LENGTH }, (_, index) => (

@@ -2,7 +2,7 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PILL_RADIUS, spacing, Stack, Text, tones, useIsCompact } from '@/design-system';
+import { FieldError, PILL_RADIUS, spacing, Stack, Text, tones, useIsCompact } from '@/design-system';
 
 import { PIN_LENGTH, PinDots } from './PinDots';
 import { PinKeypad } from './PinKeypad';
@@ -58,18 +58,7 @@ export function PinPad({
         </Text>
         <PinDots filledCount={isBusy ? PIN_LENGTH : digits.length} hasError={hasError} isBusy={isBusy} />
         <View style={styles.errorSlot}>
-          {hasError && (
-            <Text
-              role="alert"
-              aria-live="polite"
-              variant="caption"
-              weight="bold"
-              align="center"
-              color={tones.incorrect.text}
-            >
-              {errorMessage}
-            </Text>
-          )}
+          {hasError && <FieldError message={errorMessage} align="center" />}
         </View>
       </Stack>
       <PinKeypad onDigit={appendDigit} onDelete={() => setDigits(digits.slice(0, -1))} onForgot={onForgot} />

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { parentTheme, Screen, ThemeContext } from '@/design-system';
@@ -9,12 +10,17 @@ import { NewPinForm } from './NewPinForm';
 import { ResetPinForm } from './ResetPinForm';
 import { QueryFallback } from '../QueryFallback';
 import { ScreenHeader } from '../ScreenHeader';
+import { useAndroidBackButton } from './useAndroidBackButton';
 
 /** A whole screen that unlocks the parent side. Closing it goes back, unless `onCancel` is given. */
 export function PinPrompt({ onCancel }: { onCancel?: () => void }): ReactElement {
+  const navigation = useNavigation();
   const accountQuery = useAccountQuery();
   const setFirstPinMutation = useSetFirstPinMutation();
   const [isResetting, setIsResetting] = useState(false);
+  const goBack = isResetting ? () => setIsResetting(false) : (onCancel ?? navigation.goBack);
+  // After a relock, the navigator would pop the hidden parent screens one at a time.
+  useAndroidBackButton(goBack);
 
   function renderForm(): ReactElement {
     if (!accountQuery.data) {
@@ -29,11 +35,7 @@ export function PinPrompt({ onCancel }: { onCancel?: () => void }): ReactElement
     return <EnterPinForm onForgot={() => setIsResetting(true)} />;
   }
 
-  const header = isResetting ? (
-    <ScreenHeader onLeftAction={() => setIsResetting(false)} />
-  ) : (
-    <ScreenHeader leftAction="close" onLeftAction={onCancel} />
-  );
+  const header = <ScreenHeader leftAction={isResetting ? 'back' : 'close'} onLeftAction={goBack} />;
   return (
     <ThemeContext value={parentTheme}>
       <Screen header={header}>{renderForm()}</Screen>

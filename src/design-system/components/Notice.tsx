@@ -3,6 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { type Tone, tones } from '../tokens/colors';
@@ -22,8 +23,9 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const { tint, text } = tones[tone];
+  useAnnouncement(message);
   return (
-    <Row role="alert" aria-live="polite" gap="sm" style={[styles.notice, { backgroundColor: tint }]}>
+    <Row role="alert" gap="sm" style={[styles.notice, { backgroundColor: tint }]}>
       <Icon color={text} size={20} strokeWidth={2.4} />
       <Text variant="caption" weight="bold" color={text} style={styles.message}>
         {message}

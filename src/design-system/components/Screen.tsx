@@ -3,6 +3,7 @@ import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useScrollToFocusedInput } from '../hooks/useScrollToFocusedInput';
 import { useTheme } from '../theme/ThemeContext';
 import { SCREEN_PADDING, spacing } from '../tokens/layout';
 
@@ -34,6 +35,7 @@ export function Screen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const banner = use(ScreenBannerContext);
+  const scrollProps = useScrollToFocusedInput();
   const frameStyle = {
     backgroundColor: backgroundColor ?? colors.background,
     paddingTop: insets.top,
@@ -46,6 +48,7 @@ export function Screen({
         {header}
         {isScrollable ? (
           <ScrollView
+            {...scrollProps}
             tabIndex={0}
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -24,6 +23,7 @@ const SLIDE_IN = {
   animationTimingFunction: 'ease-out',
 } as const;
 
+/** Closes the keyboard and does not avoid it, so a text input belongs on a Screen. */
 export function Sheet({ isVisible, title, closeLabel, onClose, children }: SheetProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -36,9 +36,10 @@ export function Sheet({ isVisible, title, closeLabel, onClose, children }: Sheet
       statusBarTranslucent
       navigationBarTranslucent
       animationType={isMotionReduced ? 'none' : 'fade'}
+      onShow={Keyboard.dismiss}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <View onAccessibilityEscape={onClose} style={styles.scrim}>
         <Pressable
           role="button"
           aria-label={closeLabel}
@@ -64,7 +65,7 @@ export function Sheet({ isVisible, title, closeLabel, onClose, children }: Sheet
             {children}
           </ScrollView>
         </Animated.View>
-      </KeyboardAvoidingView>
+      </View>
     </Modal>
   );
 }

@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
+import { FieldError } from './FieldError';
 import { Row, Stack } from '../primitives/Stack';
 import { getInputFontFamily, Text } from '../primitives/Text';
 import { useTheme } from '../theme/ThemeContext';
@@ -14,14 +15,6 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onB
   error?: string;
   leading?: ReactNode;
   ref?: Ref<TextInput>;
-}
-
-export function FieldError({ message }: { message: string }): ReactElement {
-  return (
-    <Text role="alert" aria-live="polite" variant="caption" weight="bold" color={tones.incorrect.text}>
-      {message}
-    </Text>
-  );
 }
 
 export function TextField({ label, hint, error, leading, ...inputProps }: TextFieldProps): ReactElement {

@@ -3,7 +3,7 @@ import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, Text } from '@/design-system';
+import { spacing, Text, useAnnouncement } from '@/design-system';
 import { cameraColors } from '@/design-system/tokens/camera';
 
 import { CameraProblemView } from './CameraProblemView';
@@ -27,6 +27,8 @@ function getHintName(pageCount: number): 'firstPage' | 'nextPage' | 'full' {
 /** The preview fills the guide, not the screen, so that a page inside the guide fills the photo. */
 export function Viewfinder({ camera, cameraRef, pageCount }: ViewfinderProps): ReactElement {
   const { t } = useTranslation();
+  const hint = t(`capture.hint.${getHintName(pageCount)}`);
+  useAnnouncement(camera.isActive ? hint : undefined);
   if (camera.problem) {
     return (
       <View style={styles.frame}>
@@ -47,9 +49,9 @@ export function Viewfinder({ camera, cameraRef, pageCount }: ViewfinderProps): R
         />
       )}
       <EdgeGuide />
-      <View aria-live="polite" style={styles.hint}>
+      <View style={styles.hint}>
         <Text variant="caption" weight="bold" align="center" color={cameraColors.text}>
-          {t(`capture.hint.${getHintName(pageCount)}`)}
+          {hint}
         </Text>
       </View>
     </View>

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { PermissionStatus, useCameraPermissions } from 'expo-camera';
 import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 
 export type CameraProblem = 'undetermined' | 'denied' | 'failed';
 
@@ -36,7 +37,8 @@ export function useCamera(): Camera {
       case PermissionStatus.UNDETERMINED:
         return 'undetermined';
       case PermissionStatus.DENIED:
-        return 'denied';
+        // Android reports an expired "Only this time" as denied, and can show its prompt again.
+        return Platform.OS === 'android' && permission.canAskAgain ? 'undetermined' : 'denied';
       default:
         return previewStatus === 'failed' ? 'failed' : null;
     }

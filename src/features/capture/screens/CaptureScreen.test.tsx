@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { ScanStorage } from '@/services/scanQueue/ScanStorage';
 
@@ -10,11 +11,12 @@ import { renderScanScreen } from '../../../../test-support/renderScanScreen';
 import { useLastSubjectStore } from '../lastSubjectStore';
 
 let mockPermissionStatus;
+let mockCanAskAgain;
 
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-camera', () => {
   const { createPermissionHook, PermissionStatus } = jest.requireActual('expo');
-  const getPermission = async () => ({ status: mockPermissionStatus });
+  const getPermission = async () => ({ status: mockPermissionStatus, canAskAgain: mockCanAskAgain });
   const useCameraPermissions = createPermissionHook({
     getMethod: getPermission,
     requestMethod: getPermission,
@@ -47,6 +49,8 @@ function countPages() {
 
 beforeEach(async () => {
   mockPermissionStatus = 'denied';
+  mockCanAskAgain = false;
+  jest.replaceProperty(Platform, 'OS', 'ios');
   onlineManager.setOnline(false);
   useLastSubjectStore.setState({ subject: 'maths' });
   await AsyncStorage.clear();
@@ -132,6 +136,15 @@ test('links to the system settings when permission is denied', async () => {
   await pressControl('Open Settings');
 
   expect(openSystemSettings).toHaveBeenCalled();
+});
+
+test('offers the system prompt again when Android allows it', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  mockCanAskAgain = true;
+
+  renderScanScreen(CaptureScreen);
+
+  expect(await screen.findByText('Let’s use the camera')).toBeOnTheScreen();
 });
 
 test('starts the camera on return from the settings with permission', async () => {

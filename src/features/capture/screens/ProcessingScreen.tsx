@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { ErrorNotice } from '@/components/ErrorNotice';
 import { QueryFallback } from '@/components/QueryFallback';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { Button, Card, Screen, spacing, Text, useIsCompact } from '@/design-system';
+import { Button, Card, Screen, spacing, Text, useAnnouncement, useIsCompact } from '@/design-system';
 import type { ScreenProps } from '@/navigation/types';
 
 import { DiscardScanButton } from '../components/DiscardScanButton';
@@ -26,6 +26,7 @@ export function ProcessingScreen({ navigation, route }: ScreenProps<'Processing'
   const { progress, unsentScan, scanQuery } = useScanProgress(scanId);
   const isMarked = scanQuery.data?.status === 'marked';
   useQuotaPaywall(progress?.stage);
+  useAnnouncement(progress && t(`capture.stage.${progress.stage}.title`));
 
   // `replace` acts on the top screen, which may be the paywall.
   useEffect(() => {
@@ -62,7 +63,7 @@ export function ProcessingScreen({ navigation, route }: ScreenProps<'Processing'
   return (
     <Screen header={<ScreenHeader leftAction="close" trailing={discardButton} />} footer={footer}>
       <ScanningPhoto source={photo} stage={stage} />
-      <Text role="heading" aria-live="polite" variant={isCompact ? 'title' : 'display'} style={styles.title}>
+      <Text role="heading" variant={isCompact ? 'title' : 'display'} style={styles.title}>
         {t(`capture.stage.${stage}.title`)}
       </Text>
       <Card style={styles.card}>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ConfirmLeaveSheet } from '@/components/ConfirmLeaveSheet';
-import { Button, Screen, Stack, StateView } from '@/design-system';
+import { Button, Screen, Stack, StateView, useAnnouncement } from '@/design-system';
 
 import { AnswerControls } from './AnswerControls';
 import { MistakePrompt } from './MistakePrompt';
@@ -26,6 +26,7 @@ export function CorrectionForm({ mistake, index, total, onNext }: CorrectionForm
   const { t } = useTranslation();
   const correction = useCorrection(mistake);
   const isCorrected = correction.result?.outcome === 'corrected';
+  useAnnouncement(isCorrected ? t('mistakes.fix.corrected') : undefined);
 
   const header = (
     <RoundHeader
@@ -47,7 +48,7 @@ export function CorrectionForm({ mistake, index, total, onNext }: CorrectionForm
     <Screen header={header} footer={footer}>
       <MistakePrompt mistake={mistake} correctedAnswer={isCorrected ? correction.answer : undefined} />
       {isCorrected && (
-        <Stack role="alert" aria-live="polite" style={styles.praise}>
+        <Stack role="alert" style={styles.feedback}>
           <StateView expression="cheer" title={t('mistakes.fix.corrected')} />
         </Stack>
       )}
@@ -63,4 +64,4 @@ export function CorrectionForm({ mistake, index, total, onNext }: CorrectionForm
   );
 }
 
-const styles = StyleSheet.create({ praise: { flexGrow: 1 } });
+const styles = StyleSheet.create({ feedback: { flexGrow: 1 } });

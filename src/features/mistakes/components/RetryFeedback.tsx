@@ -5,7 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { MathText } from '@/components/maths/MathText';
-import { Button, Mascot, Row, spacing, Stack, Text, tones, useIsCompact, useTheme } from '@/design-system';
+import {
+  Button,
+  Mascot,
+  Row,
+  spacing,
+  Stack,
+  Text,
+  tones,
+  useAnnouncement,
+  useIsCompact,
+  useTheme,
+} from '@/design-system';
 
 import type { Mistake } from '../types';
 
@@ -24,12 +35,14 @@ export function RetryFeedback({ mistake, hint, wrongTryCount }: RetryFeedbackPro
   const navigation = useNavigation();
   const isCompact = useIsCompact();
   const offersSteps = wrongTryCount >= TRY_COUNT_BEFORE_STEPS;
+  const title = t(offersSteps ? 'mistakes.fix.tricky' : 'mistakes.fix.notYet');
+  useAnnouncement(title);
   return (
-    <Row role="alert" aria-live="polite" gap="sm" style={[styles.panel, { borderRadius: card.rowRadius }]}>
+    <Row role="alert" gap="sm" style={[styles.panel, { borderRadius: card.rowRadius }]}>
       {!isCompact && <Mascot expression="think" size={64} isAnimated />}
       <Stack flex={1}>
         <Text variant={isCompact ? 'body' : 'subheading'} weight="bold" color={tones.attention.text}>
-          {t(offersSteps ? 'mistakes.fix.tricky' : 'mistakes.fix.notYet')}
+          {title}
         </Text>
         {offersSteps ? (
           <Button

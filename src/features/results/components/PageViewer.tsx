@@ -83,7 +83,7 @@ export function PageViewer({
       onRequestClose={onClose}
     >
       {/* On Android a modal is outside the app's gesture root. */}
-      <GestureHandlerRootView>
+      <GestureHandlerRootView onAccessibilityEscape={onClose}>
         <ZoomablePage content={content} onClose={onClose} />
       </GestureHandlerRootView>
     </Modal>

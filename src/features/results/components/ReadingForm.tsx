@@ -7,7 +7,17 @@ import { ErrorNotice } from '@/components/ErrorNotice';
 import { QuestionCrop } from '@/components/QuestionCrop';
 import { ReadAloudButton } from '@/components/ReadAloudButton';
 import { VerdictIcon } from '@/components/VerdictIcon';
-import { Button, Card, Notice, Row, spacing, Stack, Text, useIsCompact } from '@/design-system';
+import {
+  Button,
+  Card,
+  Notice,
+  Row,
+  spacing,
+  Stack,
+  Text,
+  useAnnouncement,
+  useIsCompact,
+} from '@/design-system';
 import { useActiveChild } from '@/services/children/activeChild';
 import type { Question, Scan } from '@/services/scans/types';
 
@@ -27,10 +37,12 @@ function getInitialAnswer({ subject }: Scan, { studentAnswer }: Question): strin
 
 function ConfirmedVerdict({ question }: { question: Question }): ReactElement {
   const { t } = useTranslation();
+  const description = describeVerdict(t, question);
+  useAnnouncement(description);
   return (
-    <Row role="status" aria-live="polite" gap="xxs" justify="center">
+    <Row role="status" gap="xxs" justify="center">
       <VerdictIcon verdict={question.verdict} size={24} />
-      <Text weight="bold">{describeVerdict(t, question)}</Text>
+      <Text weight="bold">{description}</Text>
     </Row>
   );
 }

@@ -16,6 +16,7 @@ import {
   Text,
   textVariants,
   tones,
+  useAnnouncement,
   useTheme,
 } from '@/design-system';
 
@@ -45,6 +46,11 @@ export function Composer({ questionId, isBusy, onSend }: ComposerProps): ReactEl
   const canSend = length > 0 && !isTooLong && !isBusy;
   const validBorderColor = isFocused ? tones.accent.solid : colors.surface;
   const borderColor = isTooLong ? tones.incorrect.solid : validBorderColor;
+  const counterText = t(isTooLong ? 'tutor.composer.tooLong' : 'tutor.composer.counter', {
+    length,
+    limit: MAX_MESSAGE_LENGTH,
+  });
+  useAnnouncement(isTooLong ? counterText : undefined);
 
   return (
     <Stack gap="xxs">
@@ -53,14 +59,11 @@ export function Composer({ questionId, isBusy, onSend }: ComposerProps): ReactEl
           variant="caption"
           weight="bold"
           align="right"
-          aria-live="polite"
+
           color={isTooLong ? tones.incorrect.text : colors.secondaryText}
           style={styles.counter}
         >
-          {t(isTooLong ? 'tutor.composer.tooLong' : 'tutor.composer.counter', {
-            length,
-            limit: MAX_MESSAGE_LENGTH,
-          })}
+          {counterText}
         </Text>
       )}
       <Row gap="xs" align="flex-end" style={[styles.frame, { backgroundColor: colors.surface, borderColor }]}>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorNotice } from '@/components/ErrorNotice';
-import { Button, ListGroup, ListRow, Sheet, Text } from '@/design-system';
+import { Button, ListGroup, ListRow, Sheet, Text, useAnnouncement } from '@/design-system';
 
 import { useReportReplyMutation } from '../hooks/useThread';
 import type { ReportReason } from '../types';
@@ -18,6 +18,7 @@ interface ReportReplySheetProps {
 export function ReportReplySheet({ questionId, replyId, onClose }: ReportReplySheetProps): ReactElement {
   const { t } = useTranslation();
   const { mutate, isPending, isSuccess, error } = useReportReplyMutation(questionId, replyId);
+  useAnnouncement(isSuccess ? t('tutor.report.sentHint') : undefined);
   return (
     <Sheet
       isVisible
@@ -25,9 +26,7 @@ export function ReportReplySheet({ questionId, replyId, onClose }: ReportReplySh
       closeLabel={t('common.close')}
       onClose={onClose}
     >
-      <Text isSecondary aria-live="polite">
-        {t(isSuccess ? 'tutor.report.sentHint' : 'tutor.report.hint')}
-      </Text>
+      <Text isSecondary>{t(isSuccess ? 'tutor.report.sentHint' : 'tutor.report.hint')}</Text>
       {!isSuccess && (
         <ListGroup>
           {REASONS.map((reason) => (
