@@ -101,7 +101,7 @@ test('the report makes a worksheet on the weakest topics', async ({ page, t, ope
 
   await pressButton(page, 'Make a worksheet');
   await page.getByRole('dialog').getByRole('radio', { name: 'Maths' }).click();
-  await pressButton(page, 'Generate');
+  await pressButton(page, 'Make it');
 
   await expect(page.getByRole('heading', { name: /Directed numbers/ }).first()).toBeVisible();
 });

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '@/design-system';
 import { useErrorMessage } from '@/services/api/useErrorMessage';
 
-/** Words a failed action, and renders nothing while `error` is null. */
+/** Shows the message of a failed action, and renders nothing while `error` is null. */
 export function ErrorNotice({
   error,
   onRetry,

@@ -7,14 +7,14 @@ import { MIN_TOUCH_SIZE, Pressable, Row, spacing, Text } from '@/design-system';
 
 const DOCUMENTS = ['terms', 'privacy'] as const;
 
-export function LegalLinks({ lead }: { lead?: string }): ReactElement {
+export function LegalLinks({ prefix }: { prefix?: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Row justify="center" canWrap>
-      {lead !== undefined && (
+      {prefix !== undefined && (
         <Text variant="caption" isSecondary>
-          {lead}
+          {prefix}
         </Text>
       )}
       {DOCUMENTS.map((document) => (

@@ -15,7 +15,7 @@ import { MathText } from './maths/MathText';
 import { summarizeQuestion } from './questionSummary';
 import { getDisplayVerdict, VERDICT_TONES, VerdictIcon } from './VerdictIcon';
 
-/** Words every state that a tick or a cross does not already say. */
+/** Describes every state that a tick or a cross does not already say. */
 function getStatusNote(t: TFunction, question: Question): string {
   const verdict = getDisplayVerdict(question);
   const notes = [

@@ -7,7 +7,7 @@ import { IconButton, palette, tones } from '@/design-system';
 import { useLocale } from '@/services/i18n/useLocale';
 import { useSpeech } from '@/services/speech/useSpeech';
 
-import { convertToUtterance } from './maths/convertToUtterance';
+import { convertLinesToUtterances } from './maths/convertToUtterance';
 
 interface ReadAloudButtonProps {
   /** Prose with maths notation. Each line is read in its own language. */
@@ -19,8 +19,6 @@ export function ReadAloudButton({ text, label }: ReadAloudButtonProps): ReactEle
   const { t } = useTranslation();
   const locale = useLocale();
   const { isSpeaking, startSpeaking, stopSpeaking } = useSpeech();
-  const lines = text.split('\n').filter((line) => line.trim() !== '');
-
   return isSpeaking ? (
     <IconButton
       icon={Square}
@@ -35,8 +33,8 @@ export function ReadAloudButton({ text, label }: ReadAloudButtonProps): ReactEle
       label={label ?? t('results.readAloud.start')}
       color={tones.accent.text}
       backgroundColor={tones.accent.tint}
-      disabled={lines.length === 0}
-      onPress={() => startSpeaking(lines.map((line) => convertToUtterance(line, locale)))}
+      disabled={text.trim() === ''}
+      onPress={() => startSpeaking(convertLinesToUtterances(text, locale))}
     />
   );
 }

@@ -10,7 +10,7 @@ export { Notice } from './components/Notice';
 export { ProgressBar } from './components/ProgressBar';
 export { ScoreRing } from './components/ScoreRing';
 export { Screen, ScreenBannerContext } from './components/Screen';
-export { SegmentedControl } from './components/SegmentedControl';
+export { SegmentedControl, type SegmentedControlProps } from './components/SegmentedControl';
 export { SelectionMark } from './components/SelectionMark';
 export { Sheet } from './components/Sheet';
 export { Skeleton } from './components/Skeleton';
@@ -25,6 +25,7 @@ export { getInputFontFamily, Text, type TextProps } from './primitives/Text';
 export { ThemeContext, useTheme } from './theme/ThemeContext';
 export { childTheme, parentTheme } from './theme/themes';
 export { useIsCompact } from './theme/useIsCompact';
+export { cameraColors } from './tokens/camera';
 export { avatarColors, palette, subjectColors, type Tone, tones } from './tokens/colors';
 export { MIN_TOUCH_SIZE, PILL_RADIUS, SCREEN_PADDING, shadows, spacing } from './tokens/layout';
 export {

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import type { PaywallReason } from '@/services/plan/useOpenPaywall';
+import type { CaptureParams } from '@/services/scanQueue/useOpenCapture';
 
 export type ChildTabParams = {
   Home: undefined;
@@ -35,7 +36,7 @@ export type RootStackParams = {
   ChildForm: { childId?: string } | undefined;
   ChildTabs: NavigatorScreenParams<ChildTabParams> | undefined;
   History: undefined;
-  Capture: undefined;
+  Capture: CaptureParams | undefined;
   Processing: { scanId: string };
   Result: { scanId: string };
   Question: { scanId: string; questionId: string };

@@ -3,7 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Stack, TextField } from '@/design-system';
-import type { Grade, Schemas } from '@/services/api/types';
+import type { Grade } from '@/services/api/types';
+import type { Subject } from '@/services/scans/subjects';
 import { detectLocale } from '@/services/speech/language';
 
 import { AnswerDisplay } from './AnswerDisplay';
@@ -14,7 +15,7 @@ const MAX_ANSWER_LENGTH = 300;
 
 interface AnswerInputProps {
   label: string;
-  subject: Schemas['Subject'];
+  subject: Subject;
   grade: Grade;
   questionText: string;
   value: string;

@@ -80,3 +80,11 @@ export function convertToUtterance(text: string, appLocale: Locale): Utterance {
   const locale = detectLocale(text) ?? appLocale;
   return { text: describeNodes(i18next.getFixedT(locale), parseMath(text)), locale };
 }
+
+/** One utterance for each line of `text` that is not blank, so that each gets its own language. */
+export function convertLinesToUtterances(text: string, appLocale: Locale): Utterance[] {
+  return text
+    .split('\n')
+    .filter((line) => line.trim() !== '')
+    .map((line) => convertToUtterance(line, appLocale));
+}

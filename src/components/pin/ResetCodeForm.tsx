@@ -4,12 +4,12 @@ import { ActivityIndicator } from 'react-native';
 
 import { Button, Stack, StateView, Text, tones } from '@/design-system';
 import { formatContact } from '@/services/account/contacts';
-import { getErrorCode } from '@/services/api/ApiError';
 import { useExchangeResetCodeMutation, useSendResetCodeMutation } from '@/services/parentPin/mutations';
 
-import { CODE_LENGTH, CodeInput } from '../CodeInput';
+import { CodeInput } from '../CodeInput';
 import { ErrorNotice } from '../ErrorNotice';
 import { ResendCodeButton } from '../ResendCodeButton';
+import { useCodeEntry } from '../useCodeEntry';
 
 interface ResetCodeFormProps {
   contact: string;
@@ -24,26 +24,9 @@ export function ResetCodeForm({ contact, previousError, onVerified }: ResetCodeF
   const sendMutation = useSendResetCodeMutation();
   const exchangeMutation = useExchangeResetCodeMutation();
   const [sentCount, setSentCount] = useState(0);
-  const [code, setCode] = useState('');
-  const isCodeWrong = getErrorCode(exchangeMutation.error) === 'invalid_code';
-
-  function submitCode(digits: string): void {
-    exchangeMutation.mutate(digits, {
-      onSuccess: ({ resetToken }) => onVerified(resetToken),
-      onError: (error) => getErrorCode(error) === 'invalid_code' && setCode(''),
-    });
-  }
-
-  function changeCode(digits: string): void {
-    if (exchangeMutation.isPending) {
-      return;
-    }
-    setCode(digits);
-    exchangeMutation.reset();
-    if (digits.length === CODE_LENGTH) {
-      submitCode(digits);
-    }
-  }
+  const { code, isCodeInvalid, changeCode, submitCode } = useCodeEntry(exchangeMutation, {
+    onVerified: ({ resetToken }) => onVerified(resetToken),
+  });
 
   function sendCode(): void {
     changeCode('');
@@ -71,14 +54,11 @@ export function ResetCodeForm({ contact, previousError, onVerified }: ResetCodeF
         </Text>
         <Text isSecondary>{t('parent.reset.sent', { contact: formatContact(contact) })}</Text>
       </Stack>
-      <CodeInput value={code} onChange={changeCode} hasError={isCodeWrong} />
+      <CodeInput value={code} onChange={changeCode} hasError={isCodeInvalid} />
       {exchangeMutation.isPending && (
         <ActivityIndicator aria-label={t('common.loading')} color={tones.accent.solid} />
       )}
-      <ErrorNotice
-        error={exchangeMutation.error}
-        onRetry={isCodeWrong ? undefined : () => submitCode(code)}
-      />
+      <ErrorNotice error={exchangeMutation.error} onRetry={isCodeInvalid ? undefined : submitCode} />
       <ErrorNotice error={sendMutation.error} />
       <ResendCodeButton key={sentCount} isLoading={sendMutation.isPending} onResend={sendCode} />
     </>

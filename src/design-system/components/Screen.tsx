@@ -19,7 +19,6 @@ interface ScreenProps {
   isScrollable?: boolean;
   /** True inside a tab navigator, whose bar covers the bottom inset. */
   isTab?: boolean;
-  backgroundColor?: string;
   refreshControl?: ScrollViewProps['refreshControl'];
 }
 
@@ -29,7 +28,6 @@ export function Screen({
   footer,
   isScrollable = true,
   isTab = false,
-  backgroundColor,
   refreshControl,
 }: ScreenProps): ReactElement {
   const { colors } = useTheme();
@@ -37,7 +35,7 @@ export function Screen({
   const banner = use(ScreenBannerContext);
   const scrollProps = useScrollToFocusedInput();
   const frameStyle = {
-    backgroundColor: backgroundColor ?? colors.background,
+    backgroundColor: colors.background,
     paddingTop: insets.top,
     paddingBottom: isTab ? 0 : insets.bottom,
   };

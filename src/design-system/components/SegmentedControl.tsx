@@ -7,7 +7,7 @@ import { useTheme } from '../theme/ThemeContext';
 import { palette } from '../tokens/colors';
 import { MIN_TOUCH_SIZE, PILL_RADIUS, spacing } from '../tokens/layout';
 
-interface SegmentedControlProps<Value> {
+export interface SegmentedControlProps<Value> {
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value;

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { Plan } from '@/services/api/types';
 import { formatDate } from '@/services/i18n/dates';
 
-/** Words what happens next to the plan, such as "Renews on 7 Feb". */
+/** Describes what happens next to the plan, such as "Renews on 7 Feb". */
 export function formatPlanStatus(t: TFunction, { tier, tierExpiresAt, subscription }: Plan): string {
   if (tierExpiresAt === null) {
     return t('billing.status.free');

@@ -2,10 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import type { Schemas } from '@/services/api/types';
+import type { Subject } from '@/services/scans/subjects';
 
 interface LastSubject {
-  subject: Schemas['Subject'];
+  subject: Subject;
 }
 
 export const useLastSubjectStore = create<LastSubject>()(

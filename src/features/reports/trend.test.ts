@@ -11,11 +11,15 @@ function createWeeks(scores) {
   }));
 }
 
-test('a week without work breaks the line, and a score of zero does not', () => {
-  expect(findScoredRanges(createWeeks([70, null, 0, 80, null]), 'maths')).toEqual([
+test('a week without work breaks the line', () => {
+  expect(findScoredRanges(createWeeks([70, null, 60, 80, null]), 'maths')).toEqual([
     { startIndex: 0, endIndex: 0 },
     { startIndex: 2, endIndex: 3 },
   ]);
+});
+
+test('a score of zero does not break the line', () => {
+  expect(findScoredRanges(createWeeks([70, 0, 80]), 'maths')).toEqual([{ startIndex: 0, endIndex: 2 }]);
 });
 
 test.each([

@@ -5,13 +5,13 @@ import { type ApiClient, unwrapResponse } from '@/services/api/client';
 
 import type { MessageInput, TutorEvent } from './types';
 
-// The server pings every 5 s, so this much silence is a connection that died without closing.
-const SILENCE_TIMEOUT_MS = 20_000;
+// The server pings every 5 s, so a connection that is idle for this long has been lost.
+const IDLE_TIMEOUT_MS = 20_000;
 
 interface StreamOptions {
   questionId: string;
   message: MessageInput;
-  /** Also aborted here, when the stream falls silent. */
+  /** Also aborted here, after `IDLE_TIMEOUT_MS` without data. */
   controller: AbortController;
   onEvent: (event: TutorEvent) => void;
 }
@@ -20,7 +20,7 @@ async function readChunk(
   reader: ReadableStreamDefaultReader<Uint8Array>,
   controller: AbortController,
 ): Promise<Uint8Array | undefined> {
-  const timer = setTimeout(() => controller.abort(), SILENCE_TIMEOUT_MS);
+  const timer = setTimeout(() => controller.abort(), IDLE_TIMEOUT_MS);
   try {
     return (await reader.read()).value;
   } catch {

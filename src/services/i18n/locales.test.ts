@@ -29,3 +29,11 @@ test('Chinese strings use Hong Kong wording', () => {
 
   expect(flattenStrings(zhHant).filter(([, text]) => nonLocalWords.test(text))).toEqual([]);
 });
+
+test.each([
+  ['手機', /(?<!手提)電話|裝置/],
+  ['紀錄', /記錄/],
+  ['放棄', /捨棄/],
+])('Chinese strings use %s and none of its synonyms', (_term, synonyms) => {
+  expect(flattenStrings(zhHant).filter(([, text]) => synonyms.test(text))).toEqual([]);
+});

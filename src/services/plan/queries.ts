@@ -21,7 +21,7 @@ export function usePaidTiersQuery(): UseQueryResult<TierLimits[]> {
   });
 }
 
-/** False until the plan has loaded; the server has the last word. */
+/** False until the plan has loaded; the server enforces the limit. */
 export function useAreLessonsLocked(): boolean {
   return usePlanQuery().data?.hasLessons === false;
 }

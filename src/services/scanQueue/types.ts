@@ -1,5 +1,5 @@
 import type { ApiErrorCode } from '../api/ApiError';
-import type { Schemas } from '../api/types';
+import type { Subject } from '../scans/subjects';
 
 /**
  * - `queued`: waiting for a connection, its turn or its next retry.
@@ -15,7 +15,7 @@ export interface UnsentScan {
   /** The server uses the same id, so a repeated upload creates no second scan. */
   id: string;
   childId: string;
-  subject: Schemas['Subject'];
+  subject: Subject;
   pageCount: number;
   createdAt: string;
   status: UploadStatus;

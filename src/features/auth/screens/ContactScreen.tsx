@@ -29,8 +29,8 @@ export function ContactScreen({ navigation, route }: ScreenProps<'Contact'>): Re
   const [contactText, setContactText] = useState('');
   const [hasConsent, setHasConsent] = useState(false);
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const sendCode = useSendCodeMutation(method);
-  const isContactInvalid = getErrorCode(sendCode.error) === `invalid_${method}`;
+  const sendMutation = useSendCodeMutation(method);
+  const isContactInvalid = getErrorCode(sendMutation.error) === `invalid_${method}`;
   const isLocalNumber = method === 'phone' && !/^\s*[+＋]/.test(contactText);
 
   function submitContact(): void {
@@ -38,16 +38,18 @@ export function ContactScreen({ navigation, route }: ScreenProps<'Contact'>): Re
     if (!hasConsent) {
       // On a small phone the keyboard hides the consent box.
       Keyboard.dismiss();
-    } else if (!sendCode.isPending) {
-      sendCode.mutate(contactText, { onSuccess: ({ contact }) => navigation.navigate('Code', { contact }) });
+    } else if (!sendMutation.isPending) {
+      sendMutation.mutate(contactText, {
+        onSuccess: ({ contact }) => navigation.navigate('Code', { contact }),
+      });
     }
   }
 
   const footer = (
     <>
       {hasSubmitted && !hasConsent && <Notice message={t('auth.consent.required')} />}
-      {!isContactInvalid && <ErrorNotice error={sendCode.error} />}
-      <Button label={t('auth.sendCode')} isLoading={sendCode.isPending} onPress={submitContact} />
+      {!isContactInvalid && <ErrorNotice error={sendMutation.error} />}
+      <Button label={t('auth.sendCode')} isLoading={sendMutation.isPending} onPress={submitContact} />
     </>
   );
   return (

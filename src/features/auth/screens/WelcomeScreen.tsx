@@ -34,7 +34,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
           onPress={() => navigation.navigate('Contact', { method: 'email' })}
         />
       </Stack>
-      <LegalLinks lead={t('auth.welcome.forParents')} />
+      <LegalLinks prefix={t('auth.welcome.forParents')} />
     </Stack>
   );
   return (

@@ -2,8 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Button, Mascot, palette, PILL_RADIUS, spacing, Stack, Text, useIsCompact } from '@/design-system';
-import { cameraColors } from '@/design-system/tokens/camera';
+import {
+  Button,
+  cameraColors,
+  Mascot,
+  palette,
+  PILL_RADIUS,
+  spacing,
+  Stack,
+  Text,
+  useIsCompact,
+} from '@/design-system';
 import { useServices } from '@/services/ServicesProvider';
 
 import type { Camera, CameraProblem } from '../hooks/useCamera';

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
+  cameraColors,
   IconButton,
   PILL_RADIUS,
   Pressable,
@@ -13,7 +14,6 @@ import {
   Stack,
   useIsCompact,
 } from '@/design-system';
-import { cameraColors } from '@/design-system/tokens/camera';
 
 interface CaptureControlsProps {
   /** Without a camera, a labelled library button takes the shutter's place. */

@@ -5,8 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Avatar, IconButton, palette, PILL_RADIUS, Row, spacing, Text } from '@/design-system';
-import { cameraColors } from '@/design-system/tokens/camera';
+import { Avatar, cameraColors, IconButton, palette, PILL_RADIUS, Row, spacing, Text } from '@/design-system';
 import { useActiveChild } from '@/services/children/activeChild';
 
 import type { Camera } from '../hooks/useCamera';

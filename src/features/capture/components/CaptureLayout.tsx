@@ -5,8 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SCREEN_PADDING, spacing, Stack, useIsCompact } from '@/design-system';
-import { cameraColors } from '@/design-system/tokens/camera';
+import { cameraColors, SCREEN_PADDING, spacing, Stack, useIsCompact } from '@/design-system';
 
 export function CaptureLayout({ children }: { children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();

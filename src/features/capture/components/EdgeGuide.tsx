@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { cameraColors } from '@/design-system/tokens/camera';
+import { cameraColors } from '@/design-system';
 
 export const GUIDE_RADIUS = 22;
 

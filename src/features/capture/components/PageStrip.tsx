@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-import { MIN_TOUCH_SIZE, palette, PILL_RADIUS, Pressable, Row, Text } from '@/design-system';
-import { cameraColors } from '@/design-system/tokens/camera';
+import { cameraColors, MIN_TOUCH_SIZE, palette, PILL_RADIUS, Pressable, Row, Text } from '@/design-system';
 
 import { PagePreviewSheet } from './PagePreviewSheet';
 import { MAX_PAGE_COUNT } from '../hooks/useDraftPages';

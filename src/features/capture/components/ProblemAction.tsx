@@ -28,12 +28,12 @@ export function ProblemAction({ stage, scanId }: { stage: ProblemStage; scanId: 
   const { t } = useTranslation();
   const queue = useScanQueue();
   const openPaywall = useOpenPaywall();
-  const openCapture = useOpenCapture({ shouldReplaceScreen: true });
+  const openCapture = useOpenCapture({ shouldReplaceScreen: true, retakenScanId: scanId });
   switch (stage) {
     case 'quotaUsedUp':
-      return <Button label={t('capture.seePlans')} onPress={() => openPaywall('scans')} />;
+      return <Button label={t('common.seePlans')} onPress={() => openPaywall('scans')} />;
     case 'childArchived':
-      return <Button label={t('capture.seePlans')} onPress={() => openPaywall('children')} />;
+      return <Button label={t('common.seePlans')} onPress={() => openPaywall('children')} />;
     case 'uploadFailed':
       return <Button icon={RotateCw} label={t('common.retry')} onPress={() => queue.retryScan(scanId)} />;
     case 'markingFailed':

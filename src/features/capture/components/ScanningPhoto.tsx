@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import {
+  cameraColors,
   Mascot,
   type MascotExpression,
   shadows,
@@ -14,7 +15,6 @@ import {
   useIsCompact,
   useTheme,
 } from '@/design-system';
-import { cameraColors } from '@/design-system/tokens/camera';
 
 import type { Stage } from '../processingStage';
 

@@ -3,8 +3,7 @@ import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, Text, useAnnouncement } from '@/design-system';
-import { cameraColors } from '@/design-system/tokens/camera';
+import { cameraColors, spacing, Text, useAnnouncement } from '@/design-system';
 
 import { CameraProblemView } from './CameraProblemView';
 import { EdgeGuide, GUIDE_RADIUS } from './EdgeGuide';

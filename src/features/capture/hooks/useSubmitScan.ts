@@ -9,14 +9,19 @@ import { useScanQueue } from '@/services/scanQueue/useScanQueue';
 
 type ScanInput = Pick<NewScan, 'subject' | 'pageUris'>;
 
-/** Hands the pages to the upload queue, then replaces the screen with Processing. */
-export function useSubmitScan(): UseMutationResult<void, Error, ScanInput> {
+/** Queues the pages in place of `retakenScanId`, if given, then replaces the screen with Processing. */
+export function useSubmitScan(retakenScanId?: string): UseMutationResult<void, Error, ScanInput> {
   const navigation = useNavigation();
   const queue = useScanQueue();
   const child = useActiveChild();
   const [scanId] = useState(() => randomUUID());
   const submitMutation = useMutation({
-    mutationFn: (input: ScanInput) => queue.enqueue({ id: scanId, childId: child.id, ...input }),
+    mutationFn: async (input: ScanInput) => {
+      await queue.enqueue({ id: scanId, childId: child.id, ...input });
+      if (retakenScanId) {
+        await queue.removeScan(retakenScanId);
+      }
+    },
   });
 
   // After the render in which the discard guard is lifted.

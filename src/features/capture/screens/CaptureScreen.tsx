@@ -4,13 +4,13 @@ import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmLeaveSheet } from '@/components/ConfirmLeaveSheet';
-import { Notice } from '@/design-system';
+import { SubjectControl } from '@/components/SubjectControl';
+import { cameraColors, Notice } from '@/design-system';
 
 import { CaptureControls } from '../components/CaptureControls';
 import { CaptureHeader } from '../components/CaptureHeader';
 import { CaptureLayout } from '../components/CaptureLayout';
 import { PageStrip } from '../components/PageStrip';
-import { SubjectControl } from '../components/SubjectControl';
 import { Viewfinder } from '../components/Viewfinder';
 import { useCamera } from '../hooks/useCamera';
 import { useDraftPages } from '../hooks/useDraftPages';
@@ -41,7 +41,12 @@ export function CaptureScreen(): ReactElement {
       <CaptureHeader camera={camera} />
       <Viewfinder camera={camera} cameraRef={cameraRef} pageCount={pageCount} />
       {error && <Notice tone="incorrect" icon={CircleAlert} message={t(`capture.error.${error}`)} />}
-      <SubjectControl />
+      <SubjectControl
+        value={subject}
+        onChange={(value) => useLastSubjectStore.setState({ subject: value })}
+        trackColor={cameraColors.control}
+        unselectedTextColor={cameraColors.text}
+      />
       <PageStrip pageUris={draft.pageUris} isAdding={draft.isAdding} onRemove={draft.removePage} />
       <CaptureControls
         hasCamera={camera.problem === null}

@@ -5,10 +5,11 @@ import { type ReactElement, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { ArchivedChildNotice } from '@/components/ArchivedChildNotice';
 import { ConfirmLeaveSheet } from '@/components/ConfirmLeaveSheet';
 import { ErrorNotice } from '@/components/ErrorNotice';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { Button, IconButton, Notice, Screen, tones } from '@/design-system';
+import { Button, IconButton, Screen, tones } from '@/design-system';
 import { getErrorCode } from '@/services/api/ApiError';
 import { avatarColorValues } from '@/services/api/schema';
 import type { Child } from '@/services/api/types';
@@ -77,7 +78,7 @@ export function ChildForm({ child, onClose }: ChildFormProps): ReactElement {
   const title = t(child ? 'children.form.editTitle' : 'children.form.addTitle');
   const footer = (
     <>
-      {child?.archived && <Notice message={t('common.archivedChild')} />}
+      {child?.archived && <ArchivedChildNotice />}
       <ErrorNotice error={saveMutation.error} />
       <Button
         label={t('common.save')}

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Button, Card, Mascot, Row, spacing, Stack, Text, tones } from '@/design-system';
 import { useOpenPaywall } from '@/services/plan/useOpenPaywall';
 
-/** Replaces `SnapCard` for an archived child. */
+/** Replaces `CaptureCard` for an archived child. */
 export function ReadOnlyCard(): ReactElement {
   const { t } = useTranslation();
   const openPaywall = useOpenPaywall();
@@ -22,7 +22,7 @@ export function ReadOnlyCard(): ReactElement {
         </Stack>
         <Mascot expression="asleep" size={88} isAnimated />
       </Row>
-      <Button variant="secondary" label={t('home.readOnly.action')} onPress={() => openPaywall('children')} />
+      <Button variant="secondary" label={t('common.seePlans')} onPress={() => openPaywall('children')} />
     </Card>
   );
 }

@@ -72,7 +72,10 @@ test.each([
   expect(await screen.findByText(`Today · ${expectedOutcome}`)).toBeOnTheScreen();
 });
 
-test('a processing row and the quota update when marking ends', async () => {
+test.each([
+  ['row', 'Retake'],
+  ['quota', '10 scans left this month'],
+])('the %s updates when marking ends', async (_element, expectedText) => {
   const scan = createScanSummary({ status: 'processing' });
   const routes = {
     'GET /plan': () => createScanPlan(scan.status === 'processing' ? 9 : 10),
@@ -84,8 +87,7 @@ test('a processing row and the quota update when marking ends', async () => {
 
   scan.status = 'unreadable';
 
-  expect(await screen.findByText('Retake')).toBeOnTheScreen();
-  expect(await screen.findByText('10 scans left this month')).toBeOnTheScreen();
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 test.each([

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AnswerInput } from '@/components/answerInput/AnswerInput';
+import { ArchivedChildNotice } from '@/components/ArchivedChildNotice';
 import { ErrorNotice } from '@/components/ErrorNotice';
-import { Button, Notice, Row } from '@/design-system';
+import { Button, Row } from '@/design-system';
 import { useActiveChild } from '@/services/children/activeChild';
 
 import { RetryFeedback } from './RetryFeedback';
@@ -24,7 +25,7 @@ export function AnswerControls({ mistake, correction }: AnswerControlsProps): Re
   const { answer, result } = correction;
 
   if (archived) {
-    return <Notice tone="neutral" message={t('common.archivedChild')} />;
+    return <ArchivedChildNotice />;
   }
   return (
     <>

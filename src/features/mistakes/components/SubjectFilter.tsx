@@ -23,7 +23,7 @@ export function SubjectFilter({ summary, value, onChange }: SubjectFilterProps):
     return null;
   }
   return (
-    <ChipGroup label={t('mistakes.subjects')}>
+    <ChipGroup label={t('common.subjectLabel')}>
       {[null, ...subjects].map((subject) => (
         <Chip
           key={subject}

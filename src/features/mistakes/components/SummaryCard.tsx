@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ArchivedChildNotice } from '@/components/ArchivedChildNotice';
 import {
   Button,
   Card,
@@ -28,7 +29,7 @@ function FixAction(): ReactElement {
   const isOnline = useIsOnline();
 
   if (useActiveChild().archived) {
-    return <Notice tone="neutral" message={t('common.archivedChild')} />;
+    return <ArchivedChildNotice />;
   }
   if (!isOnline) {
     return <Notice tone="neutral" icon={CloudOff} message={t('mistakes.offline')} />;

@@ -16,11 +16,11 @@ import {
 } from '@/design-system';
 import { useActiveChild } from '@/services/children/activeChild';
 import { useIsOnline } from '@/services/network/network';
+import { filterBySubject } from '@/services/scans/subjects';
 import { useTopicName } from '@/services/scans/useTopicName';
 import { usePracticeTopicsQuery } from '@/services/worksheets/queries';
 
 import { GenerateButton } from './GenerateButton';
-import { filterBySubject } from '../topics';
 
 /** Offers a worksheet in the subject of the child's most useful topic. It works before the topics load. */
 export function GenerateCard(): ReactElement {

@@ -3,20 +3,19 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorNotice } from '@/components/ErrorNotice';
+import { SubjectControl } from '@/components/SubjectControl';
 import { Button, SegmentedControl, Stack, StateView, Text } from '@/design-system';
-import type { Schemas } from '@/services/api/types';
 import { useActiveChild } from '@/services/children/activeChild';
-import { SUBJECTS } from '@/services/scans/subjects';
+import { filterBySubject, type Subject } from '@/services/scans/subjects';
 import type { PracticeTopic, WorksheetChoice } from '@/services/worksheets/types';
 
 import { TopicPreview } from './TopicPreview';
-import { filterBySubject } from '../topics';
 
 const TOPIC_COUNTS = [1, 2, 3];
 
 interface GenerateFormProps {
   topics: PracticeTopic[];
-  initialSubject: Schemas['Subject'];
+  initialSubject: Subject;
   isGenerating: boolean;
   error: unknown;
   onSubmit: (choice: WorksheetChoice) => void;
@@ -49,14 +48,9 @@ export function GenerateForm({
     <>
       <Stack gap="xxs">
         <Text variant="caption" weight="bold" isSecondary>
-          {t('practice.generate.subject')}
+          {t('common.subjectLabel')}
         </Text>
-        <SegmentedControl
-          label={t('practice.generate.subject')}
-          options={SUBJECTS.map((value) => ({ value, label: t(`common.subject.${value}`) }))}
-          value={subject}
-          onChange={setSubject}
-        />
+        <SubjectControl value={subject} onChange={setSubject} />
       </Stack>
       <Stack gap="xxs">
         <Text variant="caption" weight="bold" isSecondary>

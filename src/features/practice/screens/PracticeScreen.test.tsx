@@ -36,7 +36,7 @@ async function startGenerating({ remaining = 5, failures = [] } = {}) {
 test('suggests three topics in the subject of the weakest one', async () => {
   const bodies = await startGenerating();
 
-  fireEvent.press(screen.getByText('Generate'));
+  fireEvent.press(screen.getByText('Make it'));
 
   await screen.findByText('Worksheet screen');
   expect(bodies).toMatchObject([{ subject: 'english', topicCount: 3 }]);
@@ -47,7 +47,7 @@ test('sends the chosen subject and topic count', async () => {
 
   fireEvent.press(screen.getByText('Chinese'));
   fireEvent.press(screen.getByText('1'));
-  fireEvent.press(screen.getByText('Generate'));
+  fireEvent.press(screen.getByText('Make it'));
 
   await screen.findByText('Worksheet screen');
   expect(bodies).toMatchObject([{ subject: 'chinese', topicCount: 1 }]);
@@ -56,7 +56,7 @@ test('sends the chosen subject and topic count', async () => {
 test('a retry repeats the worksheet id', async () => {
   const bodies = await startGenerating({ failures: [createErrorResponse(502, 'internal_error')] });
 
-  fireEvent.press(screen.getByText('Generate'));
+  fireEvent.press(screen.getByText('Make it'));
   fireEvent.press(await screen.findByText('Try again'));
 
   await screen.findByText('Worksheet screen');
@@ -72,7 +72,7 @@ test('opens the paywall when no worksheet is left', async () => {
 test('opens the paywall when another device used the last worksheet', async () => {
   await startGenerating({ failures: [createErrorResponse(429, 'quota_exceeded')] });
 
-  fireEvent.press(screen.getByText('Generate'));
+  fireEvent.press(screen.getByText('Make it'));
 
   expect(await screen.findByText('Paywall screen')).toBeOnTheScreen();
 });

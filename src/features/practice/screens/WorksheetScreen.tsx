@@ -2,9 +2,10 @@ import Camera from 'lucide-react-native/icons/camera';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ArchivedChildNotice } from '@/components/ArchivedChildNotice';
 import { QueryFallback } from '@/components/QueryFallback';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { Button, Notice, Screen } from '@/design-system';
+import { Button, Screen } from '@/design-system';
 import type { ScreenProps } from '@/navigation/types';
 import { useActiveChild } from '@/services/children/activeChild';
 import { useOpenCapture } from '@/services/scanQueue/useOpenCapture';
@@ -43,7 +44,7 @@ export function WorksheetScreen({ route }: ScreenProps<'Worksheet'>): ReactEleme
         )
       }
     >
-      {child.archived && <Notice tone="neutral" message={t('common.archivedChild')} />}
+      {child.archived && <ArchivedChildNotice />}
       {worksheet.result && <ResultCard result={worksheet.result} pageCount={worksheet.pageCount} />}
       <PrintCard worksheet={worksheet} />
       {worksheet.topics.map((topic) => (

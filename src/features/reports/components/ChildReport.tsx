@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { ArchivedChildNotice } from '@/components/ArchivedChildNotice';
 import { ErrorNotice } from '@/components/ErrorNotice';
 import { QueryFallback } from '@/components/QueryFallback';
-import { Notice } from '@/design-system';
 import type { Child } from '@/services/api/types';
 import { useIsOnline } from '@/services/network/network';
 
@@ -17,7 +16,6 @@ import { WeakestTopics } from './WeakestTopics';
 import { useReportQuery } from '../hooks/useReportQuery';
 
 export function ChildReport({ child }: { child: Child }): ReactElement {
-  const { t } = useTranslation();
   const isOnline = useIsOnline();
   const reportQuery = useReportQuery(child.id);
   const report = reportQuery.data;
@@ -29,7 +27,7 @@ export function ChildReport({ child }: { child: Child }): ReactElement {
   return (
     <>
       {isOnline && <ErrorNotice error={reportQuery.error} onRetry={reportQuery.refetch} />}
-      {child.archived && <Notice tone="neutral" message={t('common.archivedChild')} />}
+      {child.archived && <ArchivedChildNotice />}
       {growth ? <TrendCard weeks={growth.weeks} /> : <NotEnoughData name={child.name} report={report} />}
       {growth && <WeakestTopics child={child} topics={growth.weakestTopics} />}
       <HomeworkLinks childId={child.id} reviewCount={report.reviewCount} />

@@ -1,41 +1,23 @@
-import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Sheet, Text } from '@/design-system';
-import { selectChild } from '@/services/children/activeChild';
 import { useIsOnline } from '@/services/network/network';
-import { usePlanQuery } from '@/services/plan/queries';
-import { useOpenPaywall } from '@/services/plan/useOpenPaywall';
+import { useWorksheetFlow } from '@/services/worksheets/useWorksheetFlow';
 
 import { WorksheetForm, type WorksheetOffer } from './WorksheetForm';
 
 export function MakeWorksheetButton(offer: WorksheetOffer): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const openPaywall = useOpenPaywall();
   const isOnline = useIsOnline();
-  const isQuotaReached = usePlanQuery().data?.worksheets.remaining === 0;
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-
-  function requestUpgrade(): void {
-    setIsSheetVisible(false);
-    openPaywall('worksheets', () => setIsSheetVisible(true));
-  }
-
-  function openWorksheet(worksheetId: string): void {
-    setIsSheetVisible(false);
-    selectChild(offer.child.id);
-    navigation.navigate('Worksheet', { worksheetId });
-  }
-
+  const flow = useWorksheetFlow();
   return (
     <>
       <Button
         variant="tinted"
         label={t('practice.generate.open')}
         disabled={!isOnline}
-        onPress={isQuotaReached ? requestUpgrade : () => setIsSheetVisible(true)}
+        onPress={flow.openForm}
       />
       {!isOnline && (
         <Text variant="caption" isSecondary align="center">
@@ -43,12 +25,12 @@ export function MakeWorksheetButton(offer: WorksheetOffer): ReactElement {
         </Text>
       )}
       <Sheet
-        isVisible={isSheetVisible}
+        isVisible={flow.isFormVisible}
         title={t('reports.worksheet.title', { name: offer.child.name })}
         closeLabel={t('common.close')}
-        onClose={() => setIsSheetVisible(false)}
+        onClose={flow.closeForm}
       >
-        <WorksheetForm {...offer} onCreated={openWorksheet} onQuotaExceeded={requestUpgrade} />
+        <WorksheetForm {...offer} flow={flow} />
       </Sheet>
     </>
   );

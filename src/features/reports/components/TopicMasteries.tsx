@@ -1,8 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, SegmentedControl, Text } from '@/design-system';
-import { SUBJECTS } from '@/services/scans/subjects';
+import { SubjectControl } from '@/components/SubjectControl';
+import { Button, Text } from '@/design-system';
+import { filterBySubject } from '@/services/scans/subjects';
 
 import { MasteryBar } from './MasteryBar';
 import { ReportSection } from './ReportSection';
@@ -15,16 +16,11 @@ export function TopicMasteries({ topics }: { topics: TopicMastery[] }): ReactEle
   const { t } = useTranslation();
   const [subject, setSubject] = useState(topics[0]?.topic.subject ?? 'maths');
   const [isExpanded, setIsExpanded] = useState(false);
-  const subjectTopics = topics.filter(({ topic }) => topic.subject === subject);
+  const subjectTopics = filterBySubject(topics, subject);
   const shownTopics = isExpanded ? subjectTopics : subjectTopics.slice(0, COLLAPSED_TOPIC_COUNT);
   return (
     <ReportSection title={t('reports.mastery.title')}>
-      <SegmentedControl
-        label={t('reports.subject')}
-        options={SUBJECTS.map((value) => ({ value, label: t(`common.subject.${value}`) }))}
-        value={subject}
-        onChange={setSubject}
-      />
+      <SubjectControl value={subject} onChange={setSubject} />
       {shownTopics.map((topicMastery) => (
         <MasteryBar key={topicMastery.topic.code} topicMastery={topicMastery} showsCounts />
       ))}

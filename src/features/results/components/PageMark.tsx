@@ -7,8 +7,8 @@ import { getDisplayVerdict, VERDICT_TONES, VerdictIcon } from '@/components/Verd
 import { Pressable, tones } from '@/design-system';
 import { isOpenMistake } from '@/services/scans/questions';
 
+import { describeVerdict } from '../describeVerdict';
 import { getHeight, getWidth, type MarkLayout, type Rectangle } from '../pageLayout';
-import { describeVerdict } from '../verdictLabel';
 
 const POP_IN = {
   animationName: { from: { opacity: 0, transform: [{ scale: 1.7 }] } },

@@ -5,8 +5,8 @@ import { MathText } from '@/components/maths/MathText';
 import { chooseTextVariant } from '@/components/maths/textSize';
 import { ReadAloudButton } from '@/components/ReadAloudButton';
 import { Badge, Row, Stack, subjectColors, Text, useIsCompact } from '@/design-system';
-import type { Schemas } from '@/services/api/types';
 import { isChecked } from '@/services/scans/questions';
+import type { Subject } from '@/services/scans/subjects';
 import type { Question } from '@/services/scans/types';
 import { useTopicName } from '@/services/scans/useTopicName';
 
@@ -15,7 +15,7 @@ const MAX_SHORT_LENGTH = 15;
 
 interface QuestionPromptProps {
   question: Question;
-  subject: Schemas['Subject'];
+  subject: Subject;
 }
 
 /** The topic, the marks and the typeset question. */

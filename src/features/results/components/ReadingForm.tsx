@@ -3,28 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AnswerInput } from '@/components/answerInput/AnswerInput';
+import { ArchivedChildNotice } from '@/components/ArchivedChildNotice';
 import { ErrorNotice } from '@/components/ErrorNotice';
 import { QuestionCrop } from '@/components/QuestionCrop';
 import { ReadAloudButton } from '@/components/ReadAloudButton';
 import { VerdictIcon } from '@/components/VerdictIcon';
-import {
-  Button,
-  Card,
-  Notice,
-  Row,
-  spacing,
-  Stack,
-  Text,
-  useAnnouncement,
-  useIsCompact,
-} from '@/design-system';
+import { Button, Card, Row, spacing, Stack, Text, useAnnouncement, useIsCompact } from '@/design-system';
 import { useActiveChild } from '@/services/children/activeChild';
 import type { Question, Scan } from '@/services/scans/types';
 
 import { MascotSpacer } from './MascotSpacer';
 import { QuestionFrame, type QuestionViewProps } from './QuestionFrame';
+import { describeVerdict } from '../describeVerdict';
 import { useConfirmReadingMutation } from '../hooks/useQuestionMutations';
-import { describeVerdict } from '../verdictLabel';
 
 // Leaves the keypad in view on a small phone.
 const COMPACT_CROP_HEIGHT = 110;
@@ -72,7 +63,7 @@ export function ReadingForm({
   }
 
   const controls = archived ? (
-    <Notice tone="neutral" message={t('common.archivedChild')} />
+    <ArchivedChildNotice />
   ) : (
     <>
       <ErrorNotice error={confirmMutation.error} />

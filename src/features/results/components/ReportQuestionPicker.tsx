@@ -7,7 +7,7 @@ import { Chip, Row, spacing, Stack, Text } from '@/design-system';
 import { getQuestionNumber } from '@/services/scans/questions';
 import type { Question } from '@/services/scans/types';
 
-import { describeVerdict } from '../verdictLabel';
+import { describeVerdict } from '../describeVerdict';
 
 interface ReportQuestionPickerProps {
   questions: Question[];

@@ -2,6 +2,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ArchivedChildNotice } from '@/components/ArchivedChildNotice';
 import { Button, Notice } from '@/design-system';
 import { useActiveChild } from '@/services/children/activeChild';
 import { useOpenCapture } from '@/services/scanQueue/useOpenCapture';
@@ -14,7 +15,7 @@ export function ResultNotices({ scan }: { scan: Scan }): ReactElement {
   const unreadableNumbers = scan.pages.flatMap((page, index) => (page.isReadable ? [] : [index + 1]));
   return (
     <>
-      {archived && <Notice tone="neutral" message={t('common.archivedChild')} />}
+      {archived && <ArchivedChildNotice />}
       {unreadableNumbers.length > 0 && (
         <Notice
           icon={ImageOff}

@@ -19,13 +19,18 @@ async function startExport() {
   return { files, download };
 }
 
-test('an interrupted download is explained and leaves no partial archive', async () => {
+async function interruptExport() {
   const { files, download } = await startExport();
-
   download.reject(new Error('connection was reset'));
+  return { files, message: await screen.findByText(/The download didn’t finish/) };
+}
 
-  expect(await screen.findByText(/The download didn’t finish/)).toBeOnTheScreen();
-  expect(files.listPaths()).toEqual([]);
+test('an interrupted download is explained', async () => {
+  expect((await interruptExport()).message).toBeOnTheScreen();
+});
+
+test('an interrupted download leaves no partial archive', async () => {
+  expect((await interruptExport()).files.listPaths()).toEqual([]);
 });
 
 test('a cancelled export opens no share sheet', async () => {

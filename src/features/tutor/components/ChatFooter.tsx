@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { ArchivedChildNotice } from '@/components/ArchivedChildNotice';
 import { ErrorNotice } from '@/components/ErrorNotice';
 import { Button, Chip, Notice, SCREEN_PADDING, spacing } from '@/design-system';
 import { useActiveChild } from '@/services/children/activeChild';
@@ -36,7 +37,7 @@ function NextActions({ chat }: { chat: TutorChat }): ReactElement | null {
   }
   if (hasNoTurnsLeft) {
     const action = (
-      <Button variant="link" label={t('tutor.seePlans')} onPress={() => openPaywall('tutorTurns')} />
+      <Button variant="link" label={t('common.seePlans')} onPress={() => openPaywall('tutorTurns')} />
     );
     return <Notice message={t('tutor.notice.noTurnsLeft')} action={action} />;
   }
@@ -62,7 +63,7 @@ export function ChatFooter({ question, chat }: { question: Question; chat: Tutor
   const isOnline = useIsOnline();
 
   if (child.archived) {
-    return <Notice tone="neutral" message={t('common.archivedChild')} />;
+    return <ArchivedChildNotice />;
   }
   if (isUnsure(question)) {
     return <Notice message={t('tutor.notice.unsure')} />;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { convertToUtterance } from '@/components/maths/convertToUtterance';
+import { convertLinesToUtterances } from '@/components/maths/convertToUtterance';
 import type { Locale } from '@/services/api/types';
 import { useActiveChild } from '@/services/children/activeChild';
 import { useLocale } from '@/services/i18n/useLocale';
@@ -17,11 +17,10 @@ export interface ReplySpeech {
 }
 
 // A voice would read the marker as "minus".
-const LIST_MARKER = /^\s*[-*] /;
+const LIST_MARKERS = /^\s*[-*] /gm;
 
 function listUtterances(text: string, locale: Locale): Utterance[] {
-  const lines = text.split('\n').filter((line) => line.trim() !== '');
-  return lines.map((line) => convertToUtterance(line.replace(LIST_MARKER, ''), locale));
+  return convertLinesToUtterances(text.replace(LIST_MARKERS, ''), locale);
 }
 
 export function useReplySpeech(): ReplySpeech {

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '@/components/QueryFallback';
 import { Screen, StateView } from '@/design-system';
 import type { ScreenProps } from '@/navigation/types';
-import { getErrorCode } from '@/services/api/ApiError';
-import { useScanQuery } from '@/services/scans/queries';
+import { isScanDeleted, useScanQuery } from '@/services/scans/queries';
 
 import { Chat } from '../components/Chat';
 import { TutorHeader } from '../components/TutorHeader';
@@ -17,7 +16,7 @@ export function TutorScreen({ route }: ScreenProps<'Tutor'>): ReactElement {
   const scanQuery = useScanQuery(scanId);
   const threadQuery = useThreadQuery(questionId);
   const question = scanQuery.data?.questions.find(({ id }) => id === questionId);
-  const isDeleted = getErrorCode(threadQuery.error) === 'not_found';
+  const isDeleted = isScanDeleted(threadQuery);
 
   if (question && threadQuery.data && !isDeleted) {
     return <Chat key={questionId} question={question} thread={threadQuery.data} />;

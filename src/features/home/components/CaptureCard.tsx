@@ -10,7 +10,7 @@ import { useOpenCapture } from '@/services/scanQueue/useOpenCapture';
 
 import { QuotaMeter } from './QuotaMeter';
 
-export function SnapCard(): ReactElement {
+export function CaptureCard(): ReactElement {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
   const isOnline = useIsOnline();
