@@ -7,7 +7,7 @@ import { Platform } from 'react-native';
 import { ScanStorage } from '@/services/scanQueue/ScanStorage';
 
 import { CaptureScreen } from './CaptureScreen';
-import { renderScanScreen } from '../../../../test-support/renderScanScreen';
+import { renderScanScreen, storeUnsentScan } from '../../../../test-support/renderScanScreen';
 import { useLastSubjectStore } from '../lastSubjectStore';
 
 let mockPermissionStatus;
@@ -28,8 +28,8 @@ jest.mock('../preparePage', () => ({
     uri === 'corrupt' ? Promise.reject(new Error('cannot decode')) : Promise.resolve(uri),
 }));
 
-async function renderCapture() {
-  const { services } = renderScanScreen(CaptureScreen);
+async function renderCapture(params = {}) {
+  const { services } = renderScanScreen(CaptureScreen, { params });
   await screen.findByText('Camera access is off');
   return services;
 }
@@ -77,6 +77,23 @@ test('starts with the last subject', async () => {
   await renderCapture();
 
   expect(screen.getByRole('radio', { name: 'Chinese' })).toBeChecked();
+});
+
+test('starts with the subject of the worksheet that opened it', async () => {
+  await renderCapture({ subject: 'english' });
+
+  expect(screen.getByRole('radio', { name: 'English' })).toBeChecked();
+});
+
+test('a retake replaces the rejected scan', async () => {
+  await storeUnsentScan({ status: 'rejected', errorCode: 'invalid_image' });
+  const { files } = await renderCapture({ retakenScanId: 'scan-1' });
+  await pickPhotos(['a']);
+
+  await pressControl('Mark it');
+
+  await screen.findByText('Processing screen');
+  expect(await new ScanStorage('account-1', files).loadScans()).toMatchObject([{ status: 'queued' }]);
 });
 
 test('leaves a removed page out of the scan', async () => {

@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmLeaveSheet } from '@/components/ConfirmLeaveSheet';
 import { SubjectControl } from '@/components/SubjectControl';
 import { cameraColors, Notice } from '@/design-system';
+import type { ScreenProps } from '@/navigation/types';
+import type { Subject } from '@/services/scans/subjects';
 
 import { CaptureControls } from '../components/CaptureControls';
 import { CaptureHeader } from '../components/CaptureHeader';
@@ -17,17 +19,23 @@ import { useDraftPages } from '../hooks/useDraftPages';
 import { useSubmitScan } from '../hooks/useSubmitScan';
 import { useLastSubjectStore } from '../lastSubjectStore';
 
-export function CaptureScreen(): ReactElement {
+export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): ReactElement {
   const { t } = useTranslation();
-  const { subject } = useLastSubjectStore();
+  const lastSubject = useLastSubjectStore((state) => state.subject);
+  const subject = route.params?.subject ?? lastSubject;
   const cameraRef = useRef<CameraView>(null);
   const camera = useCamera();
   const draft = useDraftPages();
-  const submitMutation = useSubmitScan();
+  const submitMutation = useSubmitScan(route.params?.retakenScanId);
   const pageCount = draft.pageUris.length;
   const isSubmitting = submitMutation.isPending || submitMutation.isSuccess;
   const canAddPage = draft.canAdd && !isSubmitting;
   const error = draft.error ?? (submitMutation.isError ? 'saveFailed' : null);
+
+  function chooseSubject(newSubject: Subject): void {
+    useLastSubjectStore.setState({ subject: newSubject });
+    navigation.setParams({ subject: newSubject });
+  }
 
   function takePhoto(): void {
     const cameraView = cameraRef.current;
@@ -43,7 +51,7 @@ export function CaptureScreen(): ReactElement {
       {error && <Notice tone="incorrect" icon={CircleAlert} message={t(`capture.error.${error}`)} />}
       <SubjectControl
         value={subject}
-        onChange={(value) => useLastSubjectStore.setState({ subject: value })}
+        onChange={chooseSubject}
         trackColor={cameraColors.control}
         unselectedTextColor={cameraColors.text}
       />

@@ -18,9 +18,9 @@ import { TopicSection } from '../components/TopicSection';
 export function WorksheetScreen({ route }: ScreenProps<'Worksheet'>): ReactElement {
   const { t } = useTranslation();
   const child = useActiveChild();
-  const openCapture = useOpenCapture();
   const query = useWorksheetQuery(child.id, route.params.worksheetId);
   const worksheet = query.data;
+  const openCapture = useOpenCapture({ subject: worksheet?.subject });
 
   if (!worksheet) {
     return (
