@@ -40,16 +40,18 @@ export function QuestionList({ scan, children, onOpenQuestion }: QuestionListPro
   const header = (
     <Stack gap="sm">
       {children}
-      <Row canWrap gap="xs" role="radiogroup" aria-label={t('results.list.filter')}>
-        {filters.map((filter) => (
-          <Chip
-            key={filter.name}
-            label={t(`results.list.${filter.name}`, { total: filter.questions.length })}
-            isSelected={filter === activeFilter}
-            onPress={() => setChosenName(filter.name)}
-          />
-        ))}
-      </Row>
+      {filters.length > 1 && (
+        <Row canWrap gap="xs" role="radiogroup" aria-label={t('results.list.filter')}>
+          {filters.map((filter) => (
+            <Chip
+              key={filter.name}
+              label={t(`results.list.${filter.name}`, { total: filter.questions.length })}
+              isSelected={filter === activeFilter}
+              onPress={() => setChosenName(filter.name)}
+            />
+          ))}
+        </Row>
+      )}
     </Stack>
   );
 

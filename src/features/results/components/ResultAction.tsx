@@ -16,7 +16,8 @@ import { getOutcome } from '../outcome';
 export function ResultAction({ scan }: { scan: Scan }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openCapture = useOpenCapture();
+  // Replacing keeps earlier results off the stack, so that Back leaves after one press.
+  const openCapture = useOpenCapture({ shouldReplaceScreen: true });
   const unsureQuestion = scan.questions.find(isUnsure);
 
   if (unsureQuestion) {
