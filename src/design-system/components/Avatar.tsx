@@ -11,8 +11,15 @@ interface AvatarProps {
   size?: number;
 }
 
+const CHINESE_NAME_PATTERN = /^[\u3400-\u9FFF]+$/;
+
+/** A Chinese name starts with the surname, which siblings share, so it gives its last character. */
+function getInitial(name: string): string {
+  const [firstWord = ''] = name.trim().toUpperCase().split(/\s/);
+  return Array.from(firstWord).at(CHINESE_NAME_PATTERN.test(firstWord) ? -1 : 0) ?? '';
+}
+
 export function Avatar({ name, color, size = 48 }: AvatarProps): ReactElement {
-  const [initial = ''] = Array.from(name.trim().toUpperCase());
   return (
     <View
       aria-hidden
@@ -24,7 +31,7 @@ export function Avatar({ name, color, size = 48 }: AvatarProps): ReactElement {
         allowFontScaling={false}
         style={{ fontSize: size * 0.44, lineHeight: size * 0.62 }}
       >
-        {initial}
+        {getInitial(name)}
       </Text>
     </View>
   );
