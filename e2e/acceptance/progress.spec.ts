@@ -3,6 +3,7 @@ import { openParentArea } from '../support/parent';
 import { openReports, submitCorrection } from '../support/progress';
 import { openDemoResult, openQuestion } from '../support/results';
 import { expectScore, submitPhotos, WORKSHEET_PHOTO } from '../support/scans';
+import { leaveHomeForParentArea } from '../support/settings';
 
 function pressButton(page, name) {
   return page.getByRole('button', { name, exact: true }).click();
@@ -49,6 +50,14 @@ test('fixing the mistakes of a result is celebrated and keeps its score', async 
   await pressButton(page, 'Done');
   await expectScore(page, '8/10');
   await expect(page.getByRole('button', { name: 'Snap more homework' })).toBeVisible();
+});
+
+test('the report opens with the last active child in view', async ({ page, t, openFamily }) => {
+  await openFamily('marking', '晴晴');
+
+  await leaveHomeForParentArea(page, t, 'Reports');
+
+  await expect(page.getByRole('radio', { name: '晴晴', checked: true })).toBeInViewport({ ratio: 1 });
 });
 
 test('a corrected mistake leaves the mistake book', async ({ page, t, openFamily }) => {

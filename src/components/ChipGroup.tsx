@@ -1,12 +1,18 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Row, SCREEN_PADDING } from '@/design-system';
 
+interface ChipGroupProps {
+  label: string;
+  scrollViewRef?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
 /** One line of selectable chips, which scrolls to the screen's edges when it is too long. */
-export function ChipGroup({ label, children }: { label: string; children: ReactNode }): ReactElement {
+export function ChipGroup({ label, scrollViewRef, children }: ChipGroupProps): ReactElement {
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
+    <ScrollView ref={scrollViewRef} horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
       <Row role="radiogroup" aria-label={label} gap="xs" style={styles.chips}>
         {children}
       </Row>

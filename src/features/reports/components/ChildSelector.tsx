@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { type LayoutChangeEvent, type ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ChipGroup } from '@/components/ChipGroup';
-import { Avatar, Chip, spacing } from '@/design-system';
+import { Avatar, Chip, SCREEN_PADDING, spacing } from '@/design-system';
 import type { Child } from '@/services/api/types';
 
 interface ChildSelectorProps {
@@ -14,17 +14,26 @@ interface ChildSelectorProps {
 
 export function ChildSelector({ options, selectedId, onSelect }: ChildSelectorProps): ReactElement {
   const { t } = useTranslation();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const windowWidth = useWindowDimensions().width;
+
+  function revealChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const overflowWidth = layout.x + layout.width + SCREEN_PADDING - windowWidth;
+    scrollViewRef.current?.scrollTo({ x: Math.max(overflowWidth, 0), animated: false });
+  }
+
   return (
-    <ChipGroup label={t('reports.child')}>
+    <ChipGroup label={t('reports.child')} scrollViewRef={scrollViewRef}>
       {options.map(({ id, name, grade, avatarColor }) => (
-        <Chip
-          key={id}
-          label={`${name} · ${t(`common.shortGrade.${grade}`)}`}
-          leading={<Avatar name={name} color={avatarColor} size={28} />}
-          isSelected={id === selectedId}
-          onPress={() => onSelect(id)}
-          style={styles.chip}
-        />
+        <View key={id} onLayout={id === selectedId ? revealChip : undefined}>
+          <Chip
+            label={`${name} · ${t(`common.shortGrade.${grade}`)}`}
+            leading={<Avatar name={name} color={avatarColor} size={28} />}
+            isSelected={id === selectedId}
+            onPress={() => onSelect(id)}
+            style={styles.chip}
+          />
+        </View>
       ))}
     </ChipGroup>
   );

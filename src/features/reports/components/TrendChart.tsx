@@ -16,9 +16,14 @@ const PLOT_HEIGHT = 124;
 const CHART_HEIGHT = PLOT_HEIGHT + 20;
 const Y_AXIS_WIDTH = 28;
 
-function createLines(weeks: WeekScores[], subject: Subject): DataSet[] {
+function createLines(weeks: WeekScores[], subject: Subject, axisMinimum: number): DataSet[] {
   const color = subjectColors[subject].line;
-  const data = weeks.map((week) => ({ value: week[subject] ?? undefined }));
+  // The chart clips at the bottom axis, so the lowest point rests on it.
+  const lowestValue = axisMinimum + ((100 - axisMinimum) * POINT_SIZE) / 2 / PLOT_HEIGHT;
+  const data = weeks.map((week) => {
+    const score = week[subject];
+    return { value: score === null ? undefined : Math.max(score, lowestValue) };
+  });
   return findScoredRanges(weeks, subject).map((range) => ({
     ...range,
     data,
@@ -78,10 +83,9 @@ export function TrendChart({ weeks }: { weeks: WeekScores[] }): ReactElement {
       <View aria-hidden style={styles.chart}>
         {plotWidth > 0 && (
           <LineChart
-            dataSet={SUBJECTS.flatMap((subject) => createLines(weeks, subject))}
+            dataSet={SUBJECTS.flatMap((subject) => createLines(weeks, subject, axisMinimum))}
             interpolateMissingValues={false}
             disableScroll
-            overflowBottom={POINT_SIZE}
             width={plotWidth}
             height={PLOT_HEIGHT}
             spacing={weekWidth}
