@@ -22,3 +22,10 @@ test('picker that fails to load', async ({ page, t, openFamily, captureScreen })
   await expect(page.getByText(t('common.loadFailed'))).toBeVisible();
   await captureScreen('children/picker-error');
 });
+
+test('editing a profile', async ({ page, t, openFamily, captureScreen }) => {
+  await openFamily('free', 'Amy');
+  await page.getByRole('button', { name: t('home.editProfile', { name: 'Amy' }) }).click();
+  await expect(page.getByLabel(t('children.form.name'))).toHaveValue('Amy');
+  await captureScreen('children/edit');
+});

@@ -43,3 +43,20 @@ test('code and first child', async ({ page, t, captureScreen }) => {
   await expect(page.getByText(t('children.form.nameRequired'))).toBeVisible();
   await captureScreen('children/first-child-invalid');
 });
+
+test('e-mail link', async ({ page, t, captureScreen }) => {
+  const linkPath = '/sign-in?contact=mum%40example.com&code=482913';
+  await page.addInitScript((path) => history.replaceState(null, '', path), linkPath);
+  await page.goto('/');
+  await expect(page.getByRole('heading', { name: t('auth.code.linkTitle') })).toBeVisible();
+  await captureScreen('auth/email-link');
+});
+
+test('expired session', async ({ page, t, openFamily, captureScreen }) => {
+  const { api } = await openFamily('free');
+  await expect(page.getByTestId('profile-card')).toBeVisible();
+  await api.post('/auth/sign-out');
+  await page.reload();
+  await expect(page.getByText(t('errors.unauthenticated'))).toBeVisible();
+  await captureScreen('auth/session-expired');
+});

@@ -90,3 +90,11 @@ test('a thread that fails to load', async ({ page, t, openFamily, captureScreen 
   await expect(page.getByText(t('common.loadFailed'))).toBeVisible();
   await captureScreen('tutor/error');
 });
+
+test('a deleted scan', async ({ page, t, openFamily, captureScreen }) => {
+  const json = { code: 'not_found', details: {} };
+  await page.route('**/tutor/*', (route) => route.fulfill({ status: 404, json }));
+  await openTutor({ page, t, openFamily }, 'tenQuestions', 3);
+  await expect(page.getByText(t('results.deleted.title'))).toBeVisible();
+  await captureScreen('tutor/deleted');
+});

@@ -31,7 +31,7 @@ export function RecentScans(): ReactElement {
         {scans.slice(0, RECENT_SCAN_COUNT).map((scan) => (
           <ScanRow key={scan.id} scan={scan} />
         ))}
-        {!historyQuery.data && <QueryFallback query={historyQuery} isSmall />}
+        {!historyQuery.data && <QueryFallback query={historyQuery} isInline />}
       </Stack>
     </Stack>
   );

@@ -22,7 +22,7 @@ export function Chat({ question, thread }: { question: Question; thread: Thread 
     <Screen
       isScrollable={false}
       header={<TutorHeader />}
-      footer={<ChatFooter question={question} chat={chat} />}
+      footer={<ChatFooter questionId={question.id} chat={chat} />}
     >
       {!isHeightConstrained && <PinnedQuestion question={question} />}
       <MessageList

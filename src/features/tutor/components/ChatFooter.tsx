@@ -10,8 +10,6 @@ import { useActiveChild } from '@/services/children/activeChild';
 import { useIsOnline } from '@/services/network/network';
 import { usePlanQuery } from '@/services/plan/queries';
 import { useOpenPaywall } from '@/services/plan/useOpenPaywall';
-import { isUnsure } from '@/services/scans/questions';
-import type { Question } from '@/services/scans/types';
 
 import { Composer } from './Composer';
 import { useIsHeightConstrained } from '../hooks/useIsHeightConstrained';
@@ -57,7 +55,7 @@ function NextActions({ chat }: { chat: TutorChat }): ReactElement | null {
 }
 
 /** The composer, or the reason why the child cannot send a message now. */
-export function ChatFooter({ question, chat }: { question: Question; chat: TutorChat }): ReactElement {
+export function ChatFooter({ questionId, chat }: { questionId: string; chat: TutorChat }): ReactElement {
   const { t } = useTranslation();
   const child = useActiveChild();
   const isOnline = useIsOnline();
@@ -65,16 +63,13 @@ export function ChatFooter({ question, chat }: { question: Question; chat: Tutor
   if (child.archived) {
     return <ArchivedChildNotice />;
   }
-  if (isUnsure(question)) {
-    return <Notice message={t('tutor.notice.unsure')} />;
-  }
   if (!isOnline) {
     return <Notice tone="neutral" icon={CloudOff} message={t('tutor.notice.offline')} />;
   }
   return (
     <>
       <NextActions chat={chat} />
-      <Composer questionId={question.id} isBusy={chat.isReplying} onSend={chat.sendMessage} />
+      <Composer questionId={questionId} isBusy={chat.isReplying} onSend={chat.sendMessage} />
     </>
   );
 }

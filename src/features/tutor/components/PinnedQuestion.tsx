@@ -8,7 +8,7 @@ import { summarizeQuestion } from '@/components/questionSummary';
 import { ReadAloudButton } from '@/components/ReadAloudButton';
 import { getDisplayVerdict, VerdictIcon } from '@/components/VerdictIcon';
 import { Button, Card, Row, SCREEN_PADDING, Sheet, spacing, Stack, Text, useTheme } from '@/design-system';
-import { getQuestionNumber, isUnsure } from '@/services/scans/questions';
+import { getQuestionNumber } from '@/services/scans/questions';
 import type { Question } from '@/services/scans/types';
 import { detectLocale } from '@/services/speech/language';
 
@@ -24,7 +24,7 @@ function QuestionDetails({ question }: { question: Question }): ReactElement {
         </Stack>
         <ReadAloudButton text={[instruction, questionText].join('\n')} />
       </Row>
-      {studentAnswer !== '' && !isUnsure(question) && (
+      {studentAnswer !== '' && (
         <Stack>
           <Text variant="caption" isSecondary>
             {t('tutor.yourAnswer', { verdict: t(`results.verdict.${getDisplayVerdict(question)}`) })}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { DeletedScanView } from '@/components/DeletedScanView';
 import { QueryFallback } from '@/components/QueryFallback';
-import { Screen, StateView } from '@/design-system';
+import { Screen } from '@/design-system';
 import type { ScreenProps } from '@/navigation/types';
 import { isScanDeleted, useScanQuery } from '@/services/scans/queries';
 
@@ -11,7 +11,6 @@ import { TutorHeader } from '../components/TutorHeader';
 import { useThreadQuery } from '../hooks/useThread';
 
 export function TutorScreen({ route }: ScreenProps<'Tutor'>): ReactElement {
-  const { t } = useTranslation();
   const { scanId, questionId } = route.params;
   const scanQuery = useScanQuery(scanId);
   const threadQuery = useThreadQuery(questionId);
@@ -24,7 +23,7 @@ export function TutorScreen({ route }: ScreenProps<'Tutor'>): ReactElement {
   return (
     <Screen header={<TutorHeader />}>
       {isDeleted ? (
-        <StateView expression="think" title={t('results.deleted.title')} hint={t('results.deleted.hint')} />
+        <DeletedScanView />
       ) : (
         <QueryFallback query={question ? threadQuery : scanQuery} skeletonHeights={[48, 112, 112]} />
       )}
