@@ -21,6 +21,15 @@ def migrate_database() -> None:
     upgrade_database(StorageSettings().database_url)
 
 
+@cli.command("import-database")
+def import_database(source_url: str) -> None:
+    """Copy every row from SOURCE_URL into the empty, migrated database at DATABASE_URL."""
+    from leklek.database_copy import copy_rows
+    from leklek.settings import StorageSettings
+
+    typer.echo(f"Copied {copy_rows(source_url, StorageSettings().database_url)} rows.")
+
+
 @cli.command("openapi")
 def write_openapi(output_path: Path) -> None:
     """Write the API's OpenAPI document."""
