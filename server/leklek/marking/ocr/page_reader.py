@@ -94,7 +94,9 @@ def _read_grey_page(image: Image.Image, grey: Pixels) -> Page | None:
         return None
     levelling = Rotation(-tilt_degrees, *quarter_turn.canvas_size)
     text_lines = tuple(TextLine(line.characters, levelling.restore_box(line.box)) for line in lines)
-    return Page(rotation_degrees, image.rotate(-rotation_degrees, expand=True), text_lines, levelling)
+    # Even at 0 degrees, `rotate` would copy the pixels.
+    upright_image = image.rotate(-rotation_degrees, expand=True) if rotation_degrees else image
+    return Page(rotation_degrees, upright_image, text_lines, levelling)
 
 
 def _read_lines(pixels: Pixels, regions: list[TextRegion]) -> list[Line]:
