@@ -7,6 +7,8 @@ from fractions import Fraction
 from leklek.core.school import Grade
 from leklek.maths.evaluation import evaluate_node
 from leklek.maths.limits import MAX_TEXT_LENGTH, NotComputableError
+from leklek.maths.notation.chinese_numbers import CHINESE_NUMBER, convert_chinese_number
+from leklek.maths.notation.english_numbers import ENGLISH_NUMBER, convert_english_number
 from leklek.maths.notation.normalizer import normalize_text
 from leklek.maths.notation.numbers import Number, NumberForm
 from leklek.maths.notation.parser import parse_expression, parse_literal
@@ -16,20 +18,13 @@ from leklek.maths.types import AnswerCheck
 # Reducing fractions is taught in P4 (unit 4N6).
 FIRST_GRADE_TO_SIMPLIFY = Grade.P4
 
-_ANSWER_LABEL = re.compile(r"^(?:answer|ans|答案|答)[:. ]*|^[=≈∴] ?(?=.)")
-_CHINESE_DIGITS = "零〇一二兩三四五六七八九十百千萬億點"
-_CHINESE_NUMBER = re.compile(
-    rf"""(?P<minus>負)?
-    (?:(?P<whole>[{_CHINESE_DIGITS}]+)又)?
-    (?:(?P<denominator>[{_CHINESE_DIGITS}]+)分之)?
-    (?P<numerator>[{_CHINESE_DIGITS}]+)""",
-    re.VERBOSE,
-)
+_ANSWER_LABEL = re.compile(r"^(?:answer|ans|答案|答|商)(?: is|[是係])?[:. ]*|^[=≈∴] ?(?=.)")
+_CHINESE_MINUS = re.compile(r"^負 ?(?=[^數號])")
 _NUMBER_WITH_UNIT = re.compile(
-    rf"""\$?\ ?(?P<number>[−+]?[\d./% ]*[\d%])
-    (?: \ ?(?:[ck]?m|mm|k?g|m?l)(?:\^[23])?         # a metric symbol
-      | \ [a-z]{{3,}}                               # an English noun
-      | \ ?(?![{_CHINESE_DIGITS}半])[一-鿿]{{1,4}}  # a Chinese measure word or unit
+    r"""\$?\ ?(?P<number>[−+]?[\d./% ]*[\d%])
+    (?: \ ?(?:[ck]?m|mm|k?g|m?l)(?:\^[23])?          # a metric symbol
+      | \ (?!hundred|thousand|million)[a-z]{3,}      # an English noun
+      | \ ?(?:(?![十百千萬億點半多])[一-鿿]){1,4}    # a Chinese measure word that keeps the value
     )?""",
     re.VERBOSE,
 )
@@ -50,10 +45,30 @@ def normalize_input(text: str) -> str:
 
 
 def normalize_answer(text: str) -> str:
-    """Like `normalize_input`, and also drop a label such as 答： and convert Chinese numerals."""
-    answer = _ANSWER_LABEL.sub("", normalize_input(text))
-    match = _CHINESE_NUMBER.fullmatch(answer)
-    return _convert_chinese_number(match) if match else answer
+    """Like `normalize_input`, and also drop a label such as 答： and convert a number in words to digits."""
+    answer = _CHINESE_MINUS.sub("−", _ANSWER_LABEL.sub("", normalize_input(text)))
+    if english_number := ENGLISH_NUMBER.fullmatch(answer.replace("−", "-")):
+        return convert_english_number(english_number)
+    # The sign name 一樣 also starts with a numeral.
+    if answer in SIGN_NAMES["="] or not CHINESE_NUMBER.match(answer.removeprefix("−")):
+        return answer
+    try:
+        return normalize_text(CHINESE_NUMBER.sub(convert_chinese_number, answer))
+    except ValueError as error:
+        raise NotComputableError("answer is not a valid Chinese numeral") from error
+
+
+def extract_blank_content(question: str, answer: str) -> str:
+    """Return 8 where `answer` rewrites the whole of `_ + 7 = 15` as `8 + 7 = 15`; otherwise `answer`."""
+    before, _, after = (" ?".join(map(re.escape, part)) for part in question.replace(" ", "").partition("_"))
+    match = re.fullmatch(f"{before}(?P<content>.+){after}", answer) if after else None
+    return match["content"].strip() if match else answer
+
+
+def restore_list_commas(answer: str, count: int) -> str:
+    """Undo the normalizer's reading of the list "700,400" as one number, where `count` numbers are due."""
+    match = re.fullmatch("(?P<sign>−?)(?P<digits>[0-9]+)", answer)
+    return f"{match['sign']}{int(match['digits']):,}" if match and count > 1 else answer
 
 
 def get_final_stage(answer: str) -> str:
@@ -70,9 +85,7 @@ def read_number(answer: str) -> Number | None:
 
 def read_numbers(answer: str, count: int) -> list[Fraction]:
     """Return the values written in `count` blanks; raise NotComputableError if there are more or fewer."""
-    if count > 1 and answer.isascii() and answer.isdigit():
-        # The normaliser took "700,400" for one number with a thousands separator.
-        answer = f"{int(answer):,}"
+    answer = restore_list_commas(answer, count)
     parts = [answer] if count == 1 else re.split(" ?[,;→] ?| (?![0-9]+/)", answer)
     values = [number.value for part in parts if (number := read_number(part))]
     if not len(values) == len(parts) == count:
@@ -105,29 +118,15 @@ def check_number(answer: str, expected: Fraction, grade: Grade) -> AnswerCheck:
     if number is None:
         value = evaluate_node(parse_expression(get_final_stage(answer)))
         return judge_answer(value == expected, has_accepted_form=False)
-    return judge_answer(number.value == expected, number.is_simplified or grade < FIRST_GRADE_TO_SIMPLIFY)
+    # At any grade, 12/4 for 12 ÷ 4 leaves the division undone.
+    is_unfinished_division = number.value.denominator == 1 and number.value > 1
+    is_reducing_optional = grade < FIRST_GRADE_TO_SIMPLIFY and not is_unfinished_division
+    return judge_answer(number.value == expected, number.is_simplified or is_reducing_optional)
 
 
 def is_rounded_from(number: Number, exact: Fraction) -> bool:
-    """Tell whether `number` is the decimal that `exact` rounds to at its written precision."""
+    """Tell whether `exact` rounds to `number`, a non-zero decimal or percentage with decimal places."""
     tolerance = Fraction(1, 2 * 10**number.decimal_places)
-    return number.form is NumberForm.DECIMAL and abs(number.value - exact) < tolerance
-
-
-def _convert_chinese_number(match: re.Match[str]) -> str:
-    # Imported here because it takes longer to load than the rest of the arithmetic path.
-    import cn2an
-
-    def convert_numeral(group_name: str) -> str:
-        simplified = match[group_name].translate(str.maketrans("兩萬億點", "两万亿点"))
-        try:
-            return str(cn2an.cn2an(simplified, "normal"))
-        except (ValueError, LookupError) as error:
-            raise NotComputableError("answer is not a valid Chinese numeral") from error
-
-    text = convert_numeral("numerator")
-    if match["denominator"]:
-        text += "%" if match["denominator"] == "百" else f"/{convert_numeral('denominator')}"
-    if match["whole"]:
-        text = f"{convert_numeral('whole')} {text}"
-    return f"−{text}" if match["minus"] else text
+    if number.form is NumberForm.PERCENTAGE:
+        tolerance /= 100
+    return number.decimal_places > 0 and number.value != 0 and abs(number.value - exact) < tolerance

@@ -4,7 +4,7 @@ from contextlib import suppress
 
 from leklek.core.locale import Locale
 from leklek.core.school import Grade
-from leklek.maths.answers import normalize_answer
+from leklek.maths.answers import extract_blank_content, normalize_answer, normalize_input
 from leklek.maths.limits import NotComputableError
 from leklek.maths.questions.base import Question
 from leklek.maths.questions.recognition import parse_question
@@ -36,7 +36,8 @@ def check_answer(question_text: str, student_answer: str, grade: Grade) -> Answe
     except NotComputableError:
         return AnswerCheck.NOT_COMPUTABLE
     try:
-        return question.check_answer(normalize_answer(student_answer), grade)
+        answer = extract_blank_content(normalize_input(question_text), normalize_answer(student_answer))
+        return question.check_answer(answer, grade)
     except NotComputableError:
         return AnswerCheck.UNPARSEABLE
 

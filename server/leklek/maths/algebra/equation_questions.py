@@ -68,7 +68,7 @@ class Equation(Question):
         return check_roots(answer, self.roots)
 
     def find_cause(self, answer: str) -> MistakeCause | None:
-        values = [convert_to_sympy(node) for node in read_roots(answer)]
+        values = [convert_to_sympy(node) for node in read_roots(answer, len(self.roots))]
         if not values or any(value in self.roots for value in values):
             return None
         for side, other in (

@@ -43,8 +43,7 @@ class SimultaneousEquations(Question):
         )
 
     def check_answer(self, answer: str, grade: Grade) -> AnswerCheck:
-        answer = re.sub(r"(?<=[0-9]) (?=[a-z] ?=)", ",", answer.removeprefix("(").removesuffix(")"))
-        nodes = read_roots(answer)
+        nodes = read_roots(answer.removeprefix("(").removesuffix(")"), len(self.solution))
         names = re.findall("([a-z]) ?=", answer) or [unknown.name for unknown in self.solution]
         written = dict(zip(names, nodes, strict=False))
         has_right_values = len(nodes) == len(self.solution) and all(

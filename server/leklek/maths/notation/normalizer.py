@@ -6,12 +6,14 @@ import unicodedata
 SUBSCRIPT_DIGITS = str.maketrans("0123456789", "₀₁₂₃₄₅₆₇₈₉")
 
 _SIGN_VARIANTS = {
-    "−": "-‐‑‒–—",
-    "×": "*✕✖⨯·⋅∗",
+    "−": "-‐‑‒–—ー",
+    "×": "*✕✖⨯·⋅∗・",
     "/": "⁄∕",
     "(": "[{〔【",
     ")": "]}〕】",
     "_": "□☐▢◻○◯",
+    "<": "〈‹",
+    ">": "〉›",
     "≤": "⩽≦",
     "≥": "⩾≧",
     ",": "、",
@@ -25,6 +27,8 @@ _REWRITES_BEFORE_NFKC = [
     (re.compile(r"[₀-₉]+"), r"_\g<0> "),
     # A raised dot is a decimal point between digits, and a times sign elsewhere.
     (re.compile(r"(?<=\d)·(?=\d)"), "."),
+    # A Chinese keyboard types 。 for a decimal point, and for each dot before a remainder.
+    (re.compile(r"(?<=[\d。])。(?=。*\d)"), "."),
 ]
 _REWRITES = [
     (re.compile(r"\s+"), " "),
@@ -32,6 +36,7 @@ _REWRITES = [
     (re.compile(r" %"), "%"),
     (re.compile(r"<="), "≤"),
     (re.compile(r">="), "≥"),
+    (re.compile(r"sqrt ?"), "√"),
     (re.compile(r"hk\$"), "$"),
     (re.compile(r"(?<=\d) ?又 ?(?=\d)"), " "),
     # Blanks: a run of underscores, empty brackets, or a question mark in an operand's position.
@@ -39,7 +44,12 @@ _REWRITES = [
     # Remainders and ellipses.
     (
         re.compile(
-            r" ?(?:\.{2,}|⋯+|×{3,}) ?|(?<=\d) ?(?:餘數?|余数?|remainder|r) ?(?=\d)|(?<=_) ?[餘余r] ?(?=_)"
+            r"""
+              [ ]? (?: \.{2,} | ⋯+ | ×{3,} ) [ ]?
+            | (?<=\d) ,?[ ]? (?: 餘數? | 余数? | remainder | rem | r ) [ ]? (?=\d)
+            | (?<=_) [ ]? [餘余r] [ ]? (?=_)
+            """,
+            re.VERBOSE,
         ),
         "…",
     ),

@@ -9,6 +9,7 @@ from leklek.maths.answers import (
     FIRST_GRADE_TO_SIMPLIFY,
     WholeQuotient,
     check_number,
+    get_final_stage,
     is_rounded_from,
     judge_answer,
     read_number,
@@ -34,12 +35,15 @@ from leklek.maths.notation.numbers import Number, NumberForm, build_number, is_t
 from leklek.maths.notation.parser import parse_expression
 from leklek.maths.notation.printer import format_node
 from leklek.maths.questions.base import Question, get_fraction_form
+from leklek.maths.questions.index_forms import is_index_form_result
 from leklek.maths.steps import Working
 from leklek.maths.types import AnswerCheck, MistakeCause
 
 # A whole-number division ends in a remainder up to P4, a fraction in P5 (5N5) and a decimal from P6 (6N1).
 FIRST_GRADE_WITH_FRACTION_QUOTIENTS = Grade.P5
 FIRST_GRADE_WITH_DECIMAL_QUOTIENTS = Grade.P6
+# A secondary exercise may ask for these in its heading, which is not part of the question's text.
+FIRST_GRADE_WITH_INDEX_FORMS = Grade.S1
 
 _CALCULATION = re.compile(r"(?:_ ?=)?(?P<expression>[^=_]+)(?:= ?(?P<blank>_|_…_|_%|(?:_ )?_/_)?)?")
 
@@ -69,6 +73,10 @@ class Calculation(Question):
         number = read_number(answer)
         if number and self._allows_rounding(grade) and is_rounded_from(number, self.value):
             return AnswerCheck.CORRECT
+        if number is None and grade >= FIRST_GRADE_WITH_INDEX_FORMS:
+            result = parse_expression(get_final_stage(answer))
+            if is_index_form_result(result, self.expression):
+                return judge_answer(evaluate_node(result) == self.value)
         return check_number(answer, self.value, grade)
 
     def find_cause(self, answer: str) -> MistakeCause | None:

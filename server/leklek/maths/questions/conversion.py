@@ -5,10 +5,10 @@ from dataclasses import dataclass
 
 from leklek.core.locale import LocalizedText
 from leklek.core.school import Grade
-from leklek.maths.answers import check_number, read_number
+from leklek.maths.answers import check_number, is_rounded_from, read_number
 from leklek.maths.arithmetic.conversion import explain_conversion
 from leklek.maths.arithmetic.slips import find_slip
-from leklek.maths.notation.numbers import Number, NumberForm, build_number
+from leklek.maths.notation.numbers import Number, NumberForm, build_number, is_terminating
 from leklek.maths.notation.parser import parse_literal
 from leklek.maths.questions.base import Question, get_fraction_form
 from leklek.maths.steps import Working
@@ -53,6 +53,8 @@ class Conversion(Question):
     def check_answer(self, answer: str, grade: Grade) -> AnswerCheck:
         answer = self._complete_answer(answer)
         number = read_number(answer)
+        if number and self._is_rounded_result(number):
+            return AnswerCheck.CORRECT
         if number is None or number.value != self.source.value:
             return check_number(answer, self.source.value, grade)
         if number.text == self.source.text or not self._has_required_form(number):
@@ -69,6 +71,12 @@ class Conversion(Question):
 
     def _complete_answer(self, answer: str) -> str:
         return f"{answer.removesuffix('%')}%" if self.has_printed_percent_sign else answer
+
+    def _is_rounded_result(self, number: Number) -> bool:
+        exact = self.source.value
+        return (
+            not is_terminating(exact) and is_rounded_from(number, exact) and self._has_required_form(number)
+        )
 
     def _has_required_form(self, number: Number) -> bool:
         if self.required_form is None:

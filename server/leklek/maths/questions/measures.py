@@ -138,7 +138,9 @@ def parse_measure_question(text: str) -> Question | None:
         return None
     if len(blank_units) > 2 or (len(blank_units) == 2 and blank_units[0].size <= blank_units[1].size):
         return None
-    unit = min(blank_units or units, key=lambda unit: unit.size)
+    smallest_unit = min(blank_units or units, key=lambda unit: unit.size)
+    # Unless the blank asks for it, nobody writes $5.50 as 55 ten-cents.
+    unit = DOLLAR if DOLLAR in units and not blank_units else smallest_unit
     expression = parse_expression(
         _QUANTITY.sub(lambda match: f"({_convert_quantity(match[0], unit)})", left_side)
     )

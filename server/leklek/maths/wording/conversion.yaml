@@ -21,7 +21,7 @@ to_percentage:
 from_percentage:
   en:
     explanation: Per cent means “out of 100”, so divide by 100.
-    question: What is {source} without the % sign?
+    question: What is {source} as a decimal or a whole number?
     hint: Dividing by a hundred moves the decimal point to the left.
   zh-Hant:
     explanation: 百分數表示「一百份中佔多少份」，所以除以100。

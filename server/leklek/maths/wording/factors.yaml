@@ -15,7 +15,7 @@ divide_some:
     hint: Check the numbers in pairs for a common factor.
   zh-Hant:
     explanation: '{numbers}之中仍有數可以同時被{answer}整除，其餘的照抄下來。'
-    question: '[{numbers}|最後那行]之中仍有數有公因數。最小的質因數是甚麼？'
+    question: '[{numbers}|最後那行]之中仍有數有公因數。最小的共同質因數是甚麼？'
     hint: 逐對檢查有沒有公因數。
 
 single_divisor:

@@ -7,8 +7,8 @@ from fractions import Fraction
 from functools import cached_property, lru_cache
 
 from leklek.core.answer_text import CHINESE_VARIANTS, PUNCTUATION_VARIANTS
-from leklek.tutor.language.chinese_numbers import CHINESE_NUMBER, convert_chinese_number
-from leklek.tutor.language.english_numbers import ENGLISH_NUMBER, convert_english_number
+from leklek.maths.notation.chinese_numbers import CHINESE_NUMBER, convert_chinese_number
+from leklek.maths.notation.english_numbers import ENGLISH_NUMBER, convert_english_number
 
 # A turn reads the question and its steps many times.
 TOKEN_CACHE_SIZE = 1024

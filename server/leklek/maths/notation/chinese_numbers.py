@@ -2,8 +2,6 @@
 
 import re
 
-import cn2an
-
 STANDARD_NUMERALS = str.maketrans(
     dict(zip("〇兩两壹貳叁參肆伍陸柒捌玖拾佰仟萬億", "零二二一二三三四五六七八九十百千万亿", strict=True))
     | {"廿": "二十", "卅": "三十"}
@@ -31,6 +29,9 @@ CHINESE_NUMBER = re.compile(
 def parse_integer(numerals: str) -> int:
     if numerals.isascii():
         return int(numerals)
+    # Imported here because it takes longer to load than the rest of the arithmetic path.
+    import cn2an
+
     return int(cn2an.cn2an(numerals.translate(STANDARD_NUMERALS), "normal"))
 
 
