@@ -257,7 +257,7 @@ ask_adult:
 advice_maths:
   default:
     - - In your own words, what does the question ask you to find?
-      - 用你自己的話説説，題目要你找出甚麼？
+      - 用你自己的話說說，題目要你找出甚麼？
     - - Underline the numbers and facts that you’re given. Which picture or calculation links them?
       - 把題目給你的數字和資料畫上底線。可以用甚麼圖或算式把它們連起來？
     - - Put your answer back into the question. Does its size make sense, and does it need a unit?

@@ -613,7 +613,7 @@
   grade_from: S4
   grade_to: S6
 - code: maths.polynomials
-  name_en: Dividing polynomials
+  name_en: More about polynomials
   name_zh: 續多項式
   grade_from: S4
   grade_to: S6

@@ -46,7 +46,7 @@ questions_by_first_grade:
         zh: 這個字在動詞後面，代表學過的知識。
     - text: 「人不知而不慍」的「而」解作_。
       answers: [卻]
-      distractors: [並且, 如果]
+      distractors: [因此, 或者]
       case: links
       keyword: 而
       hint:

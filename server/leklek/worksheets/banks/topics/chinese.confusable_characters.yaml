@@ -53,7 +53,7 @@ questions_by_first_grade:
       distractors: [坐]
       hint:
         en: We need the character that means “a seat”.
-        zh: 要找的字表示「位子，是名詞」。
+        zh: 要找的字表示「給人坐的地方」。
     - text: 今天天氣_朗。
       answers: [晴]
       distractors: [睛]

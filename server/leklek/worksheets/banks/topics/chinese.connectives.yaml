@@ -2,8 +2,8 @@ instruction:
   en: Choose the right connective and write it.
   zh: 選出正確的關聯詞，寫在空格內。
 clue_question:
-  en: 'How are the two halves related: cause, contrast, condition, addition or choice?'
-  zh: 前後兩句是甚麼關係：因果、轉折、條件、遞進，還是選擇？
+  en: 'How are the two halves related: cause, contrast, condition, supposition, addition or choice?'
+  zh: 前後兩句是甚麼關係：因果、轉折、條件、假設、遞進，還是選擇？
 clue_hint:
   en: Read both halves. Does the second follow from the first, or surprise you?
   zh: 讀一讀前後兩句：後句是順着前句說，還是出乎意料？
@@ -28,13 +28,21 @@ cases:
       en: With “{keyword}”, choose the word that shows that the outcome goes against what we expect.
       zh: 選出和「{keyword}」配合，表示結果與預期相反的詞。
   condition:
-    clue_answers: [condition, 條件, 條件關係, 假設]
+    clue_answers: [condition, 條件, 條件關係]
     finding:
       en: The halves show a condition and its outcome.
       zh: 前後兩句是條件關係。
     hint:
       en: Read each option with “{keyword}”. Only one makes a fixed pair.
       zh: 把每個選項和「{keyword}」連起來讀，只得一個是固定配搭。
+  supposition:
+    clue_answers: [supposition, condition, 假設, 假設關係]
+    finding:
+      en: The first half supposes something that may not happen.
+      zh: 前後兩句是假設關係。
+    hint:
+      en: With “{keyword}”, choose the word that links an imagined situation to its outcome.
+      zh: 選出和「{keyword}」配合，把假設的情況和結果連起來的詞。
   addition:
     clue_answers: [addition, 遞進, 遞進關係]
     finding:
@@ -81,12 +89,12 @@ questions_by_first_grade:
     - text: 即使遇到困難，我們_不會放棄。
       answers: [也]
       distractors: [才, 就]
-      case: contrast
+      case: supposition
       keyword: 即使
     - text: _明天天晴，我們就去遠足。
       answers: [如果]
       distractors: [雖然, 不但]
-      case: condition
+      case: supposition
       keyword: 就
     - text: 只有不斷練習，_能彈好鋼琴。
       answers: [才]

@@ -49,7 +49,7 @@ questions_by_first_grade:
       hint:
         en: The character looks like three peaks.
         zh: 這個字像三個高高的尖頂。
-    - text: 下_了，快打傘。
+    - text: 下_了，快撐傘。
       answers: [雨]
       distractors: [日, 木]
       case: nature

@@ -51,9 +51,9 @@ questions_by_first_grade:
       hint:
         en: We need the idiom that means “help just when it is needed”.
         zh: 要找的成語，意思是「在別人急需時給予幫助」。
-    - text: 姐姐把房間收拾得_。
+    - text: 姐姐愛整潔，把房間收拾得_。
       answers: [井井有條]
-      distractors: [津津有味, 亂七八糟]
+      distractors: [津津有味, 自相矛盾]
       case: positive
       hint:
         en: We need the idiom that means “neat and orderly”.

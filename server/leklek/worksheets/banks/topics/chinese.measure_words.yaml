@@ -90,7 +90,7 @@ questions_by_first_grade:
         zh: 這個量詞用於有柄的東西，例如剪刀。
     - text: 弟弟喝了一_牛奶。
       answers: [杯]
-      distractors: [片, 枝]
+      distractors: [片, 張]
       keyword: 牛奶
       hint:
         en: Use the measure word for drinks, named after what holds them.

@@ -19,7 +19,7 @@ cases:
 questions_by_first_grade:
   K1:
     - text: 2 的中文是_。
-      answers: [二]
+      answers: [二, 兩]
       keyword: '2'
       hint:
         en: It has a short flat stroke above a long one.

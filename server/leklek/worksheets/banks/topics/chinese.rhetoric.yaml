@@ -208,7 +208,7 @@ questions_by_first_grade:
         zh: 用另一種相似的事物來打比方。
     - text: 「二月春風似剪刀。」運用了_。
       answers: [比喻]
-      distractors: [設問, 擬人]
+      distractors: [對偶, 借代]
       case: meaning
       hint:
         en: One thing is pictured as a different thing that resembles it.

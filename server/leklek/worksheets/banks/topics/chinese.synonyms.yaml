@@ -83,7 +83,7 @@ questions_by_first_grade:
         zh: 要找的詞語着重「進行活動」。
     - text: 我們應該_長輩。
       answers: [尊敬]
-      distractors: [遵守]
+      distractors: [尊貴]
       keyword: 長輩
       hint:
         en: We need the word that means “respect a person”.

@@ -116,7 +116,7 @@ questions_by_first_grade:
       hint:
         en: This adjective is irregular. Its comparative rhymes with “letter”.
         zh: 這個形容詞不規則，它的比較級和「letter」押韻。
-    - text: Tai Mo Shan is the _ hill in Hong Kong. (high)
+    - text: Tai Mo Shan is the _ mountain in Hong Kong. (high)
       answers: [highest]
       case: add_est
       keyword: high

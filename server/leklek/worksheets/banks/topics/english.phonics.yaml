@@ -126,62 +126,62 @@ cases:
 questions_by_first_grade:
   K1:
     - text: _us (a big car for many people)
-      answers: [b]
+      answers: [b, bus]
       case: ball
       keyword: ball / moon
     - text: _og (it says woof)
-      answers: [d]
+      answers: [d, dog]
       case: duck
       keyword: duck / sun
     - text: _ish (it swims)
-      answers: [f]
+      answers: [f, fish]
       case: fan
       keyword: fan / top
     - text: _and (it has five fingers)
-      answers: [h]
+      answers: [h, hand]
       case: hat
       keyword: hat / moon
     - text: _ilk (a white drink)
-      answers: [m]
+      answers: [m, milk]
       case: moon
       keyword: duck / moon
     - text: _ose (you smell with it)
-      answers: [n]
+      answers: [n, nose]
       case: net
       keyword: ball / net
     - text: _ig (it says oink)
-      answers: [p]
+      answers: [p, pig]
       case: pen
       keyword: pen / sun
     - text: _abbit (it has long ears)
-      answers: [r]
+      answers: [r, rabbit]
       case: red
       keyword: red / top
     - text: _tar (it shines at night)
-      answers: [s]
+      answers: [s, star]
       case: sun
       keyword: fan / sun
     - text: _iger (a big cat with stripes)
-      answers: [t]
+      answers: [t, tiger]
       case: top
       keyword: moon / top
     - text: _ater (you drink it)
-      answers: [w]
+      answers: [w, water]
       case: wind
       keyword: net / wind
     - text: _irl (not a boy)
-      answers: [g]
+      answers: [g, girl]
       case: goat
       keyword: goat / pen
     - text: _ite (it flies on a string)
-      answers: [k]
+      answers: [k, kite]
       case: king
       keyword: king / moon
     - text: _ellow (the colour of a banana)
-      answers: [y]
+      answers: [y, yellow]
       case: you
       keyword: top / you
     - text: _ed (you sleep in it)
-      answers: [b]
+      answers: [b, bed]
       case: ball
       keyword: ball / sun

@@ -30,15 +30,15 @@ cases:
 questions_by_first_grade:
   P5:
     - text: I _ my homework already. (finish)
-      answers: [have finished]
+      answers: [have finished, ’ve finished]
       case: have
       keyword: finish
     - text: She _ here since 2020. (live)
-      answers: [has lived]
+      answers: [has lived, ’s lived]
       case: has
       keyword: live
     - text: We _ the museum twice. (visit)
-      answers: [have visited]
+      answers: [have visited, ’ve visited]
       case: have
       keyword: visit
     - text: Tom _ the piano for five years. (play)
@@ -50,11 +50,11 @@ questions_by_first_grade:
       case: has
       keyword: stop
     - text: They _ at the airport. (arrive)
-      answers: [have arrived]
+      answers: [have arrived, ’ve arrived]
       case: have
       keyword: arrive
     - text: I _ that film three times. (see)
-      answers: [have seen]
+      answers: [have seen, ’ve seen]
       case: have
       keyword: see
       hint:
@@ -82,14 +82,14 @@ questions_by_first_grade:
         en: Write the helping verb, then the past participle, which rhymes with “cost”.
         zh: 先寫助動詞，再寫過去分詞；它和「cost」押韻。
     - text: We _ each other for six years. (know)
-      answers: [have known]
+      answers: [have known, ’ve known]
       case: have
       keyword: know
       hint:
         en: Write the helping verb, then the past participle, which rhymes with “grown”.
         zh: 先寫助動詞，再寫過去分詞；它和「grown」押韻。
     - text: He _ two storybooks so far. (write)
-      answers: [has written]
+      answers: [has written, ’s written]
       case: has
       keyword: write
       hint:
@@ -103,7 +103,7 @@ questions_by_first_grade:
         en: Write the helping verb, then the past participle, which rhymes with “spoken”.
         zh: 先寫助動詞，再寫過去分詞；它和「spoken」押韻。
     - text: You _ a good job. (do)
-      answers: [have done]
+      answers: [have done, ’ve done]
       case: have
       keyword: do
       hint:
