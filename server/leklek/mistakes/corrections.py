@@ -8,9 +8,9 @@ from leklek.accounts.models import Account
 from leklek.context import AppContext
 from leklek.core.clock import get_utc_now
 from leklek.core.errors import ApiError, ErrorCode
-from leklek.marking.types import MarkingOptions, Verdict, VerdictSource
+from leklek.marking.types import MarkingOptions, Verdict
 from leklek.mistakes.schemas import CorrectionInput, CorrectionOutcome, CorrectionResponse
-from leklek.scans.models import IS_OPEN_MISTAKE, MISTAKE_VERDICTS, FlagReason, QuestionItem
+from leklek.scans.models import IS_OPEN_MISTAKE, MISTAKE_VERDICTS, QuestionItem
 from leklek.scans.repository import get_writable_question
 from leklek.scans.schemas import MAX_TYPED_ANSWER_LENGTH
 from leklek.scans.typed_answers import mark_typed_answer
@@ -23,7 +23,7 @@ def correct_mistake(
 ) -> CorrectionResponse:
     with context.create_session() as session:
         question = get_writable_question(session, account, question_id)
-        options = question.scan.marking_options
+        options = question.marking_options
     # A repeated request, or a parent marked the question right while the child had it open.
     if question.is_corrected or question.is_correct:
         return CORRECTED
@@ -49,17 +49,9 @@ def check_correction(
             return CorrectionResponse(outcome=CorrectionOutcome.INCORRECT, hint=item.mistake_explanation)
     if correction.is_self_checked:
         return CORRECTED
-    sample_answer = "" if is_question_misread(question) else question.correct_answer
+    sample_answer = "" if question.is_question_misread else question.correct_answer
     return CorrectionResponse(outcome=CorrectionOutcome.NEEDS_SELF_CHECK, sample_answer=sample_answer or None)
 
 
 def has_usable_key(question: QuestionItem) -> bool:
-    return 0 < len(question.correct_answer) <= MAX_TYPED_ANSWER_LENGTH and not is_question_misread(question)
-
-
-def is_question_misread(question: QuestionItem) -> bool:
-    """Whether a parent marked it after such a report. Its key may then answer a different question."""
-    return (
-        question.verdict_source is VerdictSource.PARENT
-        and question.flag_reason is FlagReason.QUESTION_MISREAD
-    )
+    return 0 < len(question.correct_answer) <= MAX_TYPED_ANSWER_LENGTH and not question.is_question_misread

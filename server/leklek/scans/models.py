@@ -1,4 +1,4 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
@@ -10,6 +10,7 @@ from leklek.children.models import Child
 from leklek.core.clock import get_utc_now
 from leklek.core.database import Base, TypedJson
 from leklek.core.school import Subject
+from leklek.curriculum.catalogue import find_topic
 from leklek.marking.types import BoundingBox, MarkingOptions, NotMarkedReason, Verdict, VerdictSource
 from leklek.maths.types import MistakeCause, SolutionStep
 
@@ -134,6 +135,23 @@ class QuestionItem(Base):
     @property
     def is_corrected(self) -> bool:
         return self.corrected_at is not None
+
+    @property
+    def reviewed_flag_reason(self) -> FlagReason | None:
+        """The report that a parent's verdict answered. A report made since then does not count."""
+        is_reviewed = self.verdict_source is VerdictSource.PARENT and not self.flagged_wrong
+        return self.flag_reason if is_reviewed else None
+
+    @property
+    def is_question_misread(self) -> bool:
+        """If so, the key may answer a different question."""
+        return self.reviewed_flag_reason is FlagReason.QUESTION_MISREAD
+
+    @property
+    def marking_options(self) -> MarkingOptions:
+        """The scan's options with the topic's subject: a calculation can arrive in an English scan."""
+        topic = find_topic(self.topic_code or "")
+        return replace(self.scan.marking_options, subject=topic.subject if topic else self.scan.subject)
 
 
 # Sent as literals, because SQLite does not match bound IN values with a partial index.

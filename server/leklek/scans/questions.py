@@ -30,7 +30,7 @@ def confirm_reading(context: AppContext, account: Account, question_id: UUID, an
         question = get_writable_question(session, account, question_id)
         if not needs_reading(question, answer):
             return create_scan_response(session, question.scan)
-        options = question.scan.marking_options
+        options = question.marking_options
 
     marked_item = mark_typed_answer(context, question, answer, options)
 

@@ -39,7 +39,7 @@ def plan_reply(session: Session, account: Account, question_id: UUID, text: str)
         # What a child confides is never sent to the model.
         if reply.progress and reply.progress.last_move is not Move.OFFER_SUPPORT
     )
-    homework = create_homework(question, account.locale)
+    homework = create_homework(question)
     return plan_turn(homework, repository.get_latest_progress(replies), history, text)
 
 

@@ -58,6 +58,13 @@ def test_reading_is_marked_against_an_answer_key(client, session, child, answer,
     assert confirm_reading(client, question, answer)["verdict"] == expected_verdict
 
 
+def test_calculation_in_an_english_scan_is_marked_by_value(client, session, child):
+    scan = create_scan(session, child, subject=Subject.ENGLISH)
+    question = create_question(session, scan, verdict=Verdict.UNSURE)
+
+    assert confirm_reading(client, question, "83.0")["verdict"] == "correct"
+
+
 def test_reading_that_needs_a_missing_model_is_not_marked(client, session, child):
     question = confirm_reading(client, create_unsure_word(session, child, VerdictSource.MODEL), "never went")
 

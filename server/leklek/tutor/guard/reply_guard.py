@@ -4,12 +4,11 @@ import re
 from collections.abc import Callable
 from dataclasses import dataclass
 
+from leklek.llm.reply_text import remove_unstorable_characters
 from leklek.tutor.guard.clauses import ClauseSplitter
 from leklek.tutor.guard.notation import convert_to_plain_notation
 
 REASONING_TAG = re.compile(r"(</?think(?:ing)?>)")
-# PostgreSQL rejects NUL, and UTF-8 cannot encode a lone surrogate.
-UNSTORABLE_CHARACTER = re.compile(r"[\x00\ud800-\udfff]")
 
 
 @dataclass(frozen=True)
@@ -44,7 +43,7 @@ class ReplyGuard:
         return self._released_text != ""
 
     def add_chunk(self, chunk: str) -> list[ReplyPart]:
-        parts = map(self._check_clause, self._splitter.add_chunk(UNSTORABLE_CHARACTER.sub("", chunk)))
+        parts = map(self._check_clause, self._splitter.add_chunk(remove_unstorable_characters(chunk)))
         return [part for part in parts if part]
 
     def finish_reply(self) -> list[ReplyPart]:

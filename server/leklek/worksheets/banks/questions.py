@@ -1,10 +1,11 @@
 from dataclasses import dataclass
+from itertools import chain
 from random import Random
 
 from leklek.core.locale import Locale, LocalizedText
 from leklek.core.school import Grade
 from leklek.maths.types import SolutionStep
-from leklek.worksheets.banks.source import BankSource, QuestionSource, read_bank_source
+from leklek.worksheets.banks.source import BankSource, QuestionSource, list_bank_topics, read_bank_source
 
 CONCLUSION = LocalizedText(en="{hint} So the answer is “{answer}”.", zh="{hint}因此，答案是「{answer}」。")
 
@@ -53,18 +54,33 @@ def create_steps(bank: BankSource, question: QuestionSource, locale: Locale) -> 
     return (clue_step, answer_step)
 
 
+def create_bank_question(bank: BankSource, question: QuestionSource, locale: Locale) -> BankQuestion:
+    return BankQuestion(
+        instruction=bank.instruction.get_text(locale),
+        text=format_question_text(question),
+        answer=question.answers[0],
+        accepted_answers=question.answers[1:],
+        steps=create_steps(bank, question, locale),
+    )
+
+
 def load_bank(topic_code: str, grade: Grade, locale: Locale) -> list[BankQuestion]:
     """Return the topic's hardest question set that starts at or below `grade`, or else its easiest."""
     bank = read_bank_source(topic_code)
     first_grades = bank.questions_by_first_grade.keys()
     first_grade = max((start for start in first_grades if start <= grade), default=min(first_grades))
     return [
-        BankQuestion(
-            instruction=bank.instruction.get_text(locale),
-            text=format_question_text(question),
-            answer=question.answers[0],
-            accepted_answers=question.answers[1:],
-            steps=create_steps(bank, question, locale),
-        )
+        create_bank_question(bank, question, locale)
         for question in bank.questions_by_first_grade[first_grade]
     ]
+
+
+def find_bank_question(topic_code: str | None, text: str, locale: Locale) -> BankQuestion | None:
+    """Return the question that is printed as `text`, from any of the topic's sets."""
+    if topic_code not in list_bank_topics():
+        return None
+    bank = read_bank_source(topic_code)
+    for question in chain.from_iterable(bank.questions_by_first_grade.values()):
+        if format_question_text(question) == text:
+            return create_bank_question(bank, question, locale)
+    return None
