@@ -3,6 +3,7 @@
 import math
 from collections.abc import Iterable
 from dataclasses import dataclass
+from itertools import chain
 from random import Random
 
 from leklek.core.errors import ApiError, ErrorCode
@@ -17,6 +18,16 @@ from leklek.worksheets.types import QUESTION_COUNT
 
 # Asked of the model for each topic, to replace questions that fail verification.
 SPARE_QUESTION_COUNT = 2
+# Their generators only convert units or add prices, a small part of a topic such as telling the time.
+MODEL_FIRST_TOPIC_CODES = {
+    "maths.area",
+    "maths.capacity",
+    "maths.length",
+    "maths.money",
+    "maths.time",
+    "maths.volume",
+    "maths.weight",
+}
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -37,11 +48,13 @@ def compose_questions(
     model_questions = _request_model_questions(options, model_client)
     questions: list[SheetQuestion] = []
     for topic in options.topics:
-        candidates = (
+        written_questions = [question for question in model_questions if question.topic_code == topic.code]
+        built_in_questions = (
             iterate_built_in_questions(topic, options.grade, options.locale, options.recent_texts, random)
             if has_built_in_questions(topic)
-            else (question for question in model_questions if question.topic_code == topic.code)
+            else ()
         )
+        candidates = chain(written_questions, built_in_questions)
         questions += _take_section(candidates, questions, options.topic_count)
         if len(questions) == QUESTION_COUNT:
             return tuple(questions)
@@ -52,7 +65,11 @@ def compose_questions(
 def _request_model_questions(
     options: CompositionOptions, model_client: ModelClient | None
 ) -> list[SheetQuestion]:
-    topics = [topic for topic in options.topics[: options.topic_count] if not has_built_in_questions(topic)]
+    topics = [
+        topic
+        for topic in options.topics[: options.topic_count]
+        if topic.code in MODEL_FIRST_TOPIC_CODES or not has_built_in_questions(topic)
+    ]
     if model_client is None or not topics:
         return []
     count = math.ceil(QUESTION_COUNT / options.topic_count) + SPARE_QUESTION_COUNT

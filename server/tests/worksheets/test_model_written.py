@@ -30,9 +30,9 @@ def create_written_question(side, **overrides):
     } | overrides
 
 
-def create_reply(questions):
+def create_reply(questions, topic_code="maths.perimeter"):
     return Completion(
-        {"sections": [{"topic_code": "maths.perimeter", "instruction": "Answer.", "questions": questions}]}
+        {"sections": [{"topic_code": topic_code, "instruction": "Answer.", "questions": questions}]}
     )
 
 
@@ -81,6 +81,22 @@ def test_model_failure_falls_back_to_the_next_topic(client, child, fake_model):
     fake_model.queue_replies(HttpError(500))
 
     assert post_worksheet(client, child, topicCount=1).json()["topicCodes"] == ["maths.multiplication"]
+
+
+def test_model_writes_a_measures_topic(client, session, child, fake_model):
+    add_mastery(session, child, "maths.length", 0, 9)
+    fake_model.queue_replies(create_reply(TEN_QUESTIONS, "maths.length"))
+
+    questions = post_worksheet(client, child, topicCount=1).json()["questions"]
+
+    assert questions[0]["text"] == TEN_QUESTIONS[0]["text"]
+
+
+def test_measures_topic_falls_back_to_its_generator(client, session, child, fake_model):
+    add_mastery(session, child, "maths.length", 0, 9)
+    fake_model.queue_replies(HttpError(500))
+
+    assert post_worksheet(client, child, topicCount=1).json()["topicCodes"] == ["maths.length"]
 
 
 def test_built_in_topics_cause_no_model_request(client, child, fake_model):
