@@ -7,7 +7,9 @@ from collections.abc import Iterable
 ASCII_BY_FULL_WIDTH = {code_point + 0xFEE0: code_point for code_point in range(0x21, 0x7F)}
 PUNCTUATION_VARIANTS = str.maketrans("‘’ʼ`´“”–−", "'''''\"\"--")
 # Traditional forms of one character. A Simplified character is a different answer.
-CHINESE_VARIANTS = str.maketrans("裡群峰衛麵床線說溫戶", "裏羣峯衞麪牀綫説温户")
+CHINESE_VARIANTS = str.maketrans(
+    "裡群峰衛麵床線說溫戶閱悅脫稅鉤啓爲衆", "裏羣峯衞麪牀綫説温户閲悦脱税鈎啟為眾"
+)
 
 VARIANT_OF_ZHE = re.compile(
     r"""

@@ -23,6 +23,8 @@ from leklek.core.answer_text import is_accepted_answer, normalize_answer_text
         ("一群", "一羣"),
         ("說話", "説話"),
         ("溫習", "温習"),
+        ("閱讀", "閲讀"),
+        ("因爲", "因為"),
         ("看著", "看着"),
     ],
 )
