@@ -2,7 +2,6 @@
 
 import hmac
 import secrets
-import unicodedata
 from datetime import timedelta
 
 from sqlalchemy import delete, update
@@ -13,6 +12,7 @@ from leklek.auth.messages import deliver_code
 from leklek.auth.models import SignInCode
 from leklek.context import AppContext
 from leklek.core.clock import get_utc_now
+from leklek.core.digits import normalize_digits
 from leklek.core.errors import ApiError, ErrorCode
 from leklek.core.locale import Locale
 from leklek.core.rate_limits import enforce_rate_limit
@@ -59,7 +59,7 @@ def consume_code(session: Session, settings: Settings, contact: str, code: str) 
         .values(attempt_count=SignInCode.attempt_count + 1)
         .returning(SignInCode.code_hash)
     )
-    digits = "".join(unicodedata.normalize("NFKC", code).split())
+    digits = normalize_digits(code)
     if not hmac.compare_digest(stored_hash or "", compute_digest(settings, f"{contact}:{digits}")):
         session.commit()
         raise ApiError(ErrorCode.INVALID_CODE, "code is wrong, expired or used")

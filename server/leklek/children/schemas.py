@@ -4,10 +4,8 @@ from uuid import UUID
 from pydantic import Field, StringConstraints
 
 from leklek.children.models import AvatarColor, Child
-from leklek.core.schemas import ApiModel
+from leklek.core.schemas import NO_CONTROL_CHARACTERS, ApiModel
 from leklek.core.school import Grade
-
-NO_CONTROL_CHARACTERS = r"^[^\x00-\x1f\x7f]*$"
 
 ChildName = Annotated[
     str, StringConstraints(strip_whitespace=True, min_length=1, max_length=30, pattern=NO_CONTROL_CHARACTERS)

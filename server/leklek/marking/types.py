@@ -1,6 +1,6 @@
 """Input and output of the marking pipeline."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from enum import StrEnum
 
 from leklek.core.locale import Locale
@@ -73,6 +73,10 @@ class MarkedItem:
     # One sentence for the child on the likely cause; it does not state the correct answer.
     mistake_explanation: str | None = None
     not_marked_reason: NotMarkedReason | None = None
+
+
+def convert_to_unsure(item: MarkedItem) -> MarkedItem:
+    return replace(item, verdict=Verdict.UNSURE, marks_earned=0, mistake_cause=None, mistake_explanation=None)
 
 
 @dataclass(frozen=True)

@@ -6,6 +6,7 @@ from fastapi import APIRouter, Query
 from leklek.accounts.dependencies import DetachedAccount
 from leklek.auth.dependencies import CurrentAccount
 from leklek.children.service import get_child
+from leklek.core.pagination import Offset
 from leklek.core.school import Subject
 from leklek.dependencies import Context, DatabaseSession
 from leklek.mistakes import book, corrections
@@ -16,7 +17,6 @@ from leklek.mistakes.schemas import (
     MistakeListResponse,
     MistakeSummaryResponse,
 )
-from leklek.scans.question_queries import Offset
 
 router = APIRouter(tags=["mistakes"])
 

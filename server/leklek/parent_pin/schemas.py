@@ -1,16 +1,16 @@
 import re
-import unicodedata
 from typing import Annotated
 
 from pydantic import AfterValidator, Field
 
 from leklek.auth.schemas import CodeText
+from leklek.core.digits import normalize_digits
 from leklek.core.schemas import ApiModel
 
 
 def normalize_pin(text: str) -> str:
     """Return the four ASCII digits of `text`, which may hold spaces and full-width digits."""
-    digits = "".join(unicodedata.normalize("NFKC", text).split())
+    digits = normalize_digits(text)
     if not re.fullmatch("[0-9]{4}", digits):
         raise ValueError("pin must be 4 digits")
     return digits

@@ -5,12 +5,12 @@ from fastapi import APIRouter
 from leklek.accounts.service import lock_account
 from leklek.auth.dependencies import CurrentAccount
 from leklek.children.service import get_child
+from leklek.core.pagination import Offset
 from leklek.dependencies import Context, DatabaseSession
 from leklek.parent_pin.dependencies import ParentAccount
 from leklek.review import service
 from leklek.review.schemas import ReviewListResponse, VerdictInput
 from leklek.scans import scoring
-from leklek.scans.question_queries import Offset
 from leklek.scans.repository import get_scan
 from leklek.scans.responses import create_scan_response
 from leklek.scans.schemas import ScanResponse

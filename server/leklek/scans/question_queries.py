@@ -2,20 +2,15 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import Query
 from sqlalchemy import ColumnElement, Select, func, select
 from sqlalchemy.orm import Session, joinedload
 
+from leklek.core.pagination import FETCH_ROW_COUNT, PAGE_SIZE, get_next_offset
 from leklek.scans.models import QuestionItem, Scan
 
-PAGE_SIZE = 20
 NEWEST_FIRST = (Scan.created_at.desc(), QuestionItem.scan_id, QuestionItem.position)
-
-# The upper bound keeps the value inside the database's integer type.
-Offset = Annotated[int, Query(ge=0, le=1_000_000)]
 
 
 def select_question_ids(child_id: UUID, *conditions: ColumnElement[bool]) -> Select[UUID]:
@@ -45,6 +40,5 @@ class QuestionPage:
 
 
 def load_question_page(session: Session, id_query: Select[UUID], offset: int) -> QuestionPage:
-    # The extra row shows whether another page follows.
-    questions = load_questions(session, id_query, offset, PAGE_SIZE + 1)
-    return QuestionPage(questions[:PAGE_SIZE], offset + PAGE_SIZE if len(questions) > PAGE_SIZE else None)
+    questions = load_questions(session, id_query, offset, FETCH_ROW_COUNT)
+    return QuestionPage(questions[:PAGE_SIZE], get_next_offset(offset, len(questions)))

@@ -5,8 +5,7 @@ from uuid import UUID
 from fastapi import UploadFile
 from pydantic import StringConstraints
 
-from leklek.children.schemas import NO_CONTROL_CHARACTERS
-from leklek.core.schemas import ApiModel
+from leklek.core.schemas import NO_CONTROL_CHARACTERS, ApiModel
 from leklek.core.school import Subject
 from leklek.curriculum.schemas import TopicResponse
 from leklek.marking.types import BoundingBox, NotMarkedReason, Verdict, VerdictSource

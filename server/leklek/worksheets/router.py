@@ -1,12 +1,12 @@
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter
 from fastapi.responses import FileResponse
 
 from leklek.accounts.dependencies import DetachedAccount
 from leklek.auth.dependencies import CurrentAccount
 from leklek.children.service import get_child
+from leklek.core.pagination import FETCH_ROW_COUNT, PAGE_SIZE, Offset, get_next_offset
 from leklek.dependencies import Context, DatabaseSession
 from leklek.worksheets import repository, service
 from leklek.worksheets.responses import create_worksheet_response, create_worksheet_summaries
@@ -16,10 +16,6 @@ from leklek.worksheets.schemas import (
     WorksheetListResponse,
     WorksheetResponse,
 )
-
-PAGE_SIZE = 20
-# Far beyond any child's list, and within the integer range of both databases.
-MAX_OFFSET = 1_000_000
 
 router = APIRouter()
 
@@ -41,15 +37,14 @@ def list_worksheets(
     child_id: UUID,
     account: CurrentAccount,
     session: DatabaseSession,
-    offset: Annotated[int, Query(ge=0, le=MAX_OFFSET)] = 0,
+    offset: Offset = 0,
 ) -> WorksheetListResponse:
-    # The extra row shows whether another page follows.
     worksheets = repository.list_worksheets(
-        session, get_child(session, account, child_id), offset, PAGE_SIZE + 1
+        session, get_child(session, account, child_id), offset, FETCH_ROW_COUNT
     )
     return WorksheetListResponse(
         worksheets=create_worksheet_summaries(session, worksheets[:PAGE_SIZE]),
-        next_offset=offset + PAGE_SIZE if len(worksheets) > PAGE_SIZE else None,
+        next_offset=get_next_offset(offset, len(worksheets)),
     )
 
 

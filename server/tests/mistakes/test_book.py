@@ -3,10 +3,10 @@ from datetime import timedelta
 import pytest
 
 from leklek.core.clock import get_utc_now
+from leklek.core.pagination import PAGE_SIZE
 from leklek.core.school import Subject
 from leklek.marking.types import Verdict
 from leklek.mistakes.book import ROUND_SIZE
-from leklek.scans.question_queries import PAGE_SIZE
 from tests.fixtures.factories import create_child, create_question, create_scan
 
 

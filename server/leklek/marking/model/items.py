@@ -13,7 +13,14 @@ from leklek.marking.model.marks import calculate_marks
 from leklek.marking.model.replies import Judgement
 from leklek.marking.model.text import contains_phrase
 from leklek.marking.model.types import Question, QuestionKind
-from leklek.marking.types import MarkedItem, MarkingOptions, NotMarkedReason, Verdict, VerdictSource
+from leklek.marking.types import (
+    MarkedItem,
+    MarkingOptions,
+    NotMarkedReason,
+    Verdict,
+    VerdictSource,
+    convert_to_unsure,
+)
 
 # Their text may be a calculation, but its exact result is not the answer.
 NON_COMPUTABLE_KINDS = {QuestionKind.CONDITIONAL_CALCULATION, QuestionKind.CHOICE}
@@ -49,11 +56,7 @@ def mark_without_model(question: Question, options: MarkingOptions) -> MarkedIte
         marks_available=question.marks_available,
         working_lines=question.working_lines,
     )
-    if item and question.is_reading_doubtful:
-        return replace(
-            item, verdict=Verdict.UNSURE, marks_earned=0, mistake_cause=None, mistake_explanation=None
-        )
-    return item
+    return convert_to_unsure(item) if item and question.is_reading_doubtful else item
 
 
 def apply_judgement(question: Question, judgement: Judgement, options: MarkingOptions) -> MarkedItem:
@@ -72,7 +75,7 @@ def apply_judgement(question: Question, judgement: Judgement, options: MarkingOp
         steps=key.steps,
     )
     if question.is_reading_doubtful:
-        return replace(item, verdict=Verdict.UNSURE)
+        return convert_to_unsure(item)
     if not question.student_answer:
         return replace(item, verdict=Verdict.UNANSWERED)
     assessment = assess_answer(question, judgement, key)

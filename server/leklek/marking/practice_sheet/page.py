@@ -11,8 +11,8 @@ from leklek.marking.practice_sheet.boxes import BoxContent, extract_box_content
 from leklek.marking.practice_sheet.handwriting import read_box
 from leklek.marking.practice_sheet.readings import Reading
 from leklek.marking.practice_sheet.types import BLANK, PageLayout, QuestionLayout, SheetQuestion
-from leklek.marking.practice_sheet.verdicts import convert_to_unsure, mark_reading
-from leklek.marking.types import MarkedItem, MarkingOptions, PageResult, Verdict
+from leklek.marking.practice_sheet.verdicts import mark_reading
+from leklek.marking.types import MarkedItem, MarkingOptions, PageResult, Verdict, convert_to_unsure
 
 
 def mark_sheet_page(

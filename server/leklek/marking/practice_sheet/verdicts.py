@@ -9,7 +9,14 @@ from leklek.marking.calculation import mark_calculation
 from leklek.marking.practice_sheet.readings import Reading, fold_spelling
 from leklek.marking.practice_sheet.thresholds import get_min_support
 from leklek.marking.practice_sheet.types import SheetQuestion
-from leklek.marking.types import BoundingBox, MarkedItem, MarkingOptions, Verdict, VerdictSource
+from leklek.marking.types import (
+    BoundingBox,
+    MarkedItem,
+    MarkingOptions,
+    Verdict,
+    VerdictSource,
+    convert_to_unsure,
+)
 
 
 def mark_reading(
@@ -21,10 +28,6 @@ def mark_reading(
         if reading.support >= get_min_support(item, question, options.subject)
         else convert_to_unsure(item)
     )
-
-
-def convert_to_unsure(item: MarkedItem) -> MarkedItem:
-    return replace(item, verdict=Verdict.UNSURE, marks_earned=0, mistake_cause=None, mistake_explanation=None)
 
 
 def _mark_answer(
