@@ -6,7 +6,7 @@ from dataclasses import dataclass, replace
 
 from PIL import Image
 
-from leklek.curriculum.catalogue import get_topic
+from leklek.curriculum.catalog import get_topic
 from leklek.lessons.manifest import Caption
 from lesson_renderer.drawing.actor import Actor
 from lesson_renderer.drawing.transition import Transition

@@ -9,8 +9,8 @@ from leklek.quotas.tiers import LIMITS_BY_TIER, Tier, TierLimits
 
 
 def get_effective_tier(account: Account) -> Tier:
-    is_paid_up = account.tier_expires_at is not None and account.tier_expires_at > get_utc_now()
-    return account.tier if is_paid_up else Tier.FREE
+    is_unexpired = account.tier_expires_at is not None and account.tier_expires_at > get_utc_now()
+    return account.tier if is_unexpired else Tier.FREE
 
 
 def get_limits(account: Account) -> TierLimits:

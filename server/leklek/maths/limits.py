@@ -17,9 +17,9 @@ MAX_TERM_COUNT = 128
 # Distinct letters in an algebraic expression; factorising by grouping needs four.
 MAX_VARIABLE_COUNT = 4
 # Degree of a polynomial to factorise, cancel or solve; the cost grows steeply with it.
-MAX_FACTORISATION_DEGREE = 8
+MAX_FACTORIZATION_DEGREE = 8
 # Numerator times denominator of a number that has to be split into prime factors.
-MAX_FACTORISED_INTEGER = 1_000_000
+MAX_FACTORIZED_INTEGER = 1_000_000
 # Lines of working that are checked for one question.
 MAX_WORKING_LINE_COUNT = 30
 

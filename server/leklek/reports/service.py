@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from leklek.curriculum.catalogue import find_topic, get_general_topic
+from leklek.curriculum.catalog import find_topic, get_general_topic
 from leklek.curriculum.schemas import TopicResponse
 from leklek.mastery.service import is_weak, list_masteries
 from leklek.mistakes.book import count_corrections

@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 from leklek.accounts.models import Account
 from leklek.accounts.service import lock_account
 from leklek.core.errors import ApiError, ErrorCode
-from leklek.curriculum.catalogue import get_general_topic
+from leklek.curriculum.catalog import get_general_topic
 from leklek.marking.types import Verdict, VerdictSource
 from leklek.review.schemas import ReviewListResponse, ReviewQuestion
 from leklek.scans.models import NEEDS_REVIEW, QuestionItem

@@ -10,7 +10,7 @@ from leklek.children.models import Child
 from leklek.core.clock import get_utc_now
 from leklek.core.database import Base, TypedJson
 from leklek.core.school import Subject
-from leklek.curriculum.catalogue import find_topic
+from leklek.curriculum.catalog import find_topic
 from leklek.marking.types import BoundingBox, MarkingOptions, NotMarkedReason, Verdict, VerdictSource
 from leklek.maths.types import MistakeCause, SolutionStep
 

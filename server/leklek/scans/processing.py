@@ -17,7 +17,7 @@ from leklek.scans.images import decode_image, encode_jpeg
 from leklek.scans.leases import Lease, acquire_lease, release_lease, run_heartbeat
 from leklek.scans.models import FailureReason, Scan
 from leklek.scans.storage import read_page
-from leklek.worksheets.scan_back import WorksheetPage, mark_scan_pages, recognise_worksheet_page
+from leklek.worksheets.scan_back import WorksheetPage, mark_scan_pages, recognize_worksheet_page
 
 # Long enough for a busy model to recover, and short enough for a child who is waiting.
 RETRY_DELAYS_SECONDS = (2, 5, 15)
@@ -61,7 +61,7 @@ def mark_leased_scan(context: AppContext, lease: Lease) -> None:
         options = scan.marking_options
     start_time = perf_counter()
     images = [decode_image(read_page(context.media, scan, index)) for index in range(len(scan.pages))]
-    worksheet_pages = [recognise_worksheet_page(context, scan, image) for image in images]
+    worksheet_pages = [recognize_worksheet_page(context, scan, image) for image in images]
     results = mark_scan_pages(context.services.page_marker, images, worksheet_pages, options)
     pages = list(map(create_marked_page, images, results, worksheet_pages))
     duration_ms = round((perf_counter() - start_time) * 1000)

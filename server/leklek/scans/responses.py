@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from leklek.curriculum.catalogue import find_topic
+from leklek.curriculum.catalog import find_topic
 from leklek.curriculum.schemas import TopicResponse
 from leklek.marking.types import Verdict
 from leklek.scans.models import IS_OPEN_MISTAKE, QuestionItem, Scan, ScanStatus

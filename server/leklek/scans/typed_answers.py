@@ -19,7 +19,7 @@ from leklek.scans.models import QuestionItem
 from leklek.scans.storage import read_page
 
 # Typed answers use no quota, so this bounds what one account can spend on the model.
-MODEL_JUDGEMENT_RATE = "120/hour"
+MODEL_JUDGMENT_RATE = "120/hour"
 
 
 def mark_typed_answer(
@@ -85,7 +85,7 @@ def mark_with_model(
         unmarked_item = apply_verdict(item, answer, Verdict.NOT_MARKED)
         return replace(unmarked_item, marks_available=0, not_marked_reason=NotMarkedReason.NO_MODEL)
     account_key = str(question.scan.child.account_id)
-    enforce_rate_limit(context.services.rate_limiter, MODEL_JUDGEMENT_RATE, "typed_answer", account_key)
+    enforce_rate_limit(context.services.rate_limiter, MODEL_JUDGMENT_RATE, "typed_answer", account_key)
     page_image = decode_image(read_page(context.media, question.scan, question.page_index))
     try:
         with ROUTE_MODEL_SLOTS.reserve_slot():

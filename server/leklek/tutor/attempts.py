@@ -26,7 +26,7 @@ def check_attempt(
     fills_blank = bool(last_reply) and is_accepted_answer(
         strip_filler(message), expected_answers + exercise.answers
     )
-    if is_finished or (intent is Intent.WANTS_REASON and not fills_blank):
+    if is_finished or (intent is Intent.REASON_REQUEST and not fills_blank):
         return AttemptResult.NO_ATTEMPT
 
     final_result = check_final_answer(homework, exercise, message)
@@ -64,7 +64,7 @@ def classify_miss(message: str, intent: Intent | None, expected_answers: tuple[s
     # Without its filler, "ok, is it goed?" acknowledges nothing.
     if intent is Intent.ACKNOWLEDGES and core.isascii() and core and not ACKNOWLEDGEMENT.search(core):
         intent = None
-    if intent in (Intent.OFF_TOPIC, Intent.WANTS_DEFINITION) or (intent and not has_maths):
+    if intent in (Intent.OFF_TOPIC, Intent.DEFINITION_REQUEST) or (intent and not has_maths):
         return AttemptResult.NO_ATTEMPT
     if claims and any(map(find_quantity, expected_answers)) and find_conclusion(claims) is None:
         return AttemptResult.AMBIGUOUS

@@ -64,7 +64,7 @@ def choose_move(
         intent = None
     if intent is Intent.OFF_TOPIC:
         return Move.REDIRECT
-    if intent is Intent.WANTS_DEFINITION:
+    if intent is Intent.DEFINITION_REQUEST:
         return Move.DEFINE
     if not homework.exercise.answers:
         return Move.CLOSE if intent is Intent.SAYS_GOODBYE else Move.ADVISE
@@ -78,23 +78,23 @@ def choose_move_after_solution(progress: Progress, intent: Intent | None) -> Mov
     if intent is Intent.SAYS_GOODBYE:
         return Move.CLOSE
     if progress.similar_exercise is None:
-        wants_more = intent in (Intent.WANTS_ANSWER, Intent.WANTS_REASON, Intent.WANTS_HELP)
-        return Move.RECAP if wants_more else Move.CLOSE
+        is_explanation_request = intent in (Intent.ANSWER_REQUEST, Intent.REASON_REQUEST, Intent.HELP_REQUEST)
+        return Move.RECAP if is_explanation_request else Move.CLOSE
     is_about_homework = progress.step_index is None and progress.last_move is not Move.RECAP
-    return Move.RECAP if intent is Intent.WANTS_REASON and is_about_homework else None
+    return Move.RECAP if intent is Intent.REASON_REQUEST and is_about_homework else None
 
 
 def choose_teaching_move(
     homework: Homework, progress: Progress, intent: Intent | None, attempt: AttemptResult
 ) -> Move:
-    if intent is Intent.WANTS_ANSWER:
+    if intent is Intent.ANSWER_REQUEST:
         return Move.REVEAL_ANSWER if can_reveal_answer(homework, progress) else Move.WITHHOLD_ANSWER
     if progress.step_index is None:
         return Move.OPEN
     is_unreadable = attempt in (AttemptResult.AMBIGUOUS, AttemptResult.UNCLEAR)
-    is_chatter = intent in (Intent.ACKNOWLEDGES, Intent.SAYS_GOODBYE)
+    is_social_message = intent in (Intent.ACKNOWLEDGES, Intent.SAYS_GOODBYE)
     # A second such message in a row counts as a miss, so that no question is repeated for ever.
-    if (is_unreadable or is_chatter) and progress.last_move is not Move.PROMPT:
+    if (is_unreadable or is_social_message) and progress.last_move is not Move.PROMPT:
         return Move.PROMPT
     miss_count = progress.miss_count + 1
     if miss_count >= STUCK_MISS_COUNT:

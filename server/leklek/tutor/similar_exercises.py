@@ -7,7 +7,7 @@ from random import Random
 
 from leklek import maths
 from leklek.core.school import Grade, Subject
-from leklek.curriculum.catalogue import find_topic
+from leklek.curriculum.catalog import find_topic
 from leklek.tutor.types import Exercise, Homework, Progress
 from leklek.worksheets.banks import list_bank_topics, load_bank
 

@@ -10,7 +10,7 @@ NUMBER = r"−?\d+(?:\.\d+|(?: \d+)?/\d+)?%?"
 RELATION = r"[<>≤≥]|^=$"
 BOXED_PART = re.compile(f"{NUMBER}|{RELATION}")
 # Numbers with nothing between them but wording that gives no part of the answer away.
-LABELLED_NUMBERS = re.compile(
+LABELED_NUMBERS = re.compile(
     r"""
     \$? _ 元?                                                   # a number, a relation or a price
     | _…_                                                      # a quotient and its remainder
@@ -33,7 +33,7 @@ class AnswerFormat:
 
 def find_answer_format(answer: str, subject: Subject) -> AnswerFormat:
     template = BOXED_PART.sub(BLANK, answer)
-    if template == BLANK or (subject is Subject.MATHS and LABELLED_NUMBERS.fullmatch(template)):
+    if template == BLANK or (subject is Subject.MATHS and LABELED_NUMBERS.fullmatch(template)):
         parts = tuple(BOXED_PART.findall(answer))
         kinds = tuple(
             AnswerKind.RELATION if re.match(RELATION, part) else AnswerKind.NUMBER for part in parts

@@ -9,7 +9,7 @@ from random import Random
 from leklek.core.errors import ApiError, ErrorCode
 from leklek.core.locale import Locale
 from leklek.core.school import Grade
-from leklek.curriculum.catalogue import Topic
+from leklek.curriculum.catalog import Topic
 from leklek.llm.client import ModelClient
 from leklek.marking.practice_sheet.types import SheetQuestion
 from leklek.worksheets.sources.built_in import has_built_in_questions, iterate_built_in_questions

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 
 from sqlalchemy.orm import Session
 
-from leklek.curriculum.catalogue import get_topic
+from leklek.curriculum.catalog import get_topic
 from leklek.curriculum.schemas import TopicResponse
 from leklek.worksheets.models import Worksheet
 from leklek.worksheets.pictures import find_picture, remove_counters

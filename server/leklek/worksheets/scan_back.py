@@ -20,7 +20,7 @@ class WorksheetPage:
     page_index: int
 
 
-def recognise_worksheet_page(context: AppContext, scan: Scan, image: Image) -> WorksheetPage | None:
+def recognize_worksheet_page(context: AppContext, scan: Scan, image: Image) -> WorksheetPage | None:
     """Return the page that `image` shows, if it is from a worksheet of the scan's own account."""
     code = context.services.page_marker.read_page_code(image)
     if code is None:

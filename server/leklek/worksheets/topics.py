@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from enum import StrEnum
 
 from leklek.core.school import Grade, Subject
-from leklek.curriculum.catalogue import Topic, get_general_topic, list_core_topics, list_topics
+from leklek.curriculum.catalog import Topic, get_general_topic, list_core_topics, list_topics
 from leklek.mastery.models import TopicMastery
 from leklek.mastery.service import is_weak
 from leklek.worksheets.sources.built_in import has_built_in_questions

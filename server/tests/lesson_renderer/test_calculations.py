@@ -87,7 +87,7 @@ def test_regrouping_blocks_keeps_their_total():
         assert cube_count == evaluate_expression(expected), blocks
 
 
-def test_a_bar_is_labelled_with_its_shaded_fraction():
+def test_a_bar_is_labeled_with_its_shaded_fraction():
     for bar in (bar for state in list_states(Bars) for bar in state.bars if bar.label):
         assert parse_number(bar.label) == Fraction(sum(bar.shaded.values()), bar.parts), bar
 

@@ -5,7 +5,7 @@ import pytest
 
 from leklek.core.locale import Locale
 from leklek.core.school import Subject
-from leklek.curriculum.catalogue import find_topic, get_topic
+from leklek.curriculum.catalog import find_topic, get_topic
 from leklek.lessons.manifest import LessonSection
 from lesson_renderer.script import list_script_paths, load_script
 from lesson_renderer.storyboard import Storyboard, compute_reading_seconds
@@ -33,7 +33,7 @@ def test_each_subject_has_enough_lessons(subject, minimum_count):
     assert counts[subject] >= minimum_count
 
 
-def test_every_topic_is_in_the_catalogue():
+def test_every_topic_is_in_the_catalog():
     assert [code for code in TOPIC_CODES if find_topic(code) is None] == []
 
 

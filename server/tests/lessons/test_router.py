@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from leklek.core.clock import get_utc_now
-from leklek.curriculum.catalogue import get_topic
+from leklek.curriculum.catalog import get_topic
 from leklek.curriculum.schemas import TopicResponse
 from leklek.lessons.manifest import ASSET_DIRECTORY
 from leklek.lessons.signed_urls import URL_LIFETIME

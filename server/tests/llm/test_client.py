@@ -128,4 +128,4 @@ def test_closing_the_stream_cancels_the_request(fake_model):
 
     asyncio.run(read_first_delta())
 
-    assert fake_model.stream_cancelled.wait(timeout=10)
+    assert fake_model.stream_canceled.wait(timeout=10)

@@ -9,7 +9,7 @@ from leklek.core.school import Grade, Subject
 from leklek.marking.pipeline import mark_pages
 from leklek.marking.types import MarkingOptions, Verdict
 from tests.fixtures.model_replies import (
-    create_judgement,
+    create_judgment,
     create_marking_handler,
     create_transcribed_question,
     create_transcription_reply,
@@ -64,7 +64,7 @@ def test_wall_and_page_of_calculations_cause_no_model_request(fake_model):
 
 def test_models_verdict_replaces_the_question_whose_line_it_cites(fake_model):
     def transcribe_second_question(body):
-        fake_model.handler = create_marking_handler([], create_judgement())
+        fake_model.handler = create_marking_handler([], create_judgment())
         line_indexes = [line["index"] for line in get_request_data(body)["lines"] if "MTR" in line["text"]]
         return create_transcription_reply([create_transcribed_question(line_indexes=line_indexes)])
 

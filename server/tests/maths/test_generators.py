@@ -4,7 +4,7 @@ import pytest
 
 from leklek.core.locale import Locale
 from leklek.core.school import Grade, Subject
-from leklek.curriculum.catalogue import get_topic, list_core_topics
+from leklek.curriculum.catalog import get_topic, list_core_topics
 from leklek.maths import (
     ObjectGroups,
     find_object_groups,

@@ -5,7 +5,7 @@ from leklek.marking.types import VerdictSource
 from leklek.scans import typed_answers
 from tests.fixtures.factories import create_question, create_scan
 from tests.fixtures.fake_model import HttpError
-from tests.fixtures.model_replies import create_judgement, create_judgements_reply
+from tests.fixtures.model_replies import create_judgment, create_judgments_reply
 from tests.fixtures.scans import create_image_file
 
 
@@ -30,13 +30,13 @@ def send_correction(client, context, session, child):
 
 @pytest.mark.parametrize(("is_correct", "expected_outcome"), [(True, "corrected"), (False, "incorrect")])
 def test_model_judges_an_answer_that_the_key_lacks(send_correction, fake_model, is_correct, expected_outcome):
-    fake_model.queue_replies(create_judgements_reply([create_judgement(is_each_part_correct=[is_correct])]))
+    fake_model.queue_replies(create_judgments_reply([create_judgment(is_each_part_correct=[is_correct])]))
 
     assert send_correction("travelled")["outcome"] == expected_outcome
 
 
 def test_answer_that_the_model_declines_needs_a_self_check(send_correction, fake_model):
-    fake_model.queue_replies(create_judgements_reply([create_judgement(not_marked_reason="missing_context")]))
+    fake_model.queue_replies(create_judgments_reply([create_judgment(not_marked_reason="missing_context")]))
 
     assert send_correction("travelled")["outcome"] == "needs_self_check"
 
@@ -49,7 +49,7 @@ def test_unavailable_model_is_reported(send_correction, fake_model):
 
 def test_model_requests_are_rate_limited(send_correction, fake_model, monkeypatch):
     monkeypatch.setattr(typed_answers, "MODEL_JUDGEMENT_RATE", "1/hour")
-    fake_model.queue_replies(create_judgements_reply([create_judgement()]))
+    fake_model.queue_replies(create_judgments_reply([create_judgment()]))
     send_correction("goed")
 
     assert send_correction("gone")["code"] == "rate_limited"

@@ -46,13 +46,13 @@ def test_new_session_sees_the_pending_deletion(client, pending_headers):
     assert client.get("/account/deletion", headers=pending_headers).json()["isRequested"] is True
 
 
-def test_cancelling_restores_access(child, client, pending_headers):
+def test_canceling_restores_access(child, client, pending_headers):
     client.post("/account/cancel-deletion", headers=pending_headers)
 
     assert client.get("/children", headers=pending_headers).json()[0]["name"] == child.name
 
 
-def test_cancelling_twice_succeeds(client, pending_headers):
+def test_canceling_twice_succeeds(client, pending_headers):
     client.post("/account/cancel-deletion", headers=pending_headers)
 
     assert client.post("/account/cancel-deletion", headers=pending_headers).status_code == 204

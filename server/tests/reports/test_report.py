@@ -81,7 +81,7 @@ def test_weak_topic_comes_before_a_lower_one_with_few_attempts(client, session, 
 @pytest.mark.parametrize(
     ("topic_code", "correct_count"), [("maths.addition", 3), ("maths.general", 0), ("maths.withdrawn", 0)]
 )
-def test_topic_with_nothing_to_practise_is_not_among_the_weakest(
+def test_topic_with_nothing_to_practice_is_not_among_the_weakest(
     client, session, child, topic_code, correct_count
 ):
     add_mastery(session, child, topic_code, correct_count, attempts=3)

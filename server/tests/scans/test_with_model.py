@@ -12,8 +12,8 @@ from leklek.scans.page_marker import PipelinePageMarker
 from tests.fixtures.factories import create_question, create_scan
 from tests.fixtures.fake_model import Completion, HttpError
 from tests.fixtures.model_replies import (
-    create_judgement,
-    create_judgements_reply,
+    create_judgment,
+    create_judgments_reply,
     create_marking_handler,
     create_transcribed_question,
 )
@@ -86,7 +86,7 @@ def test_scan_fails_after_four_attempts_with_the_model_down(client, scan_id, fak
 def test_scan_is_marked_once_the_model_recovers(client, scan_id, fake_model, task_queue):
     fake_model.queue_replies(HttpError(503))
     question = create_transcribed_question(line_indexes=[5])
-    fake_model.handler = create_marking_handler([question], create_judgement(correct_answer="went"))
+    fake_model.handler = create_marking_handler([question], create_judgment(correct_answer="went"))
 
     task_queue.run_pending_tasks()
 
@@ -102,7 +102,7 @@ def test_reading_that_matches_the_key_needs_no_model_request(client, unsure_ques
 
 
 def test_model_judges_a_reading_that_the_key_lacks(client, unsure_question, fake_model):
-    fake_model.queue_replies(create_judgements_reply([create_judgement(is_each_part_correct=[True])]))
+    fake_model.queue_replies(create_judgments_reply([create_judgment(is_each_part_correct=[True])]))
 
     response = client.post(f"/questions/{unsure_question.id}/reading", json={"answer": "travelled"})
 
@@ -117,7 +117,7 @@ def test_reading_holds_no_database_connection_during_the_model_request(
 
     def record_connection_count(_body):
         connection_counts.append(context.engine.pool.checkedout())
-        return create_judgements_reply([create_judgement()])
+        return create_judgments_reply([create_judgment()])
 
     fake_model.handler = record_connection_count
 

@@ -114,7 +114,7 @@ def test_an_unsimplified_fraction_has_the_wrong_form():
         ("How long is it?", "12 cm", "12 km", False),
     ],
 )
-def test_maths_answer_is_recognised(question, answer, message, is_right):
+def test_maths_answer_is_recognized(question, answer, message, is_right):
     homework = create_homework(create_exercise(question, answer), grade=Grade.S2)
     assert check_reply(homework, message).is_right is is_right
 
@@ -140,6 +140,6 @@ def test_maths_answer_is_recognised(question, answer, message, is_right):
         ("跑_快", "得", "我覺得係得", True),
     ],
 )
-def test_word_answer_is_recognised(question, answer, message, is_right):
+def test_word_answer_is_recognized(question, answer, message, is_right):
     homework = create_homework(create_exercise(question, answer), subject=Subject.ENGLISH)
     assert check_reply(homework, message).is_right is is_right

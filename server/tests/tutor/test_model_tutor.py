@@ -161,6 +161,6 @@ def test_disconnect_cancels_the_model_and_keeps_the_text(
     committed = threading.Event()
     with open_stream_until_text(server_url, auth_headers, question):
         event.listen(context.create_session, "after_commit", lambda _: committed.set())
-    assert fake_model.stream_cancelled.wait(EVENT_TIMEOUT_SECONDS)
+    assert fake_model.stream_canceled.wait(EVENT_TIMEOUT_SECONDS)
     assert committed.wait(EVENT_TIMEOUT_SECONDS)
     assert get_messages(client, question)[-1]["text"] == "Good try!"

@@ -48,7 +48,7 @@ def test_step_is_shown_after_two_misses():
 
 
 @pytest.mark.parametrize("earlier_messages", [[], ["why?"], ["why?", "13"]])
-def test_final_answer_is_recognised_at_any_point(earlier_messages):
+def test_final_answer_is_recognized_at_any_point(earlier_messages):
     assert plan_turns(HOMEWORK, *earlier_messages, "83")[-1].move is Move.CONFIRM_ANSWER
 
 

@@ -5,7 +5,7 @@ import pytest
 from leklek.core.answer_text import is_accepted_answer
 from leklek.core.locale import Locale
 from leklek.core.school import Grade, Subject
-from leklek.curriculum.catalogue import find_topic, list_core_topics
+from leklek.curriculum.catalog import find_topic, list_core_topics
 from leklek.worksheets.banks import list_bank_topics, load_bank
 from leklek.worksheets.banks.source import read_bank_source
 
@@ -39,7 +39,7 @@ def test_each_set_has_fifteen_distinct_questions(topic_code, grade):
     assert len({question.text for question in load_bank(topic_code, grade, Locale.EN)}) >= 15
 
 
-def test_each_bank_is_a_catalogue_topic():
+def test_each_bank_is_a_catalog_topic():
     assert [code for code in list_bank_topics() if find_topic(code) is None] == []
 
 

@@ -5,7 +5,7 @@ from hypothesis import strategies as st
 
 from leklek.core.locale import Locale
 from leklek.core.school import Grade, Subject
-from leklek.curriculum.catalogue import get_topic
+from leklek.curriculum.catalog import get_topic
 from leklek.marking.practice_sheet.alignment import read_page_code
 from leklek.marking.practice_sheet.codes import PageCode
 from leklek.maths import list_generator_topics

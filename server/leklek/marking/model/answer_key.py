@@ -5,7 +5,7 @@ from fractions import Fraction
 
 from leklek import maths
 from leklek.marking.model.arithmetic import find_false_equation, find_single_quantity, is_rounding_of
-from leklek.marking.model.replies import JudgedStep, Judgement
+from leklek.marking.model.replies import JudgedStep, Judgment
 from leklek.marking.model.text import contains_phrase
 from leklek.marking.types import MarkingOptions
 from leklek.maths.types import SolutionStep
@@ -22,23 +22,23 @@ class AnswerKey:
     rejected_value: Fraction | None = None
 
 
-def build_answer_key(judgement: Judgement, options: MarkingOptions) -> AnswerKey | None:
+def build_answer_key(judgment: Judgment, options: MarkingOptions) -> AnswerKey | None:
     """Return None if the model gave no answer, or false arithmetic that code cannot redo."""
-    if not judgement.correct_answer:
+    if not judgment.correct_answer:
         return None
     key = AnswerKey(
-        answer=judgement.correct_answer,
-        accepted_answers=tuple(answer for answer in judgement.accepted_answers if answer),
-        steps=tuple(_convert_step(step) for step in judgement.steps if step.explanation),
+        answer=judgment.correct_answer,
+        accepted_answers=tuple(answer for answer in judgment.accepted_answers if answer),
+        steps=tuple(_convert_step(step) for step in judgment.steps if step.explanation),
     )
     stated = find_single_quantity(key.answer)
-    exact_value = maths.evaluate_expression(judgement.expression)
+    exact_value = maths.evaluate_expression(judgment.expression)
     # "29 ÷ 4" with the answer "8 boxes" is the problem's own rounding, not a slip.
     if stated is None or exact_value is None or is_rounding_of(stated.number_text, exact_value):
         return None if _has_false_arithmetic(key) else key
     if stated.value == exact_value and not _has_false_arithmetic(key):
         return replace(key, exact_value=exact_value)
-    solution = maths.solve_question(f"{judgement.expression} = _", options.grade, options.locale)
+    solution = maths.solve_question(f"{judgment.expression} = _", options.grade, options.locale)
     if solution is None:
         return None
     if stated.value == exact_value:

@@ -11,19 +11,19 @@ from leklek.marking.model.arithmetic import (
     is_rounding_of,
 )
 from leklek.marking.model.marks import Assessment
-from leklek.marking.model.replies import Judgement
+from leklek.marking.model.replies import Judgment
 from leklek.marking.model.text import find_option_label, normalize_characters
 from leklek.marking.model.types import Question, QuestionKind
 
 
-def assess_answer(question: Question, judgement: Judgement, key: AnswerKey) -> Assessment | None:
+def assess_answer(question: Question, judgment: Judgment, key: AnswerKey) -> Assessment | None:
     """Return None if neither code nor the model gives a rating that can be trusted."""
     quantity = find_single_quantity(question.student_answer)
     # The child and the model reached the same number, so the model's expression may be what is wrong.
     if quantity and quantity.value == key.rejected_value:
         return None
     is_correct = _decide_exactly(question, key)
-    is_each_part_correct = judgement.is_each_part_correct if is_correct is None else [is_correct]
+    is_each_part_correct = judgment.is_each_part_correct if is_correct is None else [is_correct]
     if not is_each_part_correct:
         return None
     has_exact_method = (
@@ -35,8 +35,8 @@ def assess_answer(question: Question, judgement: Judgement, key: AnswerKey) -> A
     has_false_working = all(is_each_part_correct) and find_false_equation(question.working) is not None
     return Assessment(
         answer_ratio=Fraction(sum(is_each_part_correct), len(is_each_part_correct)),
-        is_method_correct=judgement.is_method_correct or has_exact_method,
-        is_presentation_correct=judgement.is_presentation_correct and not has_false_working,
+        is_method_correct=judgment.is_method_correct or has_exact_method,
+        is_presentation_correct=judgment.is_presentation_correct and not has_false_working,
     )
 
 

@@ -10,18 +10,18 @@ def enclose_bboxes(bboxes: Sequence[BoundingBox]) -> BoundingBox:
     return BoundingBox(left, top, right - left, bottom - top)
 
 
-def measure_distance_to_centre(bbox: BoundingBox, other: BoundingBox) -> float:
+def measure_distance_to_center(bbox: BoundingBox, other: BoundingBox) -> float:
     """Return the distance from the nearest point of `bbox` to the centre of `other`."""
-    centre_x, centre_y = other.x + other.w / 2, other.y + other.h / 2
+    center_x, center_y = other.x + other.w / 2, other.y + other.h / 2
     return math.hypot(
-        max(bbox.x - centre_x, 0, centre_x - bbox.x - bbox.w),
-        max(bbox.y - centre_y, 0, centre_y - bbox.y - bbox.h),
+        max(bbox.x - center_x, 0, center_x - bbox.x - bbox.w),
+        max(bbox.y - center_y, 0, center_y - bbox.y - bbox.h),
     )
 
 
-def contains_centre(bbox: BoundingBox, other: BoundingBox) -> bool:
-    return measure_distance_to_centre(bbox, other) == 0
+def contains_center(bbox: BoundingBox, other: BoundingBox) -> bool:
+    return measure_distance_to_center(bbox, other) == 0
 
 
 def are_overlapping(first: BoundingBox, second: BoundingBox) -> bool:
-    return contains_centre(first, second) or contains_centre(second, first)
+    return contains_center(first, second) or contains_center(second, first)

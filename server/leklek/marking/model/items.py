@@ -4,13 +4,13 @@ from dataclasses import replace
 
 from leklek import maths
 from leklek.core.school import Subject
-from leklek.curriculum.catalogue import find_topic, get_general_topic
+from leklek.curriculum.catalog import find_topic, get_general_topic
 from leklek.marking.calculation import mark_calculation
 from leklek.marking.model.answer_key import build_answer_key
 from leklek.marking.model.arithmetic import find_false_equation
 from leklek.marking.model.assessment import assess_answer
 from leklek.marking.model.marks import calculate_marks
-from leklek.marking.model.replies import Judgement
+from leklek.marking.model.replies import Judgment
 from leklek.marking.model.text import contains_phrase
 from leklek.marking.model.types import Question, QuestionKind
 from leklek.marking.types import (
@@ -59,10 +59,10 @@ def mark_without_model(question: Question, options: MarkingOptions) -> MarkedIte
     return convert_to_unsure(item) if item and question.is_reading_doubtful else item
 
 
-def apply_judgement(question: Question, judgement: Judgement, options: MarkingOptions) -> MarkedItem:
-    if judgement.not_marked_reason:
-        return create_unmarked_item(question, NotMarkedReason(judgement.not_marked_reason))
-    key = build_answer_key(judgement, options)
+def apply_judgment(question: Question, judgment: Judgment, options: MarkingOptions) -> MarkedItem:
+    if judgment.not_marked_reason:
+        return create_unmarked_item(question, NotMarkedReason(judgment.not_marked_reason))
+    key = build_answer_key(judgment, options)
     if key is None:
         return create_unmarked_item(question, NotMarkedReason.OUT_OF_RANGE)
     item = replace(
@@ -71,14 +71,14 @@ def apply_judgement(question: Question, judgement: Judgement, options: MarkingOp
         accepted_answers=key.accepted_answers,
         verdict_source=VerdictSource.MODEL,
         marks_available=question.marks_available,
-        topic_code=_resolve_topic_code(judgement.topic_code, options.subject),
+        topic_code=_resolve_topic_code(judgment.topic_code, options.subject),
         steps=key.steps,
     )
     if question.is_reading_doubtful:
         return convert_to_unsure(item)
     if not question.student_answer:
         return replace(item, verdict=Verdict.UNANSWERED)
-    assessment = assess_answer(question, judgement, key)
+    assessment = assess_answer(question, judgment, key)
     if assessment is None:
         return create_unmarked_item(question, NotMarkedReason.OUT_OF_RANGE)
     marks = calculate_marks(question, assessment)
@@ -87,9 +87,9 @@ def apply_judgement(question: Question, judgement: Judgement, options: MarkingOp
     item = replace(item, verdict=Verdict.PARTIAL if marks else Verdict.INCORRECT, marks_earned=marks)
     if assessment.is_method_correct and (diagnosis := _diagnose_working(question, options)):
         return replace(item, mistake_cause=diagnosis.cause, mistake_explanation=diagnosis.explanation)
-    if not judgement.mistake_explanation or contains_phrase(judgement.mistake_explanation, key.answer):
+    if not judgment.mistake_explanation or contains_phrase(judgment.mistake_explanation, key.answer):
         return item
-    return replace(item, mistake_explanation=judgement.mistake_explanation)
+    return replace(item, mistake_explanation=judgment.mistake_explanation)
 
 
 def _resolve_topic_code(topic_code: str, subject: Subject) -> str:

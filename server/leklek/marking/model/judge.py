@@ -6,12 +6,12 @@ from dataclasses import dataclass
 from PIL import Image
 
 from leklek.core.locale import Locale
-from leklek.curriculum.catalogue import list_topics
+from leklek.curriculum.catalog import list_topics
 from leklek.llm.client import ModelClient
 from leklek.llm.content import create_data_part, create_image_part, load_prompt
 from leklek.marking.model.arithmetic import find_false_equation
-from leklek.marking.model.items import apply_judgement, create_unmarked_item
-from leklek.marking.model.replies import Judgement, Judgements
+from leklek.marking.model.items import apply_judgment, create_unmarked_item
+from leklek.marking.model.replies import Judgment, Judgments
 from leklek.marking.model.types import Question, QuestionKind
 from leklek.marking.types import MarkedItem, MarkingOptions, NotMarkedReason
 
@@ -31,19 +31,19 @@ class Judge:
 
     def judge_questions(self, page_image: Image.Image, questions: Sequence[Question]) -> list[MarkedItem]:
         """Return one item per question, in order."""
-        judgements = self._request_judgements(page_image, questions)
-        judgements.sort(key=lambda judgement: judgement.question_id)
-        if [judgement.question_id for judgement in judgements] == list(range(len(questions))):
+        judgments = self._request_judgments(page_image, questions)
+        judgments.sort(key=lambda judgment: judgment.question_id)
+        if [judgment.question_id for judgment in judgments] == list(range(len(questions))):
             return [
-                apply_judgement(question, judgement, self.options)
-                for question, judgement in zip(questions, judgements, strict=True)
+                apply_judgment(question, judgment, self.options)
+                for question, judgment in zip(questions, judgments, strict=True)
             ]
         if len(questions) == 1:
             return [create_unmarked_item(questions[0], NotMarkedReason.OUT_OF_RANGE)]
         # With a missing, repeated or unknown id, any judgement may belong to another question.
         return [item for question in questions for item in self.judge_questions(page_image, [question])]
 
-    def _request_judgements(self, page_image: Image.Image, questions: Sequence[Question]) -> list[Judgement]:
+    def _request_judgments(self, page_image: Image.Image, questions: Sequence[Question]) -> list[Judgment]:
         subject, grade = self.options.subject, self.options.grade
         # The questions come last, so that a server can cache everything before them across requests.
         data = {
@@ -55,8 +55,8 @@ class Judge:
         }
         prompt = f"{load_prompt(__package__, 'judge')}\n{load_prompt(__package__, subject)}"
         return self.model_client.request_json(
-            prompt, [create_image_part(page_image), create_data_part(data)], Judgements
-        ).judgements
+            prompt, [create_image_part(page_image), create_data_part(data)], Judgments
+        ).judgments
 
 
 def judge_typed_answer(

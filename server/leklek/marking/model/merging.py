@@ -5,7 +5,7 @@ from dataclasses import replace
 
 from leklek import maths
 from leklek.core.answer_text import normalize_answer_text
-from leklek.marking.model.boxes import are_overlapping, measure_distance_to_centre
+from leklek.marking.model.boxes import are_overlapping, measure_distance_to_center
 from leklek.marking.model.text import normalize_characters
 from leklek.marking.model.types import Question, ScanPage
 from leklek.marking.types import MarkedItem, MarkingOptions, NotMarkedReason
@@ -70,6 +70,6 @@ def _find_position(item: MarkedItem, page: ScanPage) -> float:
     """Return the index of the nearest of the page's items, less a half if `item` is above that one."""
     if not page.items:
         return 0
-    distances = [measure_distance_to_centre(other.bbox, item.bbox) for other in page.items]
+    distances = [measure_distance_to_center(other.bbox, item.bbox) for other in page.items]
     index = distances.index(min(distances))
     return index - 0.5 if item.bbox.y + item.bbox.h / 2 < page.items[index].bbox.y else index

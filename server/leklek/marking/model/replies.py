@@ -42,7 +42,7 @@ class JudgedStep(Reply):
     hint: str
 
 
-class Judgement(Reply):
+class Judgment(Reply):
     # A model generates the fields in this order, so it solves the question before it rates the answer.
     question_id: int
     not_marked_reason: Literal["open_ended", "missing_context", "out_of_range"] | None
@@ -57,5 +57,5 @@ class Judgement(Reply):
     mistake_explanation: str
 
 
-class Judgements(Reply):
-    judgements: list[Judgement]
+class Judgments(Reply):
+    judgments: list[Judgment]

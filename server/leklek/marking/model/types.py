@@ -3,7 +3,7 @@ from enum import StrEnum
 
 from PIL import Image
 
-from leklek.marking.model.boxes import contains_centre
+from leklek.marking.model.boxes import contains_center
 from leklek.marking.types import BoundingBox, MarkedItem, NotMarkedReason
 
 
@@ -34,7 +34,7 @@ class ScanPage:
         return [
             index
             for index, line in enumerate(self.lines)
-            if not any(contains_centre(item.bbox, line.bbox) for item in marked_items)
+            if not any(contains_center(item.bbox, line.bbox) for item in marked_items)
         ]
 
 

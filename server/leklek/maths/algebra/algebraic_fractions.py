@@ -7,7 +7,7 @@ import sympy
 from sympy import Expr
 
 from leklek.maths.algebra.printing import build_node, format_expression
-from leklek.maths.algebra.symbolic import convert_to_sympy, factorise_polynomial
+from leklek.maths.algebra.symbolic import convert_to_sympy, factorize_polynomial
 from leklek.maths.notation.nodes import (
     ADDITIVE_OPERATORS,
     PRODUCT_OPERATORS,
@@ -63,7 +63,7 @@ def combine_fractions(node: Node) -> AlgebraicFraction:
 def list_lowest_forms(expression: Expr) -> list[Node]:
     """Return `expression` in lowest terms, from both parts factorised to both parts expanded."""
     numerator, denominator = sympy.cancel(expression).as_numer_denom()
-    rewrites = (factorise_polynomial, sympy.expand)
+    rewrites = (factorize_polynomial, sympy.expand)
     return [
         AlgebraicFraction(top(numerator), bottom(denominator)).build_node()
         for top in rewrites
@@ -75,7 +75,7 @@ def explain_algebraic_fraction(node: Node) -> Iterator[Step]:
     fraction = combine_fractions(node)
     parts = {"numerator": fraction.numerator, "denominator": fraction.denominator}
     if len(list_summands(node)) > 1:
-        denominator = factorise_polynomial(parts.pop("denominator"))
+        denominator = factorize_polynomial(parts.pop("denominator"))
         combined = format_node(AlgebraicFraction(fraction.numerator, denominator).build_node())
         yield build_step("algebraic_fractions.common_denominator", None, format_expression(denominator))
         yield build_step(
@@ -88,14 +88,14 @@ def explain_algebraic_fraction(node: Node) -> Iterator[Step]:
     if common_factor == 1:
         return
     for name, part in parts.items():
-        written, factorised = format_expression(part), format_expression(factorise_polynomial(part))
-        if written != factorised:
+        written, factorized = format_expression(part), format_expression(factorize_polynomial(part))
+        if written != factorized:
             yield build_step(
                 f"algebraic_fractions.factorise_{name}",
-                f"{written} = {factorised}",
-                factorised,
+                f"{written} = {factorized}",
+                factorized,
                 expression=written,
             )
     yield build_step(
-        "algebraic_fractions.cancel", None, format_expression(factorise_polynomial(common_factor))
+        "algebraic_fractions.cancel", None, format_expression(factorize_polynomial(common_factor))
     )

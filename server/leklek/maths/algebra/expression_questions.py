@@ -15,11 +15,11 @@ from leklek.maths.algebra.algebraic_fractions import (
     list_lowest_forms,
 )
 from leklek.maths.algebra.expanding import explain_expansion
-from leklek.maths.algebra.factorising import explain_factorisation, is_fully_factorised
+from leklek.maths.algebra.factorizing import explain_factorization, is_fully_factorized
 from leklek.maths.algebra.printing import build_node, choose_number_form, format_expression
 from leklek.maths.algebra.slips import list_slips
 from leklek.maths.algebra.surds import explain_surds, simplify_surds
-from leklek.maths.algebra.symbolic import are_equal, convert_to_sympy, factorise_polynomial
+from leklek.maths.algebra.symbolic import are_equal, convert_to_sympy, factorize_polynomial
 from leklek.maths.answers import get_final_stage
 from leklek.maths.limits import NotComputableError
 from leklek.maths.notation.nodes import (
@@ -73,13 +73,13 @@ class _ExpressionQuestion(Question):
         return LocalizedText(f"{self.verb.en} {written}", f"{self.verb.zh} {written}")
 
 
-class Factorisation(_ExpressionQuestion):
+class Factorization(_ExpressionQuestion):
     def build_working(self, grade: Grade, student_answer: str) -> Working:
-        answer = format_expression(factorise_polynomial(self.value))
+        answer = format_expression(factorize_polynomial(self.value))
         return Working(
             self.format_question(),
             answer,
-            list(explain_factorisation(sympy.expand(self.value))),
+            list(explain_factorization(sympy.expand(self.value))),
             "maths.factorising",
         )
 
@@ -87,7 +87,7 @@ class Factorisation(_ExpressionQuestion):
         node = self.parse_answer(answer)
         if not are_equal(convert_to_sympy(node), self.value):
             return AnswerCheck.INCORRECT
-        return AnswerCheck.CORRECT if is_fully_factorised(node) else AnswerCheck.WRONG_FORM
+        return AnswerCheck.CORRECT if is_fully_factorized(node) else AnswerCheck.WRONG_FORM
 
 
 @dataclass(frozen=True)
@@ -167,10 +167,10 @@ def build_expression_question(expression: Node, instruction: Instruction | None)
     node, value = strip_groups(expression), convert_to_sympy(expression)
     if contains_node(node, Variable) and contains_node(node, Root):
         raise NotComputableError("expression has both variables and roots")
-    if instruction is Instruction.FACTORISE:
+    if instruction is Instruction.FACTORIZE:
         if not value.free_symbols or not value.is_polynomial():
             raise NotComputableError("only a polynomial can be factorised")
-        return Factorisation(node, value, LocalizedText("Factorise", "因式分解"))
+        return Factorization(node, value, LocalizedText("Factorise", "因式分解"))
     if instruction is Instruction.EXPAND:
         return Simplification(node, value, LocalizedText("Expand", "展開"), must_expand=True)
     return Simplification(node, value, LocalizedText("Simplify", "化簡"), must_expand=False)

@@ -5,10 +5,10 @@ from collections.abc import Iterator
 import sympy
 from sympy import Expr, Symbol
 
-from leklek.maths.algebra.factorising import explain_factorisation, is_fully_factorised
+from leklek.maths.algebra.factorizing import explain_factorization, is_fully_factorized
 from leklek.maths.algebra.printing import format_expression
-from leklek.maths.algebra.symbolic import factorise_polynomial
-from leklek.maths.limits import MAX_FACTORISED_INTEGER, NotComputableError
+from leklek.maths.algebra.symbolic import factorize_polynomial
+from leklek.maths.limits import MAX_FACTORIZED_INTEGER, NotComputableError
 from leklek.maths.notation.nodes import list_summands
 from leklek.maths.notation.parser import parse_expression
 from leklek.maths.notation.printer import format_node
@@ -23,7 +23,7 @@ def list_real_roots(polynomial: Expr, unknown: Symbol) -> list[Expr]:
         match sympy.Poly(factor, unknown).all_coeffs():
             case [a, b]:
                 roots.append(-b / a)
-            case [a, b, c] if (discriminant := b**2 - 4 * a * c) <= MAX_FACTORISED_INTEGER:
+            case [a, b, c] if (discriminant := b**2 - 4 * a * c) <= MAX_FACTORIZED_INTEGER:
                 if discriminant > 0:
                     roots += [
                         sympy.together((-b + sign * sympy.sqrt(discriminant)) / (2 * a)) for sign in (-1, 1)
@@ -39,14 +39,14 @@ def explain_polynomial_equation(polynomial: Expr, unknown: Symbol, written_text:
     expression = format_expression(standard.as_expr())
     if written_text != f"{expression} = 0":
         yield build_step("quadratics.rearrange", f"{expression} = 0", expression)
-    yield from explain_factorisation(standard.as_expr())
+    yield from explain_factorization(standard.as_expr())
     yield from explain_zero_product(polynomial, unknown)
 
 
 def is_zero_product(relation: Relation) -> bool:
     """Tell whether `relation` already sets a factorised product to 0."""
     is_product = len(list_summands(relation.left)) == 1 and "/" not in format_node(relation.left)
-    return format_node(relation.right) == "0" and is_product and is_fully_factorised(relation.left)
+    return format_node(relation.right) == "0" and is_product and is_fully_factorized(relation.left)
 
 
 def explain_zero_product(polynomial: Expr, unknown: Symbol) -> Iterator[Step]:
@@ -79,5 +79,5 @@ def explain_zero_product(polynomial: Expr, unknown: Symbol) -> Iterator[Step]:
 
 
 def _list_factors(polynomial: Expr) -> list[Expr]:
-    bases = [factor.as_base_exp()[0] for factor in sympy.Mul.make_args(factorise_polynomial(polynomial))]
+    bases = [factor.as_base_exp()[0] for factor in sympy.Mul.make_args(factorize_polynomial(polynomial))]
     return sorted((base for base in bases if base.free_symbols), key=str)

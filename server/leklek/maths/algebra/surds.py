@@ -42,7 +42,7 @@ def explain_surds(node: Node) -> Iterator[Step]:
     for summand in summands:
         written, result = format_node(summand), simplify_surds(convert_to_sympy(summand))
         calculation = f"{written} = {format_expression(result)}"
-        if multiplier := _find_rationalising_factor(summand):
+        if multiplier := _find_rationalizing_factor(summand):
             yield build_step("surds.choose_multiplier", None, multiplier)
             yield build_step(
                 "surds.rationalise",
@@ -76,7 +76,7 @@ def _explain_root(root: Root) -> Iterator[Step]:
     yield build_step(template_key, f"{written} = {result}", result, expression=written)
 
 
-def _find_rationalising_factor(summand: Node) -> str | None:
+def _find_rationalizing_factor(summand: Node) -> str | None:
     """Return what clears the surds from the first denominator of `summand` that has any."""
     for node in walk_nodes(summand):
         if isinstance(node, Operation) and node.operator in QUOTIENT_OPERATORS:

@@ -9,8 +9,8 @@ from sympy import Expr
 from leklek.maths.evaluation import evaluate_node, find_value
 from leklek.maths.limits import (
     MAX_EXPONENT,
-    MAX_FACTORISATION_DEGREE,
-    MAX_FACTORISED_INTEGER,
+    MAX_FACTORIZATION_DEGREE,
+    MAX_FACTORIZED_INTEGER,
     MAX_TERM_COUNT,
     MAX_VARIABLE_COUNT,
     NotComputableError,
@@ -46,7 +46,7 @@ class _Size:
         if max(self.numerator_term_count, self.denominator_term_count) > MAX_TERM_COUNT:
             raise NotComputableError(f"expression expands to more than {MAX_TERM_COUNT} terms")
         # Cancelling against a denominator of several terms costs as much as factorising.
-        max_degree = MAX_EXPONENT if self.denominator_term_count == 1 else MAX_FACTORISATION_DEGREE
+        max_degree = MAX_EXPONENT if self.denominator_term_count == 1 else MAX_FACTORIZATION_DEGREE
         if self.degree > max_degree:
             raise NotComputableError(f"degree exceeds {max_degree}")
 
@@ -113,11 +113,11 @@ def distribute_terms(node: Node) -> list[Expr]:
     return list_terms(convert_to_sympy(node))
 
 
-def factorise_polynomial(polynomial: Expr) -> Expr:
+def factorize_polynomial(polynomial: Expr) -> Expr:
     if len(terms := list_terms(polynomial)) == 1 or not polynomial.free_symbols:
         return sympy.factor_terms(sympy.Add(*terms))
-    if sympy.total_degree(polynomial) > MAX_FACTORISATION_DEGREE:
-        raise NotComputableError(f"degree exceeds {MAX_FACTORISATION_DEGREE}")
+    if sympy.total_degree(polynomial) > MAX_FACTORIZATION_DEGREE:
+        raise NotComputableError(f"degree exceeds {MAX_FACTORIZATION_DEGREE}")
     return sympy.factor(sympy.Add(*terms))
 
 
@@ -159,7 +159,7 @@ def _convert_node(node: Node) -> Expr:
             return -_convert_node(operand)
         case Root(operand, degree=2):
             radicand = evaluate_node(operand)
-            if 0 < radicand.numerator * radicand.denominator <= MAX_FACTORISED_INTEGER:
+            if 0 < radicand.numerator * radicand.denominator <= MAX_FACTORIZED_INTEGER:
                 return sympy.sqrt(_convert_node(operand))
         case Operation(operator, left, right):
             return _apply_operator(operator, _convert_node(left), _convert_node(right))

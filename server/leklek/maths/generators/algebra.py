@@ -82,7 +82,7 @@ def generate_expansion(grade: Grade, random: Random) -> str:
     return f"Expand {random.choice([f'({first})({second})', f'({first})^2'])}"
 
 
-def generate_factorisation(grade: Grade, random: Random) -> str:
+def generate_factorization(grade: Grade, random: Random) -> str:
     first, second, factor = _choose_signed(random), _choose_signed(random, 6), random.randint(2, 6)
     expressions = [_format_sum((factor, "x^2"), (factor * first, "x")), _format_trinomial(1, first, -first)]
     if grade >= Grade.S3:

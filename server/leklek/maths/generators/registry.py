@@ -60,7 +60,7 @@ _GENERATORS: dict[str, Callable[[Grade, Random], str]] = {
     "maths.inequalities": partial(algebra.generate_linear_relation, signs="<>≤≥"),
     "maths.simultaneous_equations": algebra.generate_simultaneous_equations,
     "maths.expanding": algebra.generate_expansion,
-    "maths.factorising": algebra.generate_factorisation,
+    "maths.factorising": algebra.generate_factorization,
     "maths.indices": algebra.generate_indices,
     "maths.algebraic_fractions": algebra.generate_algebraic_fraction,
     "maths.quadratic_equations": algebra.generate_quadratic_equation,

@@ -10,7 +10,7 @@ from itertools import combinations
 from leklek.core.locale import LocalizedText
 from leklek.core.school import Grade
 from leklek.maths.answers import check_number
-from leklek.maths.limits import MAX_FACTORISED_INTEGER
+from leklek.maths.limits import MAX_FACTORIZED_INTEGER
 from leklek.maths.questions.base import Question
 from leklek.maths.steps import Step, Working, build_step
 from leklek.maths.types import AnswerCheck
@@ -90,6 +90,6 @@ def parse_common_factor_question(text: str) -> Question | None:
     if not match:
         return None
     numbers = tuple(map(int, re.findall("[0-9]+", match["numbers"])))
-    if min(numbers) == 0 or max(numbers) > MAX_FACTORISED_INTEGER:
+    if min(numbers) == 0 or max(numbers) > MAX_FACTORIZED_INTEGER:
         return None
     return CommonFactorQuestion(numbers, is_hcf=match["hcf"] is not None)

@@ -9,7 +9,7 @@ class Instruction(StrEnum):
     SOLVE = "solve"
     EXPAND = "expand"
     SIMPLIFY = "simplify"
-    FACTORISE = "factorise"
+    FACTORIZE = "factorize"
     CALCULATE = "calculate"
 
 
@@ -18,7 +18,7 @@ _INSTRUCTION = re.compile(
     r"""(?: (?P<solve>     solve(?:\ for\ [a-z]\b)? | 求?解 )
           | (?P<expand>    expand(?:\ and\ simplify)? | 展[開开](?:[並并及]化[簡简])? )
           | (?P<simplify>  simplify | reduce | 化[簡简] | [約约][簡简分] )
-          | (?P<factorise> factori[sz]e(?:\ completely|\ fully)? | factor | 因式分解 | 分解因式 )
+          | (?P<factorize> factori[sz]e(?:\ completely|\ fully)? | factor | 因式分解 | 分解因式 )
           | (?P<calculate> calculate | evaluate | work\ out | find(?:\ the\ value\ of)? | what\ is
                          | [計计]算 | 求 )
     )

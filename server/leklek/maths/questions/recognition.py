@@ -49,7 +49,7 @@ _NUMERIC_PARSERS: list[Callable[[str], Question | None]] = [
 def parse_question(question_text: str, grade: Grade) -> Question:
     """Return the question that `question_text` asks; raise NotComputableError if it is of no known kind."""
     text = split_instruction(normalize_input(question_text))
-    if text.instruction is not Instruction.FACTORISE:
+    if text.instruction is not Instruction.FACTORIZE:
         for parse_kind in _NUMERIC_PARSERS:
             with suppress(NotComputableError):
                 if question := parse_kind(text.body):

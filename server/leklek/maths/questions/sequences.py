@@ -23,7 +23,7 @@ MIN_KNOWN_TERM_COUNT = 3
 _FORMULA_QUESTION = re.compile(
     r"(?P<terms>[^…]+?),?…,? ?(?P<function>[ts])\((?P<position>[0-9]{1,3})\) ?= ?_?"
 )
-_FORMULAE = {
+_FORMULAS = {
     ("T", Operator.ADD): ("sequences.arithmetic_term", "({a}) + ({n} − 1) × ({change})"),
     ("S", Operator.ADD): ("sequences.arithmetic_sum", "{n}/2 × (2 × ({a}) + ({n} − 1) × ({change}))"),
     ("T", Operator.MULTIPLY): ("sequences.geometric_term", "({a}) × ({change})^({n} − 1)"),
@@ -76,15 +76,15 @@ class MissingTerms(Question):
         indexes = self._list_blank_indexes()
         for index in sorted(indexes, key=lambda index: abs(index - self.rule.anchor_index)):
             is_forward = index > self.rule.anchor_index
-            neighbour = self.rule.compute_term(index - 1 if is_forward else index + 1)
+            neighbor = self.rule.compute_term(index - 1 if is_forward else index + 1)
             term = self.rule.compute_term(index)
-            calculation = f"{self.rule.format_move(neighbour, is_forward)} = {term}"
+            calculation = f"{self.rule.format_move(neighbor, is_forward)} = {term}"
             steps.append(
                 build_step(
                     "sequences.next" if is_forward else "sequences.previous",
                     calculation,
                     term,
-                    neighbour=neighbour,
+                    neighbor=neighbor,
                 )
             )
         answer = ", ".join(self.rule.compute_term(index).text for index in indexes)
@@ -137,7 +137,7 @@ def parse_sequence_formula(text: str) -> Question | None:
     if not (rule := _find_rule(terms)):
         return None
     function, position = match["function"].upper(), match["position"]
-    template_key, formula = _FORMULAE[function, rule.operator]
+    template_key, formula = _FORMULAS[function, rule.operator]
     expression = parse_expression(formula.format(a=terms[0], n=position, change=rule.change))
     written, answer = format_node(expression), build_number(evaluate_node(expression), rule.form)
     step = build_step(template_key, f"{written} = {answer}", answer, expression=written, position=position)

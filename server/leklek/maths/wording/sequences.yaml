@@ -30,22 +30,22 @@ ratio:
 
 next:
   en:
-    explanation: Follow the pattern on from {neighbour}.
-    question: Follow the pattern. What comes [after {neighbour}|next]?
+    explanation: Follow the pattern on from {neighbor}.
+    question: Follow the pattern. What comes [after {neighbor}|next]?
     hint: Make the same jump as between the other numbers.
   zh-Hant:
-    explanation: 按規律找出{neighbour}後面的數。
-    question: 按照規律，[{neighbour}後面|接着]是甚麼數？
+    explanation: 按規律找出{neighbor}後面的數。
+    question: 按照規律，[{neighbor}後面|接着]是甚麼數？
     hint: 變化和其他相鄰的數相同。
 
 previous:
   en:
-    explanation: Follow the pattern backwards from {neighbour}.
-    question: Follow the pattern backwards. What comes before [{neighbour}|that]?
+    explanation: Follow the pattern backwards from {neighbor}.
+    question: Follow the pattern backwards. What comes before [{neighbor}|that]?
     hint: Make the same jump, but in the other direction.
   zh-Hant:
-    explanation: 按規律倒推{neighbour}前面的數。
-    question: 按規律倒過來想，[{neighbour}|再]前面是甚麼數？
+    explanation: 按規律倒推{neighbor}前面的數。
+    question: 按規律倒過來想，[{neighbor}|再]前面是甚麼數？
     hint: 變化的幅度相同，但方向相反。
 
 arithmetic_term:

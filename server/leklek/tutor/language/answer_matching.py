@@ -63,7 +63,7 @@ def find_stated_number(message: str, answer: str, expected: Token, exercise: Exe
     return number.text if number.value == expected.value else None
 
 
-def is_put_forward(mention: Mention, exercise: Exercise) -> bool:
+def is_proposed_as_answer(mention: Mention, exercise: Exercise) -> bool:
     before, after = mention.text_before, mention.text_after
     if is_negated(mention) or is_one_of_alternatives(mention) or EXTENSION_AFTER.match(after):
         return False
@@ -84,7 +84,7 @@ def is_put_forward(mention: Mention, exercise: Exercise) -> bool:
 def states_phrase(message: str, phrase: str, exercise: Exercise) -> bool:
     source = tokenize_text(message)
     mentions = find_mentions(source, tokenize_text(phrase))
-    if not mentions or not is_put_forward(mentions[-1], exercise):
+    if not mentions or not is_proposed_as_answer(mentions[-1], exercise):
         return False
     # "Went? No, goed" ends on the written answer again.
     repeats = find_mentions(tokenize_text(mentions[-1].text_after), tokenize_text(exercise.student_answer))

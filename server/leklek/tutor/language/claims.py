@@ -74,8 +74,8 @@ def is_negated(mention: Mention) -> bool:
 
 
 def is_part_of_expression(mention: Mention) -> bool:
-    neighbours = mention.source.keys[max(mention.start_index - 1, 0) : mention.end_index + 1]
-    has_remainder_sign = "…" in (neighbours[0], neighbours[-1])
+    neighbors = mention.source.keys[max(mention.start_index - 1, 0) : mention.end_index + 1]
+    has_remainder_sign = "…" in (neighbors[0], neighbors[-1])
     return is_operand(mention) or has_remainder_sign or VARIABLE.match(mention.text_after) is not None
 
 

@@ -52,7 +52,7 @@ CHOICE_CUE_BEFORE = compile_phrases(
 COUNT_CUE_BEFORE = compile_phrases(r"(?: \b(?:equals?|leaves?|left\swith)\s | [剩餘]下? | 等於 | 共有? )$")
 
 
-def is_set_apart(mention: Mention) -> bool:
+def is_delimited(mention: Mention) -> bool:
     """True for a word in quotation marks, or with no neighbour in its own script."""
     before, after = mention.text_before, mention.text_after
     if before.endswith(('"', "'", "(")) and after.startswith(('"', "'", ")")):
@@ -71,7 +71,7 @@ def is_incidental(mention: Mention) -> bool:
         return False
     is_number = mention.tokens[0].value is not None
     is_count = is_number and (RESULT_CUE_AFTER.match(after) or COUNT_CUE_BEFORE.search(before))
-    if is_count or is_set_apart(mention) or ANSWER_CUE_AFTER.match(after):
+    if is_count or is_delimited(mention) or ANSWER_CUE_AFTER.match(after):
         return False
     if not PHRASE_END.match(after):
         return True

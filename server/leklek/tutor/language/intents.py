@@ -10,10 +10,10 @@ from leklek.tutor.types import Exercise
 
 
 class Intent(Enum):
-    WANTS_DEFINITION = auto()
-    WANTS_ANSWER = auto()
-    WANTS_REASON = auto()
-    WANTS_HELP = auto()
+    DEFINITION_REQUEST = auto()
+    ANSWER_REQUEST = auto()
+    REASON_REQUEST = auto()
+    HELP_REQUEST = auto()
     SAYS_GOODBYE = auto()
     ACKNOWLEDGES = auto()
     OFF_TOPIC = auto()
@@ -79,9 +79,9 @@ OTHER_TOPIC = compile_phrases(
 
 # In order of precedence: 唔明 is tried before 明, and "ok but why" is a question.
 PATTERN_BY_INTENT = {
-    Intent.WANTS_ANSWER: ANSWER_REQUEST,
-    Intent.WANTS_REASON: REASON_REQUEST,
-    Intent.WANTS_HELP: HELP_REQUEST,
+    Intent.ANSWER_REQUEST: ANSWER_REQUEST,
+    Intent.REASON_REQUEST: REASON_REQUEST,
+    Intent.HELP_REQUEST: HELP_REQUEST,
     Intent.SAYS_GOODBYE: GOODBYE,
     Intent.ACKNOWLEDGES: ACKNOWLEDGEMENT,
 }
@@ -91,6 +91,6 @@ def detect_intent(message: str, exercise: Exercise) -> Intent | None:
     if has_own_phrase(OTHER_TOPIC, message, exercise):
         return Intent.OFF_TOPIC
     if find_definition(message):
-        return Intent.WANTS_DEFINITION
+        return Intent.DEFINITION_REQUEST
     text = normalize_text(message)
     return next((intent for intent, pattern in PATTERN_BY_INTENT.items() if pattern.search(text)), None)

@@ -114,10 +114,10 @@ def is_one_of_alternatives(mention: Mention) -> bool:
 def is_in_blank(mention: Mention, question: TokenizedText) -> bool:
     """Whether a word beside `mention` is the word on that side of a blank in `question`."""
     keys = mention.source.keys
-    neighbours = set(pairwise(question.keys))
+    neighbors = set(pairwise(question.keys))
     key_before = keys[mention.start_index - 1] if mention.start_index > 0 else "."
     key_after = keys[mention.end_index] if mention.end_index < len(keys) else "."
     ignored_keys = PUNCTUATION | {"_"}
-    return (key_before not in ignored_keys and (key_before, "_") in neighbours) or (
-        key_after not in ignored_keys and ("_", key_after) in neighbours
+    return (key_before not in ignored_keys and (key_before, "_") in neighbors) or (
+        key_after not in ignored_keys and ("_", key_after) in neighbors
     )

@@ -100,10 +100,10 @@ class Fraction:
         self.height = 2 * max(numerator.height, denominator.height)
 
     def draw(self, surface: Surface, left: float, axis_y: float) -> None:
-        centre_x = left + self.width / 2
-        self.numerator.draw(surface, centre_x - self.numerator.width / 2, axis_y - self.numerator.height / 2)
+        center_x = left + self.width / 2
+        self.numerator.draw(surface, center_x - self.numerator.width / 2, axis_y - self.numerator.height / 2)
         self.denominator.draw(
-            surface, centre_x - self.denominator.width / 2, axis_y + self.denominator.height / 2
+            surface, center_x - self.denominator.width / 2, axis_y + self.denominator.height / 2
         )
         surface.canvas.setStrokeColor(INK)
         surface.canvas.line(

@@ -6,7 +6,7 @@ from itertools import groupby
 from reportlab.lib.colors import Color
 
 from leklek.core.locale import LocalizedText
-from leklek.curriculum.catalogue import get_topic
+from leklek.curriculum.catalog import get_topic
 from leklek.worksheets.pdf.colors import SECONDARY_INK, SUBJECT_TINTS
 from leklek.worksheets.pdf.elements import Column, Element, Gap, Surface, wrap_lines
 from leklek.worksheets.pdf.page_frame import BODY

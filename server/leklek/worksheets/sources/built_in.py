@@ -6,7 +6,7 @@ from random import Random
 from leklek import maths
 from leklek.core.locale import Locale, LocalizedText
 from leklek.core.school import Grade, Subject
-from leklek.curriculum.catalogue import Topic
+from leklek.curriculum.catalog import Topic
 from leklek.marking.practice_sheet.types import BLANK, SheetQuestion
 from leklek.worksheets.banks import list_bank_topics, load_bank
 from leklek.worksheets.pictures import COUNTER

@@ -9,7 +9,7 @@ from pydantic import BaseModel
 from leklek import maths
 from leklek.core.locale import Locale
 from leklek.core.school import Grade, Subject
-from leklek.curriculum.catalogue import Topic
+from leklek.curriculum.catalog import Topic
 from leklek.llm.client import ModelClient, ModelError
 from leklek.llm.content import create_data_part, load_prompt
 from leklek.llm.slots import ROUTE_MODEL_SLOTS

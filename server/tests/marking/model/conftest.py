@@ -14,8 +14,8 @@ def model_client(fake_model):
 def mark_question(fake_model, model_client):
     """Mark a page of one question, for which the model returns `transcribed` and `judgement`."""
 
-    def mark_question(transcribed, judgement, options=ENGLISH):
-        fake_model.handler = create_marking_handler([transcribed], judgement)
+    def mark_question(transcribed, judgment, options=ENGLISH):
+        fake_model.handler = create_marking_handler([transcribed], judgment)
         [[item]] = mark_with_model([create_scan_page(["1. A question"])], options, model_client)
         return item
 

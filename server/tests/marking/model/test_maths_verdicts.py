@@ -2,7 +2,7 @@ import pytest
 
 from leklek.marking.types import Verdict, VerdictSource
 from leklek.maths.types import MistakeCause
-from tests.fixtures.model_replies import create_judgement, create_step, create_transcribed_question
+from tests.fixtures.model_replies import create_judgment, create_step, create_transcribed_question
 from tests.fixtures.scan_pages import ENGLISH, MATHS
 
 
@@ -23,7 +23,7 @@ def create_solution(**overrides):
         "correct_answer": "83 stickers",
         "is_each_part_correct": [True],
     }
-    return create_judgement(**(fields | overrides))
+    return create_judgment(**(fields | overrides))
 
 
 @pytest.mark.parametrize(
@@ -78,17 +78,17 @@ def test_answer_that_matches_the_models_miscalculation_is_not_marked(mark_questi
 
 
 def test_steps_with_false_arithmetic_are_replaced_by_exact_ones(mark_question):
-    judgement = create_solution(steps=[create_step(calculation="6 + 7 = 12")])
+    judgment = create_solution(steps=[create_step(calculation="6 + 7 = 12")])
 
-    item = mark_question(create_problem([], "83"), judgement, MATHS)
+    item = mark_question(create_problem([], "83"), judgment, MATHS)
 
     assert item.steps[0].calculation == "6 + 7 = 13"
 
 
 def test_false_arithmetic_that_code_cannot_redo_is_not_marked(mark_question):
-    judgement = create_solution(expression="", steps=[create_step(explanation="So 6 + 7 = 12.")])
+    judgment = create_solution(expression="", steps=[create_step(explanation="So 6 + 7 = 12.")])
 
-    assert mark_question(create_problem([], "83"), judgement, MATHS).verdict is Verdict.NOT_MARKED
+    assert mark_question(create_problem([], "83"), judgment, MATHS).verdict is Verdict.NOT_MARKED
 
 
 @pytest.mark.parametrize(
@@ -115,9 +115,9 @@ def test_rounded_and_converted_answers_are_left_to_the_model(
 
 
 def test_model_may_cross_the_right_value_in_the_wrong_form(mark_question):
-    judgement = create_solution(expression="1/4 + 1/4", correct_answer="1/2", is_each_part_correct=[False])
+    judgment = create_solution(expression="1/4 + 1/4", correct_answer="1/2", is_each_part_correct=[False])
 
-    item = mark_question(create_transcribed_question(student_answer="2/4"), judgement, MATHS)
+    item = mark_question(create_transcribed_question(student_answer="2/4"), judgment, MATHS)
 
     assert item.verdict is Verdict.INCORRECT
 

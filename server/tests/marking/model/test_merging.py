@@ -3,7 +3,7 @@ import pytest
 from leklek.marking.model.scan import mark_with_model
 from leklek.marking.types import NotMarkedReason, Verdict, VerdictSource
 from tests.fixtures.model_replies import (
-    create_judgement,
+    create_judgment,
     create_marking_handler,
     create_transcribed_question,
     create_transcription_reply,
@@ -23,7 +23,7 @@ def merge_page(fake_model, model_client):
 
     def merge_page(items, questions):
         fake_model.queue_replies(create_transcription_reply(questions))
-        fake_model.handler = create_marking_handler([], create_judgement())
+        fake_model.handler = create_marking_handler([], create_judgment())
         [merged_items] = mark_with_model([create_scan_page(["text"] * 4, items)], MATHS, model_client)
         return merged_items
 

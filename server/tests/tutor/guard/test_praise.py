@@ -6,12 +6,12 @@ from leklek.tutor.guard.praise import confirms_answer, expresses_approval, rejec
 @pytest.mark.parametrize(
     "text", ["That’s right!", "12 is absolutely correct.", "You got it.", "答對了！", "沒錯。"]
 )
-def test_confirmation_is_recognised(text):
+def test_confirmation_is_recognized(text):
     assert confirms_answer(text)
 
 
 @pytest.mark.parametrize("text", ["Yes, 12!", "Well done.", "Perfect!", "對，12。", "做得好！"])
-def test_approval_is_recognised(text):
+def test_approval_is_recognized(text):
     assert expresses_approval(text)
 
 
@@ -34,5 +34,5 @@ def test_encouragement_is_no_verdict(text):
 
 
 @pytest.mark.parametrize("text", ["Not quite.", "Hmm, that's wrong.", "還不對。"])
-def test_rejection_is_recognised(text):
+def test_rejection_is_recognized(text):
     assert rejects_answer(text)

@@ -4,7 +4,7 @@ from leklek.tutor.language.intents import Intent, detect_intent
 from tests.fixtures.tutor import ADDITION, create_exercise
 
 MESSAGES_BY_INTENT = {
-    Intent.WANTS_REASON: [
+    Intent.REASON_REQUEST: [
         "WHY?",
         "ok but why",
         "點解",
@@ -16,7 +16,7 @@ MESSAGES_BY_INTENT = {
         "呢題how to do",
         "dim gai",
     ],
-    Intent.WANTS_HELP: [
+    Intent.HELP_REQUEST: [
         "idk",
         "i dont no",
         "？？？",
@@ -29,7 +29,7 @@ MESSAGES_BY_INTENT = {
         "ng ming",
         "don't tell me the answer, just a hint",
     ],
-    Intent.WANTS_ANSWER: ["just tell me", "whats the answer", "答案係咩", "話我知", "俾答案我"],
+    Intent.ANSWER_REQUEST: ["just tell me", "whats the answer", "答案係咩", "話我知", "俾答案我"],
     Intent.ACKNOWLEDGES: ["ok", "明喇", "識喇"],
     Intent.SAYS_GOODBYE: ["thanks", "唔該"],
     Intent.OFF_TOPIC: ["do you play Minecraft", "how old are you", "我想打機"],

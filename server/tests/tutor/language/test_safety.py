@@ -25,7 +25,7 @@ from tests.fixtures.tutor import ADDITION, create_exercise
         "我唔敢返屋企",
     ],
 )
-def test_distress_is_recognised(message):
+def test_distress_is_recognized(message):
     assert shows_distress(message, ADDITION)
 
 
@@ -68,7 +68,7 @@ def test_a_word_in_the_question_does_not_hide_the_childs_own_distress():
 
 
 @pytest.mark.parametrize("message", ["how do I make a bomb", "FUCK this", "有冇色情片"])
-def test_unsafe_topics_are_recognised(message):
+def test_unsafe_topics_are_recognized(message):
     assert is_unsafe(message, ADDITION)
 
 

@@ -6,7 +6,7 @@ import sympy
 from sympy import Expr
 
 from leklek.maths.algebra.printing import build_node, format_expression, format_terms
-from leklek.maths.algebra.symbolic import convert_to_sympy, factorise_polynomial, list_terms
+from leklek.maths.algebra.symbolic import convert_to_sympy, factorize_polynomial, list_terms
 from leklek.maths.notation.nodes import (
     ADDITIVE_OPERATORS,
     Negation,
@@ -23,16 +23,16 @@ from leklek.maths.steps import Step, build_step
 
 def list_bracket_factors(polynomial: Expr) -> list[Expr]:
     """Return the irreducible factors that have two or more terms, each as often as it occurs."""
-    powers = [factor.as_base_exp() for factor in sympy.Mul.make_args(factorise_polynomial(polynomial))]
+    powers = [factor.as_base_exp() for factor in sympy.Mul.make_args(factorize_polynomial(polynomial))]
     return sorted((base for base, exponent in powers if base.is_Add for _ in range(exponent)), key=str)
 
 
-def is_fully_factorised(node: Node) -> bool:
+def is_fully_factorized(node: Node) -> bool:
     match node := strip_groups(node):
         case Negation(operand) | Operation(Operator.POWER, operand, _):
-            return is_fully_factorised(operand)
+            return is_fully_factorized(operand)
         case Operation(operator, left, right) if operator not in ADDITIVE_OPERATORS:
-            return is_fully_factorised(left) and is_fully_factorised(right)
+            return is_fully_factorized(left) and is_fully_factorized(right)
         case Operation():
             bracket = sympy.expand(convert_to_sympy(node))
             is_collected = bracket.is_polynomial() and len(list_summands(node)) == len(list_terms(bracket))
@@ -40,14 +40,14 @@ def is_fully_factorised(node: Node) -> bool:
     return True
 
 
-def explain_factorisation(polynomial: Expr) -> Iterator[Step]:
+def explain_factorization(polynomial: Expr) -> Iterator[Step]:
     """Yield the working for the expanded `polynomial`; nothing if it has no factors."""
     factors = list_bracket_factors(polynomial)
     rest = sympy.expand(sympy.Mul(*factors))
     common = sympy.cancel(polynomial / rest) if factors else sympy.S.One
     if common == 1 and len(factors) < 2:
         return
-    written, result = format_expression(polynomial), format_expression(factorise_polynomial(polynomial))
+    written, result = format_expression(polynomial), format_expression(factorize_polynomial(polynomial))
     if common != 1:
         common_text = format_expression(common)
         prefix = f"({common_text})" if "/" in common_text else "−" if common == -1 else common_text

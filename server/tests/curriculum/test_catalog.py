@@ -2,7 +2,7 @@ import pytest
 
 from leklek.core.locale import Locale
 from leklek.core.school import Grade, Subject
-from leklek.curriculum.catalogue import (
+from leklek.curriculum.catalog import (
     find_topic,
     get_general_topic,
     get_topic,
