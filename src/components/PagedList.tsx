@@ -1,15 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Notice, SCREEN_PADDING, Skeleton, spacing } from '@/design-system';
+import { SCREEN_PADDING, Skeleton, spacing } from '@/design-system';
 import { usePullToRefresh } from '@/services/history/usePullToRefresh';
 import { useIsOnline } from '@/services/network/network';
 
 import { ErrorNotice } from './ErrorNotice';
+import { OfflineNotice } from './OfflineNotice';
 import { QueryFallback } from './QueryFallback';
 
 /** Stands in for the pages that have not loaded. */
@@ -24,7 +24,7 @@ function PendingPages({ query }: { query: UseInfiniteQueryResult }): ReactElemen
     return null;
   }
   if (!isOnline) {
-    return <Notice icon={CloudOff} message={t('common.offline.moreHint')} />;
+    return <OfflineNotice message={t('common.offline.moreHint')} />;
   }
   if (query.isFetchNextPageError && !query.isFetching) {
     return <ErrorNotice error={query.error} onRetry={query.fetchNextPage} />;

@@ -1,13 +1,13 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Notice, Skeleton, Stack, StateView } from '@/design-system';
+import { Button, Skeleton, Stack, StateView } from '@/design-system';
 import { useErrorMessage } from '@/services/api/useErrorMessage';
 import { useIsOnline } from '@/services/network/network';
 
 import { ErrorNotice } from './ErrorNotice';
+import { OfflineNotice } from './OfflineNotice';
 
 interface QueryFallbackProps {
   query: Pick<UseQueryResult, 'error' | 'isFetching'> & { refetch: () => unknown };
@@ -27,7 +27,7 @@ export function QueryFallback({
   const getErrorMessage = useErrorMessage();
   if (!useIsOnline()) {
     return isInline ? (
-      <Notice tone="neutral" icon={CloudOff} message={t('common.offline.hint')} />
+      <OfflineNotice message={t('common.offline.hint')} />
     ) : (
       <StateView expression="asleep" title={t('common.offline.title')} hint={t('common.offline.hint')} />
     );

@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
     marginBottom: spacing.xs,
   },
   hint: { maxWidth: 320 },
-  actions: { minWidth: 200, marginTop: spacing.xs },
+  actions: { minWidth: 248, marginTop: spacing.xs },
 });

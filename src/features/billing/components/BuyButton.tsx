@@ -1,9 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorNotice } from '@/components/ErrorNotice';
+import { OfflineNotice } from '@/components/OfflineNotice';
 import { Button, Notice, Text } from '@/design-system';
 import { ApiError } from '@/services/api/ApiError';
 import type { Plan } from '@/services/api/types';
@@ -44,7 +44,7 @@ export function BuyButton({ tier, price, plan, productsQuery, checkout }: BuyBut
     return <Button disabled label={t('billing.paywall.scheduledPlan')} onPress={buyTier} />;
   }
   if (!isOnline) {
-    return <Notice icon={CloudOff} message={t('billing.paywall.offline')} />;
+    return <OfflineNotice message={t('billing.paywall.offline')} />;
   }
   if (price !== undefined) {
     const label = t('billing.paywall.buy', { tier: t(`common.tier.${tier}`) });

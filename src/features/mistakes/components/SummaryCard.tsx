@@ -1,23 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ArchivedChildNotice } from '@/components/ArchivedChildNotice';
-import {
-  Button,
-  Card,
-  Mascot,
-  Notice,
-  palette,
-  Row,
-  spacing,
-  Stack,
-  Text,
-  useIsCompact,
-} from '@/design-system';
+import { OfflineNotice } from '@/components/OfflineNotice';
+import { Button, Card, Mascot, palette, Row, spacing, Stack, Text, useIsCompact } from '@/design-system';
 import { useActiveChild } from '@/services/children/activeChild';
 import { useIsOnline } from '@/services/network/network';
 
@@ -32,7 +21,7 @@ function FixAction(): ReactElement {
     return <ArchivedChildNotice />;
   }
   if (!isOnline) {
-    return <Notice tone="neutral" icon={CloudOff} message={t('mistakes.offline')} />;
+    return <OfflineNotice message={t('mistakes.offline')} />;
   }
   return (
     <Button

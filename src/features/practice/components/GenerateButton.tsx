@@ -1,10 +1,10 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ArchivedChildNotice } from '@/components/ArchivedChildNotice';
-import { Button, Notice, Sheet } from '@/design-system';
+import { OfflineNotice } from '@/components/OfflineNotice';
+import { Button, Sheet } from '@/design-system';
 import { useActiveChild } from '@/services/children/activeChild';
 import { useIsOnline } from '@/services/network/network';
 import { useOpenPaywall } from '@/services/plan/useOpenPaywall';
@@ -43,7 +43,7 @@ export function GenerateButton({ topics, suggestedSubject }: GenerateButtonProps
         disabled={!isOnline}
         onPress={flow.openForm}
       />
-      {isOnline ? <QuotaCaption /> : <Notice icon={CloudOff} message={t('practice.card.offline')} />}
+      {isOnline ? <QuotaCaption /> : <OfflineNotice message={t('practice.card.offline')} />}
       <Sheet
         isVisible={flow.isFormVisible}
         title={t('practice.generate.title')}

@@ -1,4 +1,3 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
@@ -6,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ErrorNotice } from '@/components/ErrorNotice';
-import { Button, Card, Notice, Row, spacing, Stack, subjectColors, Text } from '@/design-system';
+import { OfflineNotice } from '@/components/OfflineNotice';
+import { Button, Card, Row, spacing, Stack, subjectColors, Text } from '@/design-system';
 import { useIsOnline } from '@/services/network/network';
 import type { Worksheet } from '@/services/worksheets/types';
 
@@ -47,7 +47,7 @@ export function PrintCard({ worksheet }: { worksheet: Worksheet }): ReactElement
       {isOnline ? (
         <ErrorNotice error={pdf.error} />
       ) : (
-        <Notice icon={CloudOff} message={t('practice.worksheet.offline')} />
+        <OfflineNotice message={t('practice.worksheet.offline')} />
       )}
     </Card>
   );

@@ -1,7 +1,8 @@
 import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Sheet, Text } from '@/design-system';
+import { OfflineNotice } from '@/components/OfflineNotice';
+import { Button, Sheet } from '@/design-system';
 import { useIsOnline } from '@/services/network/network';
 import { useWorksheetFlow } from '@/services/worksheets/useWorksheetFlow';
 
@@ -19,11 +20,7 @@ export function MakeWorksheetButton(offer: WorksheetOffer): ReactElement {
         disabled={!isOnline}
         onPress={flow.openForm}
       />
-      {!isOnline && (
-        <Text variant="caption" isSecondary align="center">
-          {t('practice.card.offline')}
-        </Text>
-      )}
+      {!isOnline && <OfflineNotice message={t('practice.card.offline')} />}
       <Sheet
         isVisible={flow.isFormVisible}
         title={t('reports.worksheet.title', { name: offer.child.name })}

@@ -18,12 +18,7 @@ function getBarColor(mastery: number): string {
   return mastery < GOOD_MASTERY ? palette.amber : tones.correct.solid;
 }
 
-interface MasteryBarProps {
-  topicMastery: TopicMastery;
-  showsCounts?: boolean;
-}
-
-export function MasteryBar({ topicMastery, showsCounts = false }: MasteryBarProps): ReactElement {
+export function MasteryBar({ topicMastery }: { topicMastery: TopicMastery }): ReactElement {
   const { t } = useTranslation();
   const getTopicName = useTopicName();
   const { topic, mastery, correct, attempts, isWeak } = topicMastery;
@@ -37,11 +32,9 @@ export function MasteryBar({ topicMastery, showsCounts = false }: MasteryBarProp
         <Text isSecondary>{Math.round(100 * mastery)}%</Text>
       </Row>
       <ProgressBar fraction={mastery} label={name} color={getBarColor(mastery)} />
-      {showsCounts && (
-        <Text variant="footnote" isSecondary>
-          {t(isWeak ? 'reports.mastery.weakCounts' : 'reports.mastery.counts', { correct, attempts })}
-        </Text>
-      )}
+      <Text variant="footnote" isSecondary>
+        {t(isWeak ? 'reports.mastery.weakCounts' : 'reports.mastery.counts', { correct, attempts })}
+      </Text>
     </Stack>
   );
 }

@@ -22,7 +22,7 @@ export function TopicMasteries({ topics }: { topics: TopicMastery[] }): ReactEle
     <ReportSection title={t('reports.mastery.title')}>
       <SubjectControl value={subject} onChange={setSubject} />
       {shownTopics.map((topicMastery) => (
-        <MasteryBar key={topicMastery.topic.code} topicMastery={topicMastery} showsCounts />
+        <MasteryBar key={topicMastery.topic.code} topicMastery={topicMastery} />
       ))}
       {shownTopics.length < subjectTopics.length && (
         <Button

@@ -26,11 +26,7 @@ export function WeakestTopics({
       title={t(weakestTopic.isWeak ? 'reports.weakest.title' : 'reports.weakest.mildTitle')}
     >
       {topics.map((topicMastery) => (
-        <MasteryBar
-          key={topicMastery.topic.code}
-          topicMastery={topicMastery}
-          showsCounts={!topicMastery.isWeak}
-        />
+        <MasteryBar key={topicMastery.topic.code} topicMastery={topicMastery} />
       ))}
       {!child.archived && (
         <MakeWorksheetButton child={child} topics={topics} initialSubject={weakestTopic.topic.subject} />

@@ -1,10 +1,10 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { ArchivedChildNotice } from '@/components/ArchivedChildNotice';
 import { ErrorNotice } from '@/components/ErrorNotice';
+import { OfflineNotice } from '@/components/OfflineNotice';
 import { Button, Chip, Notice, SCREEN_PADDING, spacing } from '@/design-system';
 import { useActiveChild } from '@/services/children/activeChild';
 import { useIsOnline } from '@/services/network/network';
@@ -64,7 +64,7 @@ export function ChatFooter({ questionId, chat }: { questionId: string; chat: Tut
     return <ArchivedChildNotice />;
   }
   if (!isOnline) {
-    return <Notice tone="neutral" icon={CloudOff} message={t('tutor.notice.offline')} />;
+    return <OfflineNotice message={t('tutor.notice.offline')} />;
   }
   return (
     <>
