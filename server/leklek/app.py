@@ -1,7 +1,7 @@
 from importlib.metadata import version
 
 from fastapi import FastAPI
-from starlette.types import ASGIApp
+from starlette.types import ASGIApp, Lifespan
 
 from leklek.accounts.router import router as accounts_router
 from leklek.auth.router import router as auth_router
@@ -53,12 +53,13 @@ class LoggedApi(FastAPI):
         return RequestLogMiddleware(super().build_middleware_stack())
 
 
-def create_api() -> FastAPI:
+def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     """Return the routes without a context, which is enough to generate the OpenAPI document."""
     api = LoggedApi(
         title="Leklek API",
         version=version("leklek"),
         openapi_url=None,
+        lifespan=lifespan,
         max_body_size=MAX_JSON_BODY_BYTES,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
         generate_unique_id_function=lambda route: route.name,
@@ -70,7 +71,7 @@ def create_api() -> FastAPI:
     return api
 
 
-def create_app(settings: Settings, services: Services) -> FastAPI:
-    app = create_api()
+def create_app(settings: Settings, services: Services, lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
+    app = create_api(lifespan)
     app.state.context = create_context(settings, services)
     return app

@@ -13,6 +13,7 @@ from leklek.core.task_queue import BROKER_TIMEOUT_SECONDS, CeleryTaskQueue, crea
 from leklek.llm.client import ModelClient
 from leklek.scans.page_marker import PipelinePageMarker
 from leklek.settings import ProductionSettings, load_production_settings
+from leklek.warm_up import warm_up_api
 from leklek.worker import register_all_tasks
 
 
@@ -36,5 +37,5 @@ def create_services(settings: ProductionSettings, celery: Celery) -> Services:
 configure_logging()
 settings = load_production_settings()
 celery = create_redis_celery(settings.redis_url)
-app = create_app(settings, create_services(settings, celery))
+app = create_app(settings, create_services(settings, celery), lifespan=warm_up_api)
 register_all_tasks(celery, app.state.context)
