@@ -23,3 +23,8 @@ export function getQuestionNumber({
 export function isUnsure({ verdict }: Pick<Question, 'verdict'>): boolean {
   return verdict === 'unsure';
 }
+
+/** False when `questionText` is raw OCR output, which is often garbled. The crop is shown alone then. */
+export function hasReliableText({ notMarkedReason }: Pick<Question, 'notMarkedReason'>): boolean {
+  return notMarkedReason !== 'no_model' && notMarkedReason !== 'illegible';
+}

@@ -5,7 +5,7 @@ import { MathText } from '@/components/maths/MathText';
 import { chooseTextVariant } from '@/components/maths/textSize';
 import { ReadAloudButton } from '@/components/ReadAloudButton';
 import { Badge, Row, Stack, subjectColors, Text, useIsCompact } from '@/design-system';
-import { isChecked } from '@/services/scans/questions';
+import { hasReliableText, isChecked } from '@/services/scans/questions';
 import type { Subject } from '@/services/scans/subjects';
 import type { Question } from '@/services/scans/types';
 import { useTopicName } from '@/services/scans/useTopicName';
@@ -24,14 +24,15 @@ export function QuestionPrompt({ question, subject }: QuestionPromptProps): Reac
   const getTopicName = useTopicName();
   const { topic, instruction, questionText } = question;
   const variant = chooseTextVariant(questionText, useIsCompact());
-  const isLong = instruction !== null || questionText.length > MAX_SHORT_LENGTH;
+  const isTextShown = hasReliableText(question);
+  const isButtonAbove = !isTextShown || instruction !== null || questionText.length > MAX_SHORT_LENGTH;
   const readAloudButton = (
     <ReadAloudButton label={t('results.readAloud.question')} text={[instruction, questionText].join('\n')} />
   );
   return (
     <Stack gap="xs">
       <Row gap="xs">
-        <Row flex={1} gap="xs" canWrap justify={isLong ? 'flex-start' : 'space-between'}>
+        <Row flex={1} gap="xs" canWrap justify={isButtonAbove ? 'flex-start' : 'space-between'}>
           <Badge
             label={topic ? getTopicName(topic) : t(`common.subject.${subject}`)}
             backgroundColor={subjectColors[subject].tint}
@@ -47,15 +48,17 @@ export function QuestionPrompt({ question, subject }: QuestionPromptProps): Reac
             </Text>
           </Stack>
         </Row>
-        {isLong && readAloudButton}
+        {isButtonAbove && readAloudButton}
       </Row>
       {instruction !== null && <MathText isSecondary>{instruction}</MathText>}
-      <Row gap="xxs">
-        <Stack flex={1}>
-          <MathText variant={variant}>{questionText}</MathText>
-        </Stack>
-        {!isLong && readAloudButton}
-      </Row>
+      {isTextShown && (
+        <Row gap="xxs">
+          <Stack flex={1}>
+            <MathText variant={variant}>{questionText}</MathText>
+          </Stack>
+          {!isButtonAbove && readAloudButton}
+        </Row>
+      )}
     </Stack>
   );
 }

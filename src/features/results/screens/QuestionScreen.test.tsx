@@ -47,6 +47,15 @@ test('a parent’s verdict says so', async () => {
   expect(await screen.findByText('Marked by a parent')).toBeOnTheScreen();
 });
 
+test.each([
+  ['open_ended', 1],
+  ['no_model', 0],
+])('a question left unmarked as %s shows its text %i times', async (notMarkedReason, expectedCount) => {
+  renderQuestion([createQuestion({ verdict: 'not_marked', notMarkedReason, questionText: 'Describe it' })]);
+  await screen.findByText('Not marked');
+  expect(screen.queryAllByText('Describe it')).toHaveLength(expectedCount);
+});
+
 test('a failed confirmation keeps the typed answer', async () => {
   renderQuestion([UNSURE_QUESTION]);
   await pressButton('3');

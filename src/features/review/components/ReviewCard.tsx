@@ -10,7 +10,7 @@ import { SubjectIcon } from '@/components/SubjectIcon';
 import { VERDICT_TONES } from '@/components/VerdictIcon';
 import { Badge, Card, Row, spacing, Stack, Text, tones } from '@/design-system';
 import { formatRelativeDate } from '@/services/i18n/dates';
-import { getQuestionNumber } from '@/services/scans/questions';
+import { getQuestionNumber, hasReliableText } from '@/services/scans/questions';
 
 import type { ReviewQuestion } from '../hooks/useReviewQuery';
 
@@ -53,8 +53,9 @@ export function ReviewCard({ question, children }: ReviewCardProps): ReactElemen
       >
         {describeReason(t, question)}
       </Text>
+      {instruction !== null && <MathText>{instruction}</MathText>}
       <QuestionCrop cropPath={question.cropPath} />
-      <MathText>{[instruction, questionText].filter(Boolean).join('\n')}</MathText>
+      {hasReliableText(question) && <MathText>{questionText}</MathText>}
       <Row canWrap gap="sm" align="flex-start">
         {studentAnswer !== '' && <LabelledAnswer label={t('review.readAs')} answer={studentAnswer} />}
         {correctAnswer !== '' && <LabelledAnswer label={t('review.expected')} answer={correctAnswer} />}
