@@ -26,7 +26,7 @@ function UsageMeter({ label, usage }: { label: string; usage: Schemas['QuotaUsag
         <Text variant="caption" isSecondary>
           {limit === null
             ? t('billing.plan.unlimitedUsage', { used })
-            : t('billing.plan.usage', { used, limit })}
+            : t(used > limit ? 'billing.plan.usageOverLimit' : 'billing.plan.usage', { used, limit })}
         </Text>
       </Row>
       {limit !== null && (

@@ -17,8 +17,8 @@ import { getQuestionNumber } from '@/services/scans/questions';
 
 import type { Mistake } from '../types';
 
-// Keeps about three cards on a screen.
-const CROP_HEIGHT = 72;
+// The smallest height at which column working is legible.
+const CROP_HEIGHT = 104;
 
 export function MistakeCard({ mistake }: { mistake: Mistake }): ReactElement {
   const { t } = useTranslation();

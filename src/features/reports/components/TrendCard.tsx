@@ -78,6 +78,11 @@ export function TrendCard({ weeks }: { weeks: WeekScores[] }): ReactElement {
         <>
           <TrendChart weeks={weeks} />
           <TrendLegend />
+          {headline.change === null && (
+            <Text variant="caption" isSecondary>
+              {t('reports.trend.singleWeekHint')}
+            </Text>
+          )}
         </>
       )}
     </Card>

@@ -11,7 +11,7 @@ import type { Scan } from '@/services/scans/types';
 export function ResultNotices({ scan }: { scan: Scan }): ReactElement {
   const { t } = useTranslation();
   const { archived } = useActiveChild();
-  const openCapture = useOpenCapture();
+  const openCapture = useOpenCapture({ subject: scan.subject });
   const unreadableNumbers = scan.pages.flatMap((page, index) => (page.isReadable ? [] : [index + 1]));
   return (
     <>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { Button, ListGroup, Notice, Screen } from '@/design-system';
+import { Button, ListGroup, Screen } from '@/design-system';
 import { useIsOnline } from '@/services/network/network';
 
 import { DeletionConsequences } from '../components/DeletionConsequences';
@@ -18,7 +18,7 @@ export function DeleteAccountScreen(): ReactElement {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const footer = (
     <>
-      {!isOnline && <Notice message={t('settings.needsConnection')} />}
+      {!isOnline && <OfflineNotice message={t('settings.needsConnection')} />}
       <Button
         variant="destructive"
         label={t('settings.delete.title')}
