@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorNotice } from '@/components/ErrorNotice';
+import { OfflineNotice } from '@/components/OfflineNotice';
 import { Button, ListRow, Notice, Sheet, Text } from '@/design-system';
 import { ApiError } from '@/services/api/ApiError';
 import { useIsOnline } from '@/services/network/network';
@@ -25,7 +26,7 @@ function ExportForm({ onClose }: { onClose: () => void }): ReactElement {
   return (
     <>
       <Text isSecondary>{t('settings.export.message')}</Text>
-      {!isOnline && <Notice message={t('settings.needsConnection')} />}
+      {!isOnline && <OfflineNotice message={t('settings.needsConnection')} />}
       {exportMutation.isPending && <Notice tone="accent" message={t('settings.export.preparing')} />}
       {isOnline && exportMutation.error && <ExportErrorNotice error={exportMutation.error} />}
       <Button
