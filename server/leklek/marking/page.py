@@ -5,7 +5,7 @@ from dataclasses import replace
 from leklek.marking.judging import judge_calculation
 from leklek.marking.ocr.ink import has_red_ink
 from leklek.marking.ocr.page_reader import Page, TextLine, load_models, read_page
-from leklek.marking.ocr.recogniser import map_concurrently
+from leklek.marking.ocr.recognizer import map_concurrently
 from leklek.marking.structure.order import sort_questions
 from leklek.marking.structure.questions import Question, find_questions
 from leklek.marking.types import MarkedItem, MarkingOptions, NotMarkedReason, Verdict
@@ -18,7 +18,7 @@ def mark_page(page: Page, options: MarkingOptions) -> list[MarkedItem]:
 
     def mark_question(question: Question) -> MarkedItem:
         unmarked_item = MarkedItem(
-            bbox=page.levelling.restore_box(question.box),
+            bbox=page.leveling.restore_box(question.box),
             number_label=question.number_label,
             instruction=question.instruction or None,
             question_text=question.text,

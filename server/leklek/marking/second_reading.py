@@ -12,12 +12,12 @@ from leklek.marking.layouts.fields import Field, Part
 from leklek.marking.layouts.notation import format_maths
 from leklek.marking.ocr.geometry import crop_box
 from leklek.marking.ocr.lines import Line, Strip, place_characters
-from leklek.marking.ocr.recogniser import recognise_text
+from leklek.marking.ocr.recognizer import recognize_text
 from leklek.marking.ocr.shapes import crop_without_ruling
 
 # A reading below this confidence is noise, and has no vote.
 MIN_PLAUSIBLE_CONFIDENCE = 0.3
-# The weight of a reading that leaves out a character, which is the recogniser's commonest error.
+# The weight of a reading that leaves out a character, which is the recognizer's commonest error.
 INCOMPLETE_READING_WEIGHT = 0.1
 # Support is a mean over at least this many readings, so that one crop alone cannot earn a cross.
 MIN_VOTE_WEIGHT = 3
@@ -25,7 +25,7 @@ MIN_VOTE_WEIGHT = 3
 # and how far that position may fall outside the field.
 CHARACTER_REACH = 0.42
 POSITION_TOLERANCE = 0.1
-# In field heights: the recogniser ignores a character that touches the edge of its crop.
+# In field heights: the recognizer ignores a character that touches the edge of its crop.
 ISOLATION_PADDING = 0.3
 
 
@@ -131,6 +131,6 @@ def _read_view(field: Field, view: View) -> Line:
         strip = Strip(strip.pixels, strip.box.with_margin(padding, 0))
     else:
         crop = crop_box(strip.pixels, strip.box)
-    line = place_characters(recognise_text(crop, field.kind.alphabet, view.stretch), strip)
+    line = place_characters(recognize_text(crop, field.kind.alphabet, view.stretch), strip)
     left = box.left - max(field.kind.overrun, POSITION_TOLERANCE) * box.height
     return Line(tuple(character for character in line.characters if left <= character.x <= box.right))

@@ -12,7 +12,7 @@ from leklek.marking.ocr.shapes import find_shapes
 MAX_DIGIT_GAP = 0.55
 # Handwriting that reaches further above or below the print has run into the next row.
 MAX_OVERHANG = 0.35
-# How far a digit extends from its stem, and an equals sign from its centre.
+# How far a digit extends from its stem, and an equals sign from its center.
 STEM_REACH = 0.3
 SIGN_REACH = 0.2
 
@@ -33,8 +33,8 @@ def find_answer_strip(equals_sign: PlacedCharacter, answer: Line, obstacles: lis
     for stem in shapes.stems:
         if (answer.text or glyphs) and stem.left - end > MAX_DIGIT_GAP * height:
             break
-        glyphs += [glyph for glyph in shapes.glyphs if glyph.contains_centre(stem)] or [stem]
-        end = max(end, min(stem.centre_x + STEM_REACH * height, area.right))
+        glyphs += [glyph for glyph in shapes.glyphs if glyph.contains_center(stem)] or [stem]
+        end = max(end, min(stem.center_x + STEM_REACH * height, area.right))
     if not answer.text and not glyphs:
         return Strip(pixels, area)
     # The margin takes in a last digit that is too faint to count as ink.

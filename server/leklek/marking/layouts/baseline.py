@@ -1,4 +1,4 @@
-"""Check a question's digits against its ink. The recogniser flattens 4² to 42, and ½ to 1 or 2."""
+"""Check a question's digits against its ink. The recognizer flattens 4² to 42, and ½ to 1 or 2."""
 
 from itertools import pairwise
 
@@ -10,7 +10,7 @@ from leklek.marking.ocr.shapes import find_shapes, is_dash
 # In heights of its base: an exponent is smaller than this, and its foot is raised by at least this.
 MAX_EXPONENT_HEIGHT = 0.85
 MIN_EXPONENT_RISE = 0.35
-# The upper fragment of a faint digit is small and raised too, but ends no higher than its neighbour.
+# The upper fragment of a faint digit is small and raised too, but ends no higher than its neighbor.
 MIN_EXPONENT_OVERSHOOT = 0.06
 
 
@@ -25,7 +25,7 @@ def restore_powers(line: Line) -> Line | None:
         glyphs = find_shapes(run.pixels, run.box.with_margin(0, run.box.height / 2), run.box.height).glyphs
         if _has_fraction_bar(glyphs):
             return None
-        text += _raise_exponents(run, [glyph for glyph in glyphs if run.box.contains_centre(glyph)])
+        text += _raise_exponents(run, [glyph for glyph in glyphs if run.box.contains_center(glyph)])
     return line.with_text(text)
 
 
@@ -34,10 +34,10 @@ def _has_fraction_bar(glyphs: list[Box]) -> bool:
         digits = [
             glyph
             for glyph in glyphs
-            if bar.left < glyph.centre_x < bar.right
+            if bar.left < glyph.center_x < bar.right
             and glyph.height > max(bar.width / 2, -2 * glyph.measure_y_overlap(bar))
         ]
-        if {digit.centre_y < bar.centre_y for digit in digits} == {True, False}:
+        if {digit.center_y < bar.center_y for digit in digits} == {True, False}:
             return True
     return False
 
@@ -47,7 +47,7 @@ def _raise_exponents(run: Line, glyphs: list[Box]) -> str:
         return run.text
     texts = list(run.text)
     glyph_by_index = {
-        index: min(glyphs, key=lambda glyph: abs(glyph.centre_x - character.x))
+        index: min(glyphs, key=lambda glyph: abs(glyph.center_x - character.x))
         for index, character in enumerate(run.characters)
         if character.text != " "
     }
@@ -59,9 +59,9 @@ def _raise_exponents(run: Line, glyphs: list[Box]) -> str:
             and base.height / 3 <= glyph.height <= MAX_EXPONENT_HEIGHT * base.height
             and base.top - glyph.top >= MIN_EXPONENT_OVERSHOOT * base.height
             and all(
-                sign.centre_y - glyph.centre_y >= glyph.height / 3
+                sign.center_y - glyph.center_y >= glyph.height / 3
                 for sign in signs
-                if abs(sign.centre_x - glyph.centre_x) < 2 * run.box.height
+                if abs(sign.center_x - glyph.center_x) < 2 * run.box.height
             )
             and base.bottom - glyph.bottom >= MIN_EXPONENT_RISE * base.height
         ):

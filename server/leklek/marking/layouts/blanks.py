@@ -66,18 +66,18 @@ def _find_marked_number(statement: Line) -> re.Match[str] | None:
     shapes = find_shapes(
         statement.pixels, statement.box.with_margin(OUTER_BLANK_WIDTH * height, height / 4), height
     )
-    markers = shapes.frames or [rule for rule in shapes.rules if rule.centre_y > statement.box.centre_y]
+    markers = shapes.frames or [rule for rule in shapes.rules if rule.center_y > statement.box.center_y]
     signs = [character.box for character in statement.characters if character.text in "+-×÷="]
     # A table's border or a notebook's ruling also runs under the signs.
-    if len(markers) != 1 or any(_spans(markers[0], sign) for sign in signs):
+    if len(markers) != 1 or any(_spans_box(markers[0], sign) for sign in signs):
         return None
     matches = [
         match
         for match in _NUMBER.finditer(statement.text)
-        if _spans(markers[0], statement.slice_text(*match.span("number")).box)
+        if _spans_box(markers[0], statement.slice_text(*match.span("number")).box)
     ]
     return matches[0] if len(matches) == 1 else None
 
 
-def _spans(marker: Box, box: Box) -> bool:
-    return marker.left <= box.centre_x <= marker.right
+def _spans_box(marker: Box, box: Box) -> bool:
+    return marker.left <= box.center_x <= marker.right

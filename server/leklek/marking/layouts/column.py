@@ -71,7 +71,7 @@ def _create_answer(row: NumberRow, stack: OperandStack) -> Field:
     columns = enclose_boxes([box, stack.box])
     area = box.with_span(columns.left - height, columns.right).with_margin(0, -height / 8)
     stems = find_shapes(row.number.pixels, area, height).stems
-    for stem in sorted(stems, key=lambda stem: abs(stem.centre_x - row.box.centre_x)):
+    for stem in sorted(stems, key=lambda stem: abs(stem.center_x - row.box.center_x)):
         if -stem.measure_x_overlap(box) <= MAX_DIGIT_GAP * height:
             extent = enclose_boxes([box, stem.with_margin(STEM_REACH * height, 0)])
             box = box.with_span(extent.left, extent.right)

@@ -79,13 +79,13 @@ def _find_distant_operator(row: NumberRow, above: NumberRow) -> Operator | None:
     if is_partial_product or abs(box.right - above.box.right) > 2 * MAX_MISALIGNMENT * height:
         return None
     left = min(box.left, above.box.left)
-    area = Box(left - MAX_OPERATOR_DISTANCE * height, above.box.centre_y, box.right, box.bottom + height)
+    area = Box(left - MAX_OPERATOR_DISTANCE * height, above.box.center_y, box.right, box.bottom + height)
     shapes = find_shapes(row.number.pixels, area, height)
     rules = [rule for rule in shapes.rules if rule.measure_x_overlap(box) > 0]
-    if any(rule.centre_y < box.centre_y for rule in rules):
+    if any(rule.center_y < box.center_y for rule in rules):
         return None
     operator_space = Box(area.left, box.top, left, box.bottom).middle_half
-    for glyph in filter(operator_space.contains_centre, reversed(shapes.glyphs)):
+    for glyph in filter(operator_space.contains_center, reversed(shapes.glyphs)):
         is_over_rule = any(glyph.measure_x_overlap(rule) > -height / 2 for rule in rules)
         if is_over_rule and (text := _read_operator(glyph, row)):
             return Operator(text, glyph)
@@ -95,7 +95,7 @@ def _find_distant_operator(row: NumberRow, above: NumberRow) -> Operator | None:
 def _read_operator(glyph: Box, row: NumberRow) -> str | None:
     if not MIN_OPERATOR_WIDTH <= glyph.width / row.box.height <= MAX_OPERATOR_WIDTH:
         return None
-    # Alone in a crop, a dash gives the recogniser nothing to go by.
+    # Alone in a crop, a dash gives the recognizer nothing to go by.
     if is_dash(glyph):
         return "-"
     box = row.box.with_span(glyph.left, glyph.right).with_margin(row.box.height / 4, 0)

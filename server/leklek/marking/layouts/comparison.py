@@ -19,7 +19,7 @@ from leklek.marking.ocr.shapes import find_shapes, is_dash
 MIN_POINT_RATIO = 2
 
 _SIDE = r"\d(?:[-+×÷\d ./%]*[\d%])?"
-# The recogniser drops a framed sign, or reads it as almost anything.
+# The recognizer drops a framed sign, or reads it as almost anything.
 _STATEMENT = re.compile(rf"{_SIDE}[ (_]*(?P<sign>\D)?[ )_]*{_SIDE}")
 
 
@@ -31,7 +31,7 @@ def parse_comparison(statement: Line) -> Calculation | None:
     shapes = find_shapes(pixels, statement.box, statement.text_height)
     if len(shapes.frames) == 1:
         [sign_box] = shapes.frames
-        sign = _classify_sign(pixels, [glyph for glyph in shapes.glyphs if sign_box.contains_centre(glyph)])
+        sign = _classify_sign(pixels, [glyph for glyph in shapes.glyphs if sign_box.contains_center(glyph)])
     elif match["sign"] in ("<", ">"):
         sign_box, sign = statement.slice_text(*match.span("sign")).box, match["sign"]
     else:

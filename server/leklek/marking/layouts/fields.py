@@ -7,7 +7,7 @@ from enum import Enum, auto
 from leklek.marking.layouts.notation import format_maths
 from leklek.marking.ocr.geometry import Box
 from leklek.marking.ocr.lines import Line, Strip
-from leklek.marking.ocr.recogniser import DIGITS, replace_lookalikes
+from leklek.marking.ocr.recognizer import DIGITS, replace_lookalikes
 from leklek.marking.ocr.shapes import find_shapes
 
 _TOKEN = re.compile(r"(?P<arithmetic>[-+×÷\d()\[\].%](?: *[-+×÷\d()\[\].%])*)|.")
@@ -59,7 +59,7 @@ class Field:
         area = box.with_span(box.left - self.kind.overrun * box.height, box.right).with_margin(
             0, -box.height / 8
         )
-        return [stem.centre_x for stem in find_shapes(self.strip.pixels, area, box.height).stems]
+        return [stem.center_x for stem in find_shapes(self.strip.pixels, area, box.height).stems]
 
     @property
     def is_blank(self) -> bool:

@@ -29,7 +29,7 @@ def find_calculations(lines: list[Line], obstacles: list[Box]) -> list[Calculati
 
 def list_free_lines(lines: list[Line], calculations: list[Calculation]) -> list[Line]:
     """Return the lines that are part of no calculation."""
-    return [line for line in lines if not any(other.box.contains_centre(line.box) for other in calculations)]
+    return [line for line in lines if not any(other.box.contains_center(line.box) for other in calculations)]
 
 
 def _find_horizontal_calculations(lines: list[Line], obstacles: list[Box]) -> list[Calculation]:
@@ -37,7 +37,7 @@ def _find_horizontal_calculations(lines: list[Line], obstacles: list[Box]) -> li
     obstacles = obstacles + list_obstacles(statements)
     calculations: list[Calculation] = []
     for statement in statements:
-        if any(other.working_lines and other.box.contains_centre(statement.box) for other in calculations):
+        if any(other.working_lines and other.box.contains_center(statement.box) for other in calculations):
             continue
         if calculation := (
             parse_equation(statement, statements)

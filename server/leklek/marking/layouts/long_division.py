@@ -7,7 +7,7 @@ from leklek.marking.layouts.fields import NUMBER, QUOTIENT, Calculation, Field, 
 from leklek.marking.layouts.number_rows import list_number_rows, list_rows_below
 from leklek.marking.ocr.geometry import Box, enclose_boxes
 from leklek.marking.ocr.lines import Line, Strip, read_strip
-from leklek.marking.ocr.recogniser import DIGITS
+from leklek.marking.ocr.recognizer import DIGITS
 from leklek.marking.ocr.shapes import enclose_writing, find_shapes
 
 # In text heights: the space over the bar in which the quotient is sought.
@@ -58,7 +58,7 @@ def repair_long_division(line: Line, lines: list[Line]) -> Calculation | None:
 def _find_bar(line: Line) -> Box | None:
     """Return the rule along the top of the line that starts after its first digit."""
     box = line.box
-    area = Box(box.left, box.top - box.height / 2, box.right + 2 * box.height, box.centre_y)
+    area = Box(box.left, box.top - box.height / 2, box.right + 2 * box.height, box.center_y)
     rules = find_shapes(line.pixels, area, BAR_SCALE * box.height).rules
     bars = [rule for rule in rules if line.characters[0].x < rule.left < box.right + box.height / 2]
     return max(bars, key=lambda bar: bar.width, default=None)
@@ -67,7 +67,7 @@ def _find_bar(line: Line) -> Box | None:
 def _find_quotient(division: Line, bar: Box, lines: list[Line]) -> Field:
     height = division.text_height
     space = Box(bar.left, bar.top - QUOTIENT_SPACE_HEIGHT * height, bar.right + height / 2, bar.top)
-    written = [line for line in lines if space.contains_centre(line.characters[0].box)]
+    written = [line for line in lines if space.contains_center(line.characters[0].box)]
     first_reading = max(written, key=lambda line: line.box.bottom, default=Line(()))
     boxes = [first_reading.box] if first_reading.text else []
     if ink_box := enclose_writing(division.pixels, space, BAR_SCALE * height):

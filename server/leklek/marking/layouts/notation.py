@@ -1,4 +1,4 @@
-"""Convert what the recogniser outputs into the notation of leklek.maths."""
+"""Convert what the recognizer outputs into the notation of leklek.maths."""
 
 import re
 import unicodedata

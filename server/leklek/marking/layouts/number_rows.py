@@ -42,7 +42,7 @@ def list_number_rows(lines: list[Line]) -> list[NumberRow]:
         if (match := _ROW.fullmatch(line.text)) and len(line.split_by_strip()) == 1:
             operator = Operator(match["operator"], line.characters[0].box) if match["operator"] else None
             rows.append(NumberRow(line.slice_text(*match.span("number")), operator))
-    return sorted(rows, key=lambda row: row.box.centre_y)
+    return sorted(rows, key=lambda row: row.box.center_y)
 
 
 def find_row_below(box: Box, rows: list[NumberRow]) -> NumberRow | None:
@@ -61,6 +61,6 @@ def list_rows_below(box: Box, rows: list[NumberRow]) -> list[NumberRow]:
 def _is_stacked(upper: Box, lower: Box) -> bool:
     return (
         upper.measure_x_overlap(lower) >= min(upper.width, lower.width) / 4
-        and lower.centre_y - upper.centre_y >= min(upper.height, lower.height) / 2
+        and lower.center_y - upper.center_y >= min(upper.height, lower.height) / 2
         and lower.top - upper.bottom <= MAX_ROW_GAP * max(upper.height, lower.height)
     )

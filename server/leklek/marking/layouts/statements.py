@@ -28,7 +28,7 @@ def find_statements(lines: list[Line]) -> list[Line]:
         beginnings = [statement for statement in statements if _continues_statement(statement, piece)]
         if beginnings:
             beginning = min(
-                beginnings, key=lambda statement: abs(statement.box.centre_y - piece.box.centre_y)
+                beginnings, key=lambda statement: abs(statement.box.center_y - piece.box.center_y)
             )
             statements[statements.index(beginning)] = join_lines([beginning, piece])
         else:
@@ -43,7 +43,7 @@ def find_working(statement: Line, statements: list[Line], pattern: re.Pattern[st
         last = working[-1].box
         height = max(working[-1].text_height, candidate.text_height)
         if (
-            candidate.box.centre_y > last.bottom - height / 4
+            candidate.box.center_y > last.bottom - height / 4
             and candidate.box.top - last.bottom <= MAX_WORKING_GAP * height
             and statement.box.left - MAX_WORKING_OUTDENT * height <= candidate.box.left <= statement.box.right
             and pattern.match(candidate.text)

@@ -29,8 +29,8 @@ MIN_CORE_PIXELS = 3
 class TextRegion:
     """A rotated rectangle in pixels. `width` runs along `angle_degrees`, which is within ±45°."""
 
-    centre_x: float
-    centre_y: float
+    center_x: float
+    center_y: float
     width: float
     height: float
     angle_degrees: float
@@ -42,7 +42,7 @@ def load_detector() -> InferenceSession:
 
 
 def detect_regions(pixels: Pixels) -> list[TextRegion]:
-    """Return the text regions of a grey image."""
+    """Return the text regions of a gray image."""
     probabilities = _compute_text_probabilities(pixels)
     scale = np.array(pixels.shape[1::-1]) / probabilities.shape[::-1]
     mask = cv2.dilate((probabilities > PIXEL_THRESHOLD).astype(np.uint8), np.ones((2, 2), np.uint8))
@@ -74,9 +74,9 @@ def _score_contour(probabilities: NDArray[np.float32], contour: Pixels) -> float
 
 def _expand_core(contour: NDArray[np.float32]) -> TextRegion:
     """Grow a contour to the full text; the detector is trained to mark only a shrunken core."""
-    (centre_x, centre_y), (width, height), angle = cv2.minAreaRect(contour)
+    (center_x, center_y), (width, height), angle = cv2.minAreaRect(contour)
     quarter_turns = round(angle / 90)
     if quarter_turns % 2:
         width, height = height, width
     growth = UNCLIP_RATIO * width * height / (width + height)
-    return TextRegion(centre_x, centre_y, width + growth, height + growth, angle - 90 * quarter_turns)
+    return TextRegion(center_x, center_y, width + growth, height + growth, angle - 90 * quarter_turns)

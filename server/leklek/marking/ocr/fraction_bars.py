@@ -9,7 +9,7 @@ from leklek.marking.ocr.geometry import Box, crop_box, enclose_boxes
 from leklek.marking.ocr.ink import Strokes
 from leklek.marking.ocr.shapes import is_dash
 
-# The recogniser cannot read a smaller digit.
+# The recognizer cannot read a smaller digit.
 MIN_DIGIT_PIXELS = 7
 # In bar widths: a bar is at least as wide as a narrow 1, and at most as wide as five digits.
 MIN_DIGIT_HEIGHT = 0.25
@@ -22,7 +22,7 @@ MIN_BAR_SHARE = 0.75
 MAX_BAR_CLEARANCE = 0.8
 MAX_OVERHANG = 0.6
 MIN_ISOLATION = 0.9
-# An operator is about as wide as a digit, and centred on the bar.
+# An operator is about as wide as a digit, and centered on the bar.
 MIN_OPERATOR_WIDTH = 0.33
 MAX_OPERATOR_WIDTH = 1.5
 MAX_OPERATOR_OFFSET = 0.35
@@ -58,7 +58,7 @@ def find_fraction_shapes(strokes: Strokes) -> list[FractionShape]:
     # A bar that touches a digit is found only in a row that has a clean fraction.
     for shape in list(shapes):
         for term in find_row_terms(strokes, shape):
-            is_new = not any(term.contains_centre(other.box) for other in shapes)
+            is_new = not any(term.contains_center(other.box) for other in shapes)
             is_tall = MIN_FRACTION_HEIGHT <= term.height / shape.digit_height <= MAX_FRACTION_HEIGHT
             if is_new and is_tall and (split_shape := _split_term(strokes, term)):
                 shapes.append(split_shape)
@@ -74,8 +74,8 @@ def _find_shape_at_bar(strokes: Strokes, bar: Box) -> FractionShape | None:
     shape = FractionShape(numerator, denominator)
     # A column sum's rule also has a number on each side, but no operator is level with it.
     row = bar.with_margin(MAX_TERM_GAP * shape.digit_height, MAX_OPERATOR_OFFSET * shape.digit_height)
-    neighbours = [box for box in strokes.find_within(row) if box.measure_x_overlap(bar) <= 0]
-    return shape if any(_is_operator(box, shape.digit_height) for box in neighbours) else None
+    neighbors = [box for box in strokes.find_within(row) if box.measure_x_overlap(bar) <= 0]
+    return shape if any(_is_operator(box, shape.digit_height) for box in neighbors) else None
 
 
 def _is_operator(box: Box, digit_height: float) -> bool:
@@ -97,14 +97,14 @@ def _find_number(strokes: Strokes, bar: Box, area: Box) -> Box | None:
     # Add the detached strokes of a digit, such as the top of a 5.
     nearby = strokes.find_within(number.with_margin(number.height / 4, number.height / 3))
     fragments = [box for box in nearby if box.width < bar.width and box.height < number.height]
-    number = enclose_boxes([number, *filter(area.contains_centre, fragments)])
+    number = enclose_boxes([number, *filter(area.contains_center, fragments)])
     number = number.with_span(min(number.left, bar.left), max(number.right, bar.right))
-    neighbours = [
+    neighbors = [
         box
         for box in strokes.find_within(number.with_margin(MIN_ISOLATION * number.height, -number.height / 6))
-        if box.height > number.height / 3 and not number.contains_centre(box)
+        if box.height > number.height / 3 and not number.contains_center(box)
     ]
-    return None if neighbours or number.width > bar.width + MAX_OVERHANG * number.height else number
+    return None if neighbors or number.width > bar.width + MAX_OVERHANG * number.height else number
 
 
 def find_row_terms(strokes: Strokes, shape: FractionShape) -> list[Box]:
@@ -121,7 +121,7 @@ def find_row_terms(strokes: Strokes, shape: FractionShape) -> list[Box]:
             groups.append(box)
     terms = [shape.box]
     for group in sorted(groups, key=lambda group: -group.measure_x_overlap(shape.box)):
-        is_level = abs(group.centre_y - shape.bar_y) <= MAX_TERM_OFFSET * shape.digit_height
+        is_level = abs(group.center_y - shape.bar_y) <= MAX_TERM_OFFSET * shape.digit_height
         if is_level and -group.measure_x_overlap(enclose_boxes(terms)) <= MAX_TERM_GAP * shape.digit_height:
             terms.append(group)
     return terms

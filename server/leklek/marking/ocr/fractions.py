@@ -1,6 +1,6 @@
 """Read stacked fractions as "3/4".
 
-The recogniser reads one row only. Each fraction is therefore read apart, and painted over with a
+The recognizer reads one row only. Each fraction is therefore read apart, and painted over with a
 placeholder digit, which makes its line an ordinary one. The fraction then replaces the placeholder.
 """
 
@@ -14,11 +14,11 @@ from leklek.marking.ocr.fraction_bars import FractionShape, find_fraction_shapes
 from leklek.marking.ocr.geometry import Box, Pixels, crop_box, enclose_boxes
 from leklek.marking.ocr.ink import Strokes
 from leklek.marking.ocr.lines import Line, PlacedCharacter, Strip, join_lines, read_strip
-from leklek.marking.ocr.recogniser import DIGITS, map_concurrently
+from leklek.marking.ocr.recognizer import DIGITS, map_concurrently
 
 # Parts of a Chinese character can be shaped like a fraction, but score less than this as digits.
 MIN_DIGIT_CONFIDENCE = 0.5
-# In digit heights: the paper that the recogniser expects around a number.
+# In digit heights: the paper that the recognizer expects around a number.
 NUMBER_MARGIN = 0.25
 # Pixels of blur around a stroke.
 HALO_WIDTH = 2
@@ -55,7 +55,7 @@ def read_fractions(pixels: Pixels) -> list[StackedFraction]:
         confidences = [numerator.confidence, denominator.confidence]
         if min(confidences) > 0 and max(confidences) >= MIN_DIGIT_CONFIDENCE:
             box = shape.box
-            bar = PlacedCharacter("/", 1, box.centre_x, box.left, box.right, Strip(pixels, box))
+            bar = PlacedCharacter("/", 1, box.center_x, box.left, box.right, Strip(pixels, box))
             line = Line((*numerator.characters, bar, *denominator.characters))
             candidates.append(StackedFraction(shape, line, _find_row(strokes, shape)))
     return _select_operands(pixels, candidates)
@@ -63,8 +63,8 @@ def read_fractions(pixels: Pixels) -> list[StackedFraction]:
 
 def _find_row(strokes: Strokes, shape: FractionShape) -> Box:
     terms = enclose_boxes(find_row_terms(strokes, shape))
-    centre_line = Box(terms.left, shape.bar_y, terms.right, shape.bar_y)
-    return centre_line.with_margin(shape.digit_height / 2, shape.digit_height)
+    center_line = Box(terms.left, shape.bar_y, terms.right, shape.bar_y)
+    return center_line.with_margin(shape.digit_height / 2, shape.digit_height)
 
 
 def _select_operands(pixels: Pixels, candidates: list[StackedFraction]) -> list[StackedFraction]:
@@ -77,7 +77,7 @@ def _select_operands(pixels: Pixels, candidates: list[StackedFraction]) -> list[
 def _is_operand(fraction: StackedFraction, row: Line) -> bool:
     """Return whether the fraction's placeholder was read in `row` as a term of an expression."""
     return any(
-        fraction.shape.box.contains_centre(character.box)
+        fraction.shape.box.contains_center(character.box)
         and (_OPERATOR_BEFORE.search(row.text[:index]) or _OPERATOR_AFTER.match(row.text[index + 1 :]))
         for index, character in enumerate(row.characters)
         if character.text == PLACEHOLDER
@@ -90,7 +90,7 @@ def paint_placeholders(pixels: Pixels, fractions: list[StackedFraction]) -> Pixe
         thickness = max(round(shape.digit_height / 12), 1)
         scale = cv2.getFontScaleFromHeight(PLACEHOLDER_FONT, round(shape.digit_height), thickness)
         (width, height), _ = cv2.getTextSize(PLACEHOLDER, PLACEHOLDER_FONT, scale, thickness)
-        origin = (round(shape.box.centre_x - width / 2), round(shape.bar_y + height / 2))
+        origin = (round(shape.box.center_x - width / 2), round(shape.bar_y + height / 2))
         cv2.putText(painted, PLACEHOLDER, origin, PLACEHOLDER_FONT, scale, (0,), thickness, cv2.LINE_AA)
     return painted
 
@@ -99,13 +99,13 @@ def replace_fraction_boxes(boxes: list[Box], fractions: list[StackedFraction]) -
     """Replace the detector's boxes on the fractions' rows with one box for each row."""
     rows = _list_rows(fractions)
     bands = [row.with_margin(0, row.height / 5) for row in rows]
-    return rows + [box for box in boxes if not any(band.contains_centre(box) for band in bands)]
+    return rows + [box for box in boxes if not any(band.contains_center(box) for band in bands)]
 
 
 def _list_rows(fractions: list[StackedFraction]) -> list[Box]:
     rows: list[Box] = []
     for fraction in sorted(fractions, key=lambda fraction: fraction.shape.box.left):
-        if not any(row.contains_centre(fraction.shape.box) for row in rows):
+        if not any(row.contains_center(fraction.shape.box) for row in rows):
             rows.append(fraction.row)
     return rows
 
@@ -117,8 +117,8 @@ def restore_fractions(line: Line, fractions: list[StackedFraction]) -> Line:
     for fraction in sorted(fractions, key=lambda fraction: fraction.shape.box.left):
         box = fraction.shape.box
         digit_indexes = [index for index, text in enumerate(remaining.text) if text.isalnum()]
-        if digit_indexes and line.box.contains_centre(box):
-            offsets = {index: abs(remaining.characters[index].x - box.centre_x) for index in digit_indexes}
+        if digit_indexes and line.box.contains_center(box):
+            offsets = {index: abs(remaining.characters[index].x - box.center_x) for index in digit_indexes}
             index = min(offsets, key=offsets.__getitem__)
             parts += [remaining.slice_text(0, index), fraction.line]
             remaining = remaining.slice_text(index + 1)

@@ -15,7 +15,7 @@ Pixels = MatLike
 
 @dataclass(frozen=True)
 class Box:
-    """A strip of the page. `top` and `bottom` hold at its centre; it falls by `slope` per pixel of x."""
+    """A strip of the page. `top` and `bottom` hold at its center; it falls by `slope` per pixel of x."""
 
     left: float
     top: float
@@ -32,11 +32,11 @@ class Box:
         return self.bottom - self.top
 
     @property
-    def centre_x(self) -> float:
+    def center_x(self) -> float:
         return (self.left + self.right) / 2
 
     @property
-    def centre_y(self) -> float:
+    def center_y(self) -> float:
         return (self.top + self.bottom) / 2
 
     @property
@@ -44,13 +44,13 @@ class Box:
         return self.with_margin(0, -self.height / 4)
 
     def get_y_at(self, x: float) -> float:
-        """Return the y of the strip's centre line at `x`."""
-        return self.centre_y + self.slope * (x - self.centre_x)
+        """Return the y of the strip's center line at `x`."""
+        return self.center_y + self.slope * (x - self.center_x)
 
     def with_span(self, left: float, right: float) -> "Box":
         """Return the part, or the continuation, of this strip between `left` and `right`."""
-        centre_y = self.get_y_at((left + right) / 2)
-        return Box(left, centre_y - self.height / 2, right, centre_y + self.height / 2, self.slope)
+        center_y = self.get_y_at((left + right) / 2)
+        return Box(left, center_y - self.height / 2, right, center_y + self.height / 2, self.slope)
 
     def with_margin(self, horizontal: float, vertical: float) -> "Box":
         return replace(
@@ -72,10 +72,10 @@ class Box:
     def measure_distance(self, other: "Box") -> float:
         return math.hypot(min(self.measure_x_overlap(other), 0), min(self.measure_y_overlap(other), 0))
 
-    def contains_centre(self, other: "Box") -> bool:
+    def contains_center(self, other: "Box") -> bool:
         return (
-            self.left <= other.centre_x <= self.right
-            and abs(other.centre_y - self.get_y_at(other.centre_x)) <= self.height / 2
+            self.left <= other.center_x <= self.right
+            and abs(other.center_y - self.get_y_at(other.center_x)) <= self.height / 2
         )
 
 
@@ -91,7 +91,7 @@ def sort_by_rows(elements: Iterable[Located]) -> list[Located]:
     """Sort from top to bottom, and from left to right where elements are level."""
     rows: list[list[Located]] = []
     for element in sorted(elements, key=lambda element: element.box.top):
-        if rows and element.box.top < rows[-1][0].box.centre_y:
+        if rows and element.box.top < rows[-1][0].box.center_y:
             rows[-1].append(element)
         else:
             rows.append([element])
@@ -109,7 +109,7 @@ def enclose_boxes(boxes: Iterable[Box]) -> Box:
 
 
 def crop_box(pixels: Pixels, box: Box) -> Pixels:
-    """Return the box's pixels with its slope levelled. Beyond the image, the edge is repeated."""
+    """Return the box's pixels with its slope leveled. Beyond the image, the edge is repeated."""
     top_at_left = box.top - box.slope * box.width / 2
     crop_to_page = np.array([[1, 0, round(box.left)], [box.slope, 1, round(top_at_left)]], dtype=np.float64)
     return cv2.warpAffine(

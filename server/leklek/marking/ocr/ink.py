@@ -5,13 +5,13 @@ import numpy as np
 
 from leklek.marking.ocr.geometry import Box, Pixels
 
-# The paper's colour is estimated on a thumbnail of this many pixels a side, where strokes vanish.
+# The paper's color is estimated on a thumbnail of this many pixels a side, where strokes vanish.
 PAPER_THUMBNAIL_SIZE = 200
 PAPER_KERNEL = np.ones((5, 5), np.uint8)
 # Red ink is pale in the red channel. What is left of it there is at most this many times the amount
-# by which it is darker in the green channel, beyond the colour noise (in levels of 255) of a JPEG.
+# by which it is darker in the green channel, beyond the color noise (in levels of 255) of a JPEG.
 RED_INK_GAIN = 3
-COLOUR_NOISE = 5
+COLOR_NOISE = 5
 # Levels: anything darker is pencil or print under a red stroke or a highlighter, and must remain.
 MAX_RED_INK_DARKNESS = 60
 # Levels by which red ink is lighter in red than in green, and orange print in green than in blue.
@@ -31,11 +31,11 @@ def estimate_paper(channel: Pixels) -> Pixels:
 
 
 def erase_red_ink(pixels: Pixels) -> Pixels:
-    """Return an RGB photo in grey, with red strokes faded into the paper."""
+    """Return an RGB photo in gray, with red strokes faded into the paper."""
     channels = cv2.split(pixels)
     papers = [estimate_paper(channel) for channel in channels]
     red, green, blue = map(measure_darkness, channels, papers)
-    residue = cv2.addWeighted(green, RED_INK_GAIN, red, -RED_INK_GAIN, -RED_INK_GAIN * COLOUR_NOISE)
+    residue = cv2.addWeighted(green, RED_INK_GAIN, red, -RED_INK_GAIN, -RED_INK_GAIN * COLOR_NOISE)
     darkness = cv2.subtract(red, np.minimum(residue, MAX_RED_INK_DARKNESS))
     is_orange = cv2.subtract(blue, green) > MIN_ORANGENESS
     return cv2.multiply(cv2.bitwise_not(np.where(is_orange, green, darkness)), papers[0], scale=1 / 255)
@@ -47,9 +47,9 @@ def has_red_ink(pixels: Pixels) -> bool:
     return bool(np.count_nonzero(redness > np.median(redness) + MIN_REDNESS) >= len(pixels))
 
 
-def measure_darkness(grey: Pixels, paper: Pixels) -> Pixels:
+def measure_darkness(gray: Pixels, paper: Pixels) -> Pixels:
     """Return how much of the paper's light each pixel absorbs, from 0 to 255."""
-    return cv2.bitwise_not(cv2.divide(grey, paper, scale=255))
+    return cv2.bitwise_not(cv2.divide(gray, paper, scale=255))
 
 
 def find_ink(darkness: Pixels) -> Pixels:
@@ -59,7 +59,7 @@ def find_ink(darkness: Pixels) -> Pixels:
 
 
 class Strokes:
-    """The connected strokes of a grey page."""
+    """The connected strokes of a gray page."""
 
     def __init__(self, pixels: Pixels) -> None:
         self.ink = find_ink(measure_darkness(pixels, estimate_paper(pixels)))
@@ -69,7 +69,7 @@ class Strokes:
         self._x, self._y = (rectangles[:, :2] + rectangles[:, 2:] / 2).T
 
     def find_within(self, area: Box) -> list[Box]:
-        """Return the strokes whose centre lies in `area`."""
+        """Return the strokes whose center lies in `area`."""
         is_inside = (area.left <= self._x) & (self._x <= area.right)
         is_inside &= (area.top <= self._y) & (self._y <= area.bottom)
         return [self.boxes[index] for index in np.flatnonzero(is_inside)]

@@ -1,4 +1,4 @@
-"""Recognised text that remembers where each character is, so that any part can be read again."""
+"""Recognized text that remembers where each character is, so that any part can be read again."""
 
 import re
 from collections.abc import Iterable
@@ -8,9 +8,9 @@ from itertools import groupby, pairwise
 from statistics import median
 
 from leklek.marking.ocr.geometry import Box, Pixels, crop_box, enclose_boxes
-from leklek.marking.ocr.recogniser import LEGIBLE_CONFIDENCE, Recognition, recognise_text
+from leklek.marking.ocr.recognizer import LEGIBLE_CONFIDENCE, Recognition, recognize_text
 
-# In strip heights: no character reaches further from its centre, so the rest of a gap is a space.
+# In strip heights: no character reaches further from its center, so the rest of a gap is a space.
 MAX_CHARACTER_REACH = 0.45
 # Even in poor handwriting, this share of the characters is read with confidence.
 MIN_LEGIBLE_SHARE = 0.4
@@ -18,7 +18,7 @@ MIN_LEGIBLE_SHARE = 0.4
 
 @dataclass(frozen=True, eq=False)
 class Strip:
-    """The part of a grey page image that is read in one piece."""
+    """The part of a gray page image that is read in one piece."""
 
     pixels: Pixels
     box: Box
@@ -28,7 +28,7 @@ class Strip:
 class PlacedCharacter:
     text: str
     confidence: float
-    # The recogniser locates only the centre, `x`. The edges lie halfway to the neighbours.
+    # The recognizer locates only the center, `x`. The edges lie halfway to the neighbors.
     x: float
     left: float
     right: float
@@ -62,7 +62,7 @@ class Line:
 
     @property
     def is_legible(self) -> bool:
-        """False for what the recogniser makes of a pattern, a drawing or a blur."""
+        """False for what the recognizer makes of a pattern, a drawing or a blur."""
         return self.legible_character_count >= MIN_LEGIBLE_SHARE * len(self.text.replace(" ", ""))
 
     @cached_property
@@ -119,11 +119,11 @@ def join_lines(lines: Iterable[Line]) -> Line:
 
 
 def read_strip(strip: Strip, alphabet: str | None = None, stretch: float = 1) -> Line:
-    return place_characters(recognise_text(crop_box(strip.pixels, strip.box), alphabet, stretch), strip)
+    return place_characters(recognize_text(crop_box(strip.pixels, strip.box), alphabet, stretch), strip)
 
 
 def place_characters(recognition: Recognition, strip: Strip) -> Line:
-    """Locate what was read from a strip. A gap becomes a space, which the recogniser often omits."""
+    """Locate what was read from a strip. A gap becomes a space, which the recognizer often omits."""
     box = strip.box
     reach = MAX_CHARACTER_REACH * box.height
     characters: list[PlacedCharacter] = []

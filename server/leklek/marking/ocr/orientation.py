@@ -13,7 +13,7 @@ from numpy.typing import NDArray
 
 from leklek.marking.ocr.detector import TextRegion
 from leklek.marking.ocr.geometry import Box, Pixels
-from leklek.marking.ocr.recogniser import LEGIBLE_CONFIDENCE, map_concurrently, recognise_text
+from leklek.marking.ocr.recognizer import LEGIBLE_CONFIDENCE, map_concurrently, recognize_text
 from leklek.marking.types import BoundingBox
 
 # Length over thickness from which a region shows the direction of its text.
@@ -51,8 +51,8 @@ class Rotation:
 
     @property
     def matrix(self) -> NDArray[np.float64]:
-        centre = ((self.width - 1) / 2, (self.height - 1) / 2)
-        matrix = np.array(cv2.getRotationMatrix2D(centre, -self.degrees, 1), dtype=np.float64)
+        center = ((self.width - 1) / 2, (self.height - 1) / 2)
+        matrix = np.array(cv2.getRotationMatrix2D(center, -self.degrees, 1), dtype=np.float64)
         matrix[:, 2] += (np.array(self.canvas_size) - (self.width, self.height)) / 2
         return matrix
 
@@ -60,11 +60,11 @@ class Rotation:
         return cv2.warpAffine(pixels, self.matrix, self.canvas_size, borderMode=cv2.BORDER_REPLICATE)
 
     def rotate_region(self, region: TextRegion) -> TextRegion:
-        centre_x, centre_y = (self.matrix @ (region.centre_x, region.centre_y, 1)).tolist()
+        center_x, center_y = (self.matrix @ (region.center_x, region.center_y, 1)).tolist()
         angle = region.angle_degrees + self.degrees
         quarter_turns = round(angle / 90)
         width, height = (region.height, region.width) if quarter_turns % 2 else (region.width, region.height)
-        return TextRegion(centre_x, centre_y, width, height, angle - 90 * quarter_turns)
+        return TextRegion(center_x, center_y, width, height, angle - 90 * quarter_turns)
 
     def restore_box(self, box: Box) -> BoundingBox:
         """Return where a box of the canvas lies on the image before the rotation."""
@@ -93,7 +93,7 @@ def find_rotation_degrees(pixels: Pixels, regions: list[TextRegion]) -> int:
         if is_legible and len(samples) * SAMPLE_LINE_HEIGHTS <= SAMPLE_TOTAL_HEIGHTS:
             return degrees
     best = max(scores, key=lambda degrees: scores[degrees] * (UPRIGHT_PREFERENCE if degrees == 0 else 1))
-    # The recogniser also reads vertical writing, once it is turned anticlockwise. A page of stacked
+    # The recognizer also reads vertical writing, once it is turned anticlockwise. A page of stacked
     # fractions is therefore legible a quarter turn short of upright as well.
     next_degrees = (best + 90) % 360
     return next_degrees if scores[next_degrees] > scores[best] / 2 else best
@@ -112,7 +112,7 @@ def _read_confidences(pixels: Pixels, regions: list[TextRegion], degrees: int) -
     """Return the confidence of each letter or digit that is read once the regions are turned by `degrees`."""
     crops = [np.rot90(_crop_region(pixels, region), -degrees // 90) for region in regions]
     recognitions = map_concurrently(
-        recognise_text, [crop[:, : SAMPLE_LINE_HEIGHTS * len(crop)] for crop in crops]
+        recognize_text, [crop[:, : SAMPLE_LINE_HEIGHTS * len(crop)] for crop in crops]
     )
     characters = [character for recognition in recognitions for character in recognition.characters]
     return [character.confidence for character in characters if _ORIENTED_CHARACTER.match(character.text)]
@@ -131,7 +131,7 @@ def _is_line(region: TextRegion) -> bool:
 
 
 def _crop_region(pixels: Pixels, region: TextRegion) -> Pixels:
-    matrix = cv2.getRotationMatrix2D((region.centre_x, region.centre_y), region.angle_degrees, 1)
-    shift = [[0, 0, region.width / 2 - region.centre_x], [0, 0, region.height / 2 - region.centre_y]]
+    matrix = cv2.getRotationMatrix2D((region.center_x, region.center_y), region.angle_degrees, 1)
+    shift = [[0, 0, region.width / 2 - region.center_x], [0, 0, region.height / 2 - region.center_y]]
     size = (math.ceil(region.width), math.ceil(region.height))
     return cv2.warpAffine(pixels, matrix + np.array(shift), size, borderMode=cv2.BORDER_REPLICATE)

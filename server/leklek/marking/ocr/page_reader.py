@@ -17,7 +17,7 @@ from leklek.marking.ocr.geometry import Pixels, sort_by_rows
 from leklek.marking.ocr.ink import erase_red_ink
 from leklek.marking.ocr.lines import Line, Strip, join_lines, read_strip
 from leklek.marking.ocr.orientation import Rotation, find_rotation_degrees, measure_tilt_degrees
-from leklek.marking.ocr.recogniser import load_recogniser, map_concurrently
+from leklek.marking.ocr.recognizer import load_recognizer, map_concurrently
 from leklek.marking.ocr.rows import convert_region, join_rows
 from leklek.marking.types import BoundingBox
 
@@ -42,8 +42,8 @@ class Page:
     rotation_degrees: int
     image: Image.Image
     lines: tuple[TextLine, ...]
-    # Turns `image` so that its lines are level. Every `Box` is in pixels of that levelled page.
-    levelling: Rotation
+    # Turns `image` so that its lines are level. Every `Box` is in pixels of that leveled page.
+    leveling: Rotation
 
     def crop_image(self, bbox: BoundingBox) -> Pixels:
         width, height = self.image.size
@@ -55,7 +55,7 @@ class Page:
 def load_models() -> None:
     """Load the OCR models now, so that the first page does not wait for them."""
     load_detector()
-    load_recogniser()
+    load_recognizer()
 
 
 def read_page(image: Image.Image) -> Page | None:
@@ -64,39 +64,39 @@ def read_page(image: Image.Image) -> Page | None:
     scaled.thumbnail((MAX_READING_SIZE, MAX_READING_SIZE))
     if min(scaled.size) < MIN_READING_SIZE:
         return None
-    grey = erase_red_ink(np.asarray(scaled))
-    page = _read_grey_page(image, grey) or _read_turned_page(image, grey)
+    gray = erase_red_ink(np.asarray(scaled))
+    page = _read_gray_page(image, gray) or _read_turned_page(image, gray)
     # Red is the teacher's, unless nothing else on the page can be read.
-    return page or _read_grey_page(image, np.asarray(scaled.convert("L")))
+    return page or _read_gray_page(image, np.asarray(scaled.convert("L")))
 
 
-def _read_turned_page(image: Image.Image, grey: Pixels) -> Page | None:
+def _read_turned_page(image: Image.Image, gray: Pixels) -> Page | None:
     """Read after a quarter turn. On a sideways page of fractions, stacks are detected as lines."""
-    page = _read_grey_page(image.rotate(-90, expand=True), cv2.rotate(grey, cv2.ROTATE_90_CLOCKWISE))
+    page = _read_gray_page(image.rotate(-90, expand=True), cv2.rotate(gray, cv2.ROTATE_90_CLOCKWISE))
     return page and replace(page, rotation_degrees=(page.rotation_degrees + 90) % 360)
 
 
-def _read_grey_page(image: Image.Image, grey: Pixels) -> Page | None:
-    regions = detect_regions(grey)
+def _read_gray_page(image: Image.Image, gray: Pixels) -> Page | None:
+    regions = detect_regions(gray)
     if not regions:
         return None
-    rotation_degrees = find_rotation_degrees(grey, regions)
-    quarter_turn = Rotation(rotation_degrees, *grey.shape[::-1])
+    rotation_degrees = find_rotation_degrees(gray, regions)
+    quarter_turn = Rotation(rotation_degrees, *gray.shape[::-1])
     tilt_degrees = measure_tilt_degrees([quarter_turn.rotate_region(region) for region in regions])
-    rotation = Rotation(rotation_degrees - tilt_degrees, *grey.shape[::-1])
-    levelled = rotation.rotate_pixels(grey)
+    rotation = Rotation(rotation_degrees - tilt_degrees, *gray.shape[::-1])
+    leveled = rotation.rotate_pixels(gray)
     if abs(rotation.degrees) > MAX_DETECTION_TILT_DEGREES:
-        lines = _read_lines(levelled, detect_regions(levelled))
+        lines = _read_lines(leveled, detect_regions(leveled))
     else:
-        lines = _read_lines(levelled, [rotation.rotate_region(region) for region in regions])
+        lines = _read_lines(leveled, [rotation.rotate_region(region) for region in regions])
     page_text = join_lines(lines)
     if not page_text.is_legible or page_text.legible_character_count < MIN_LEGIBLE_CHARACTER_COUNT:
         return None
-    levelling = Rotation(-tilt_degrees, *quarter_turn.canvas_size)
-    text_lines = tuple(TextLine(line.characters, levelling.restore_box(line.box)) for line in lines)
+    leveling = Rotation(-tilt_degrees, *quarter_turn.canvas_size)
+    text_lines = tuple(TextLine(line.characters, leveling.restore_box(line.box)) for line in lines)
     # Even at 0 degrees, `rotate` would copy the pixels.
     upright_image = image.rotate(-rotation_degrees, expand=True) if rotation_degrees else image
-    return Page(rotation_degrees, upright_image, text_lines, levelling)
+    return Page(rotation_degrees, upright_image, text_lines, leveling)
 
 
 def _read_lines(pixels: Pixels, regions: list[TextRegion]) -> list[Line]:

@@ -1,4 +1,4 @@
-"""Turn the detector's regions into the strips that are recognised."""
+"""Turn the detector's regions into the strips that are recognized."""
 
 import math
 
@@ -28,8 +28,8 @@ def join_rows(boxes: list[Box]) -> list[Box]:
 def convert_region(region: TextRegion) -> Box:
     is_line = region.width >= MIN_LINE_ELONGATION * region.height
     slope = math.tan(math.radians(region.angle_degrees)) if is_line else 0
-    centre = Box(region.centre_x, region.centre_y, region.centre_x, region.centre_y, slope)
-    return centre.with_margin(region.width / 2, region.height / 2)
+    center = Box(region.center_x, region.center_y, region.center_x, region.center_y, slope)
+    return center.with_margin(region.width / 2, region.height / 2)
 
 
 def _continues_row(row: Box, box: Box) -> bool:
@@ -46,7 +46,7 @@ def _merge_boxes(first: Box, second: Box) -> Box:
     """Return the strip, with the slope of the wider box, that covers both boxes."""
     slope = max(first, second, key=lambda box: box.width).slope
     left, right = first.left, max(first.right, second.right)
-    shifts = {box: slope * ((left + right) / 2 - box.centre_x) for box in (first, second)}
+    shifts = {box: slope * ((left + right) / 2 - box.center_x) for box in (first, second)}
     top = min(box.top + shift for box, shift in shifts.items())
     bottom = max(box.bottom + shift for box, shift in shifts.items())
     return Box(left, top, right, bottom, slope)

@@ -1,4 +1,4 @@
-"""Measure the ink around a strip, independently of what the recogniser reads there."""
+"""Measure the ink around a strip, independently of what the recognizer reads there."""
 
 import math
 from dataclasses import dataclass
@@ -21,7 +21,7 @@ MIN_DIGIT_HEIGHT = 0.45
 # A stem is about a third of a digit's height, and may lean or curve by its sway.
 MIN_STEM_HEIGHT = 0.22
 STEM_SWAY = 0.07
-# The paper that the recogniser expects around digits.
+# The paper that the recognizer expects around digits.
 WRITING_MARGIN = 0.27
 # A frame is larger than the loop of any digit. Its outline is erased broadly enough to take its blur.
 MIN_FRAME_SIZE = 0.65
@@ -49,7 +49,7 @@ def is_dash(glyph: Box) -> bool:
 
 
 def find_shapes(pixels: Pixels, area: Box, text_height: float) -> Shapes:
-    """Return the shapes whose centre lies in `area`."""
+    """Return the shapes whose center lies in `area`."""
     surroundings = area.with_margin(text_height, text_height / 2)
     ink = find_ink(_measure_crop_darkness(crop_box(pixels, surroundings), text_height))
 
@@ -60,7 +60,7 @@ def find_shapes(pixels: Pixels, area: Box, text_height: float) -> Shapes:
             top = surroundings.with_span(left, left + width).top + y
             if max(width, height) >= MIN_GLYPH_SIZE * text_height and height < ink.shape[0]:
                 boxes.append(Box(left, top, left + width, top + height))
-        return [box for box in boxes if area.contains_centre(box)]
+        return [box for box in boxes if area.contains_center(box)]
 
     writing = cv2.subtract(ink, _draw_ruling(ink, text_height))
     return Shapes(
@@ -120,8 +120,8 @@ def _find_frames(ink: Pixels, text_height: float) -> list[Pixels]:
     contours, _ = cv2.findContours(thickened, cv2.RETR_LIST, cv2.CHAIN_APPROX_SIMPLE)
     frames: list[Pixels] = []
     for hull in sorted(map(cv2.convexHull, contours), key=cv2.contourArea, reverse=True):
-        centre, size, _ = cv2.minAreaRect(hull)
-        is_nested = any(cv2.pointPolygonTest(frame, centre, measureDist=False) > 0 for frame in frames)
+        center, size, _ = cv2.minAreaRect(hull)
+        is_nested = any(cv2.pointPolygonTest(frame, center, measureDist=False) > 0 for frame in frames)
         if min(size) >= MIN_FRAME_SIZE * text_height and not is_nested and _is_frame(hull, thickened):
             frames.append(hull)
     return frames

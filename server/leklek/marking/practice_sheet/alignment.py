@@ -1,4 +1,4 @@
-"""Recognise a worksheet page in a photo, and map the page's millimetres to the photo's pixels."""
+"""Recognize a worksheet page in a photo, and map the page's millimetres to the photo's pixels."""
 
 import math
 from dataclasses import dataclass
@@ -37,7 +37,7 @@ def get_corners(area: Rectangle) -> MatLike:
 
 @dataclass(frozen=True)
 class AlignedPage:
-    grey_photo: Pixels
+    gray_photo: Pixels
     page_to_photo: MatLike
 
     @property
@@ -55,7 +55,7 @@ class AlignedPage:
             [[1 / PIXELS_PER_MM, 0, area.left], [0, 1 / PIXELS_PER_MM, area.top], [0, 0, 1]]
         )
         return cv2.warpPerspective(
-            self.grey_photo,
+            self.gray_photo,
             self.page_to_photo @ crop_to_page,
             (round(area.width * PIXELS_PER_MM), round(area.height * PIXELS_PER_MM)),
             flags=cv2.INTER_CUBIC | cv2.WARP_INVERSE_MAP,
@@ -64,7 +64,7 @@ class AlignedPage:
 
     def locate_area(self, area: Rectangle) -> BoundingBox:
         """Return where `area` is on the upright photo."""
-        height, width = self.grey_photo.shape
+        height, width = self.gray_photo.shape
         rotation = Rotation(self.rotation_degrees, width, height)
         corners = cv2.transform(
             cv2.perspectiveTransform(get_corners(area), self.page_to_photo), rotation.matrix
@@ -75,11 +75,11 @@ class AlignedPage:
 
 def align_page(image: Image, layout: PageLayout) -> AlignedPage | None:
     """Return None if too few of the page's corner markers are in the photo."""
-    grey_photo = erase_red_ink(np.asarray(image.convert("RGB")))
+    gray_photo = erase_red_ink(np.asarray(image.convert("RGB")))
     parameters = cv2.aruco.DetectorParameters()
     parameters.cornerRefinementMethod = cv2.aruco.CORNER_REFINE_SUBPIX
     detector = cv2.aruco.ArucoDetector(cv2.aruco.getPredefinedDictionary(cv2.aruco.DICT_4X4_50), parameters)
-    detected_corners, detected_ids, _ = detector.detectMarkers(grey_photo)
+    detected_corners, detected_ids, _ = detector.detectMarkers(gray_photo)
     if not detected_corners:
         return None
     corners_by_id = dict(zip(detected_ids.ravel().tolist(), detected_corners, strict=True))
@@ -90,4 +90,4 @@ def align_page(image: Image, layout: PageLayout) -> AlignedPage | None:
         np.hstack([get_corners(marker.area) for marker in markers]),
         np.hstack([corners_by_id[marker.marker_id] for marker in markers]),
     )
-    return AlignedPage(grey_photo, page_to_photo)
+    return AlignedPage(gray_photo, page_to_photo)

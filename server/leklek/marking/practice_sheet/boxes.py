@@ -18,7 +18,7 @@ OUTLINE_WIDTH = 3
 OUTLINE_CLEARANCE = 6
 MIN_STROKE_AREA = 8
 # The part of the interior that no piece of a bent outline reaches.
-CENTRE = np.s_[4:-4, 4:-4]
+CENTER = np.s_[4:-4, 4:-4]
 # Wider than any stroke, so closing with it leaves only the paper.
 PAPER_KERNEL = np.ones((25, 25), np.uint8)
 HALO_KERNEL = np.ones((3, 3), np.uint8)
@@ -44,7 +44,7 @@ class BoxContent:
 
     @property
     def is_blank(self) -> bool:
-        smudge_area = int(np.count_nonzero(self.darkness[CENTRE] > PAPER_GRAIN_DARKNESS))
+        smudge_area = int(np.count_nonzero(self.darkness[CENTER] > PAPER_GRAIN_DARKNESS))
         return not self.strokes and smudge_area <= MAX_BLANK_SMUDGE_AREA
 
     @property
@@ -87,5 +87,5 @@ def extract_box_content(page: AlignedPage, area: Rectangle) -> BoxContent | None
     if cv2.dilate(ink, HALO_KERNEL, iterations=2)[window][outline == 1].mean() < MIN_OUTLINE_COVERAGE:
         return None
     interior = np.s_[OUTLINE_CLEARANCE:-OUTLINE_CLEARANCE, OUTLINE_CLEARANCE:-OUTLINE_CLEARANCE]
-    strokes = [stroke for stroke in find_strokes(ink[window][interior]) if stroke.mask[CENTRE].any()]
+    strokes = [stroke for stroke in find_strokes(ink[window][interior]) if stroke.mask[CENTER].any()]
     return BoxContent(darkness[window][interior], strokes)

@@ -1,6 +1,6 @@
 """Read a formula's symbols from one line, on which its fractions and exponents are laid flat.
 
-The recogniser does poorly on a lone symbol, so the line starts and ends with a printed digit.
+The recognizer does poorly on a lone symbol, so the line starts and ends with a printed digit.
 Several views then vote on each symbol.
 """
 
@@ -13,7 +13,7 @@ import cv2
 import numpy as np
 
 from leklek.marking.ocr.geometry import Pixels
-from leklek.marking.ocr.recogniser import recognise_text
+from leklek.marking.ocr.recognizer import recognize_text
 from leklek.marking.practice_sheet.boxes import BoxContent
 from leklek.marking.practice_sheet.formulas import Segment
 from leklek.marking.practice_sheet.readings import Reading, add_margins, elect_reading
@@ -23,13 +23,13 @@ LINE_HEIGHT = 48
 PRINT_SIZE = 56
 PRINT_BASELINE = 45
 END_MARGIN = 12
-# The recogniser places a character this many pixels to the left of its centre.
+# The recognizer places a character this many pixels to the left of its center.
 POSITION_BIAS = 3
 # Of 255: a paler pixel is the blur between two symbols.
 MAX_INK_LEVEL = 190
 PRINT_FONT = cv2.FONT_HERSHEY_SIMPLEX
 PRINTED_SIGNS = ("-", ".")
-# The weight of a view that reads nothing where there is ink, which is the recogniser's commonest error.
+# The weight of a view that reads nothing where there is ink, which is the recognizer's commonest error.
 SKIPPED_SYMBOL_CONFIDENCE = 0.15
 # A final answer has no times sign, so one is the letter x.
 EQUIVALENT_CHARACTERS = str.maketrans("×²³⁴⁵⁶⁷⁸⁹", "x23456789")
@@ -91,7 +91,7 @@ def _read_tiles(tiles: Sequence[Pixels], alphabet: str, view: View) -> list[Read
     digit = _print_character(view.context_digit)
     margin, half_gap = round(view.margin * LINE_HEIGHT), round(view.gap * LINE_HEIGHT / 2)
     cells = [add_margins(tile, half_gap, margin) for tile in (digit, *tiles, digit)]
-    characters = recognise_text(
+    characters = recognize_text(
         add_margins(np.hstack(cells), END_MARGIN, 0), alphabet, view.stretch
     ).characters
     if len(characters) == len(cells):

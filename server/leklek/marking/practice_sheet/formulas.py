@@ -1,4 +1,4 @@
-"""Split handwritten maths into runs of one line each, which is all that the recogniser can read."""
+"""Split handwritten maths into runs of one line each, which is all that the recognizer can read."""
 
 from collections.abc import Sequence
 from itertools import permutations
@@ -10,7 +10,7 @@ from leklek.marking.practice_sheet.boxes import Stroke, enclose_strokes, find_st
 from leklek.marking.practice_sheet.exponents import detach_exponent, is_raised
 from leklek.marking.practice_sheet.signs import find_bracket, find_minus_or_point
 
-# Strokes to recognise, or notation that their positions stand for, such as "/" and "^".
+# Strokes to recognize, or notation that their positions stand for, such as "/" and "^".
 Segment = list[Stroke] | str
 
 # In heights of a column of strokes: a numerator or denominator is at least the first, and a stroke
@@ -79,7 +79,7 @@ def _group_columns(strokes: Sequence[Stroke]) -> list[list[Stroke]]:
                 break
         else:
             columns.append([stroke])
-    return sorted(columns, key=lambda column: enclose_strokes(column).centre_x)
+    return sorted(columns, key=lambda column: enclose_strokes(column).center_x)
 
 
 def _split_root(column: list[Stroke]) -> list[Segment] | None:
@@ -94,7 +94,7 @@ def _split_root(column: list[Stroke]) -> list[Segment] | None:
     is_root = (
         above.any()
         and not level.any()
-        and sign.box.bottom > box.centre_y
+        and sign.box.bottom > box.center_y
         and box.height > sign.box.height / 2
     )
     return ["√", radicand, " "] if is_root else None
@@ -113,18 +113,18 @@ def _split_fraction(column: list[Stroke], is_algebra: bool) -> list[Segment] | N
         stroke
         for stroke in column
         if stroke.box.width >= max(MIN_BAR_WIDTH * box.width, MIN_BAR_ELONGATION * stroke.box.height)
-        and first_row <= stroke.box.centre_y <= last_row
+        and first_row <= stroke.box.center_y <= last_row
     ]
     if separate_bars:
-        bar_y = round(separate_bars[0].box.centre_y)
+        bar_y = round(separate_bars[0].box.center_y)
         ink -= separate_bars[0].mask
     elif middle_widths.max() >= MIN_BAR_WIDTH * box.width:
         ink[max(bar_y - BAR_TOLERANCE, 0) : bar_y + BAR_TOLERANCE] = 0
     else:
         return None
     terms = find_strokes(ink)
-    numerator = split_formula([stroke for stroke in terms if stroke.box.centre_y < bar_y], is_algebra)
-    denominator = split_formula([stroke for stroke in terms if stroke.box.centre_y >= bar_y], is_algebra)
+    numerator = split_formula([stroke for stroke in terms if stroke.box.center_y < bar_y], is_algebra)
+    denominator = split_formula([stroke for stroke in terms if stroke.box.center_y >= bar_y], is_algebra)
     return [" (", *numerator, ")/(", *denominator, ")"]
 
 

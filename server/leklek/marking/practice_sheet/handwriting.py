@@ -5,7 +5,7 @@ import string
 from dataclasses import dataclass
 
 from leklek.marking.ocr.geometry import Pixels
-from leklek.marking.ocr.recogniser import DIGITS, recognise_text
+from leklek.marking.ocr.recognizer import DIGITS, recognize_text
 from leklek.marking.practice_sheet.boxes import BoxContent
 from leklek.marking.practice_sheet.formula_reader import read_segments
 from leklek.marking.practice_sheet.formula_text import format_formula
@@ -14,7 +14,7 @@ from leklek.marking.practice_sheet.readings import Reading, add_margins, elect_r
 from leklek.marking.practice_sheet.signs import find_relation
 from leklek.marking.practice_sheet.types import AnswerKind
 
-# Chinese is read with every character that the recogniser knows.
+# Chinese is read with every character that the recognizer knows.
 ALPHABETS = {
     AnswerKind.NUMBER: f"{DIGITS}.-/%",
     AnswerKind.RELATION: "<>=≤≥",
@@ -57,6 +57,6 @@ def _read_line(line: Pixels, alphabet: str | None) -> Reading:
     readings = []
     for view in VIEWS:
         margin = round(view.margin * line.shape[0])
-        recognition = recognise_text(add_margins(line, 2 * margin, margin), alphabet, view.stretch)
+        recognition = recognize_text(add_margins(line, 2 * margin, margin), alphabet, view.stretch)
         readings.append(Reading(recognition.text.strip(), recognition.confidence))
     return elect_reading(readings)

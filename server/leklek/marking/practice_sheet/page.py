@@ -5,7 +5,7 @@ from dataclasses import replace
 
 from PIL.Image import Image
 
-from leklek.marking.ocr.recogniser import map_concurrently
+from leklek.marking.ocr.recognizer import map_concurrently
 from leklek.marking.practice_sheet.alignment import AlignedPage, align_page
 from leklek.marking.practice_sheet.boxes import BoxContent, extract_box_content
 from leklek.marking.practice_sheet.handwriting import read_box

@@ -1,4 +1,4 @@
-"""Tell simple signs by their shape. The recogniser often skips them, or takes them for a 1."""
+"""Tell simple signs by their shape. The recognizer often skips them, or takes them for a 1."""
 
 from collections.abc import Sequence
 
@@ -26,7 +26,7 @@ MAX_BRACKET_THICKNESS = 0.24
 
 
 def find_relation(strokes: Sequence[Stroke]) -> str | None:
-    match sorted(strokes, key=lambda stroke: stroke.box.centre_y):
+    match sorted(strokes, key=lambda stroke: stroke.box.center_y):
         case [stroke]:
             return _find_chevron(stroke)
         case [upper, lower] if _is_bar(lower) and upper.box.measure_x_overlap(lower.box) > 0:
@@ -40,7 +40,7 @@ def find_minus_or_point(column: Sequence[Stroke], line: Sequence[Stroke]) -> str
     box, line_box = enclose_strokes(column), enclose_strokes(line)
     if box.height > MAX_SIGN_HEIGHT * max(stroke.box.height for stroke in line):
         return None
-    depth = (box.centre_y - line_box.top) / line_box.height
+    depth = (box.center_y - line_box.top) / line_box.height
     if box.width >= MIN_MINUS_ELONGATION * box.height:
         return "-" if depth >= MIN_MINUS_DEPTH else None
     return "." if depth >= MIN_POINT_DEPTH else None
@@ -53,17 +53,17 @@ def find_bracket(column: Sequence[Stroke], line: Sequence[Stroke]) -> str | None
     is_tall = height >= MIN_BRACKET_HEIGHT * max(other.box.height for other in line)
     if others or not is_tall or thickness > MAX_BRACKET_THICKNESS * height:
         return None
-    top, _, middle, _, bottom = _sample_centre_line(stroke)
+    top, _, middle, _, bottom = _sample_center_line(stroke)
     bow = middle - (top + bottom) / 2
     if abs(bow) < MIN_BRACKET_BOW * height:
         return None
     return ")" if bow > 0 else "("
 
 
-def _sample_centre_line(stroke: Stroke) -> list[float]:
+def _sample_center_line(stroke: Stroke) -> list[float]:
     """Return the stroke's mean x at each of SAMPLE_DEPTHS."""
-    row_centres = [np.flatnonzero(row).mean() for row in stroke.mask if row.any()]
-    return list(np.interp(SAMPLE_DEPTHS, np.linspace(0, 1, len(row_centres)), row_centres))
+    row_centers = [np.flatnonzero(row).mean() for row in stroke.mask if row.any()]
+    return list(np.interp(SAMPLE_DEPTHS, np.linspace(0, 1, len(row_centers)), row_centers))
 
 
 def _is_bar(stroke: Stroke) -> bool:
@@ -75,7 +75,7 @@ def _is_bar(stroke: Stroke) -> bool:
 def _find_chevron(stroke: Stroke) -> str | None:
     if stroke.box.width < MIN_CHEVRON_WIDTH * stroke.box.height or _is_bar(stroke):
         return None
-    top, upper, middle, lower, bottom = _sample_centre_line(stroke)
+    top, upper, middle, lower, bottom = _sample_center_line(stroke)
     min_reach = MIN_ARM_REACH * stroke.box.width
     if top > upper > middle < lower < bottom and min(top, bottom) - middle >= min_reach:
         return "<"

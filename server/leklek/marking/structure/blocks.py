@@ -63,8 +63,8 @@ def divide_page(labels: list[Label], lines: list[Line], calculations: list[Calcu
 
 def find_owner(box: Box, blocks: list[Block]) -> Block:
     """Return the block of the nearest anchor above `box`, in the nearest column to its left."""
-    if labelled := next((block for block in reversed(blocks) if block.starts_with(box)), None):
-        return labelled
+    if labeled := next((block for block in reversed(blocks) if block.starts_with(box)), None):
+        return labeled
     x, y = box.left + min(box.width, box.height) / 2, box.get_y_at(box.left)
     owner = blocks[0]
     for block in sorted(blocks, key=lambda block: block.anchor.top):
@@ -79,7 +79,7 @@ def find_owner(box: Box, blocks: list[Block]) -> Block:
 def _follows_block(block: Block, earlier: Block) -> bool:
     """Return whether `block` ends `earlier`, which starts higher, and does not just stand to its left."""
     outdent = earlier.anchor.left - block.anchor.left
-    if outdent > 0 and block.anchor.top < earlier.anchor.centre_y:
+    if outdent > 0 and block.anchor.top < earlier.anchor.center_y:
         return False
     if outdent <= MAX_COLUMN_DRIFT * block.anchor.height:
         return True

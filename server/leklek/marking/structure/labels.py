@@ -52,7 +52,7 @@ class Label:
     def precedes_box(self, box: Box) -> bool:
         return self.box.with_span(
             self.box.right, self.box.right + MAX_INDENT * self.box.height
-        ).contains_centre(box)
+        ).contains_center(box)
 
 
 def match_label(line: Line) -> Label | None:

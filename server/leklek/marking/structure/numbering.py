@@ -11,7 +11,7 @@ from leklek.marking.structure.wording import EXAMPLE, MARKS_EACH, PRINTED_MARKS,
 
 # Down a column of questions, at least this share of the numbers rise. Decimals rise by chance only.
 MIN_RISING_SHARE = 0.8
-# Neighbouring labels may differ by this much, which allows for one that was not read.
+# Neighboring labels may differ by this much, which allows for one that was not read.
 MAX_NUMBER_STEP = 2
 
 # The label of the next column's question, where the detector has joined two columns.
@@ -59,11 +59,11 @@ def _select_punctuated_labels(candidates: list[Label]) -> list[Label]:
 
     def is_accepted(label: Label) -> bool:
         steps = [abs(other.number - label.number) for other in labels if other.rank is label.rank]
-        has_neighbour = any(0 < step <= MAX_NUMBER_STEP for step in steps)
+        has_neighbor = any(0 < step <= MAX_NUMBER_STEP for step in steps)
         if label.may_be_operand:
             follows_label = any(other.precedes_box(label.box) for other in labels)
-            return is_page_numbered and has_neighbour and not follows_label
-        return has_neighbour or bool(_QUESTION_CONTENT.search(label.rest.text))
+            return is_page_numbered and has_neighbor and not follows_label
+        return has_neighbor or bool(_QUESTION_CONTENT.search(label.rest.text))
 
     return list(filter(is_accepted, labels))
 
@@ -101,11 +101,11 @@ def _recover_label(line: Line, labels: list[Label]) -> Label | None:
     """Find a misread number, as in "15152−13" for "15) 52−13", from the labels above and below it."""
     start = line.characters[0].box
     column = [label for label in labels if abs(label.box.left - start.left) <= label.box.height / 2]
-    above = next((label for label in reversed(column) if label.box.centre_y < start.top), None)
-    below = next((label for label in column if label.box.centre_y > start.bottom), None)
+    above = next((label for label in reversed(column) if label.box.center_y < start.top), None)
+    below = next((label for label in column if label.box.center_y > start.bottom), None)
     if "=" not in line.text or not above or not below or above.rank is not below.rank:
         return None
-    share = (start.centre_y - above.box.centre_y) / (below.box.centre_y - above.box.centre_y)
+    share = (start.center_y - above.box.center_y) / (below.box.center_y - above.box.center_y)
     number = round(above.number + share * (below.number - above.number))
     if any((label.rank, label.number) == (above.rank, number) for label in labels):
         return None

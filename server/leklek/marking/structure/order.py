@@ -22,7 +22,7 @@ def sort_questions(questions: list[Question]) -> list[Question]:
 def _sort_by_columns(questions: list[Question]) -> list[Question]:
     columns: list[list[Question]] = []
     for question in sorted(questions, key=lambda question: question.box.left):
-        if columns and question.box.left < columns[-1][-1].box.centre_x:
+        if columns and question.box.left < columns[-1][-1].box.center_x:
             columns[-1].append(question)
         else:
             columns.append([question])

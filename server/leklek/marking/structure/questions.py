@@ -62,7 +62,7 @@ def _find_parent(block: Block, blocks: list[Block]) -> Block | None:
 def _is_example(block: Block, blocks: list[Block]) -> bool:
     """Return whether the block is an example, or has its number just after the word "Example"."""
     words = [other.anchor for other in blocks if other.kind is BlockKind.EXAMPLE]
-    return any(word.with_margin(2 * word.height, 0).contains_centre(block.anchor) for word in words)
+    return any(word.with_margin(2 * word.height, 0).contains_center(block.anchor) for word in words)
 
 
 def _is_stray_label(block: Block, blocks: list[Block]) -> bool:

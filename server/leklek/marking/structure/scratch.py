@@ -34,7 +34,7 @@ def _is_word_problem(block: Block) -> bool:
     earlier_lines = [
         line
         for line in block.free_lines
-        if line.box.centre_y < first_box.bottom and line.box.left < first_box.right
+        if line.box.center_y < first_box.bottom and line.box.left < first_box.right
     ]
     words = " ".join(
         line.text for line in earlier_lines if line.is_legible and wording.WORD.search(line.text)
@@ -47,7 +47,7 @@ def _is_working_for(calculation: Calculation, question: Calculation, block: Bloc
     operands = _list_operands(calculation)
     if calculation.layout is not question.layout:
         return bool(operands & _list_operands(question))
-    is_below = calculation.box.top > question.box.centre_y
+    is_below = calculation.box.top > question.box.center_y
     return block.label is not None and is_below and operands <= _list_operands(question)
 
 

@@ -34,5 +34,5 @@ def attach_column_working(calculation: Calculation, free_lines: list[Line]) -> C
     if calculation.layout is Layout.VERTICAL or len(rows) < 2:
         return calculation
     working = enclose_boxes(row.box for row in rows)
-    is_centred = calculation.box.left < working.centre_x < calculation.box.right
-    return replace(calculation, box=enclose_boxes([calculation.box, working])) if is_centred else calculation
+    is_centered = calculation.box.left < working.center_x < calculation.box.right
+    return replace(calculation, box=enclose_boxes([calculation.box, working])) if is_centered else calculation

@@ -3,23 +3,23 @@
 import re
 
 
-def _compile(pattern: str) -> re.Pattern[str]:
+def _compile_pattern(pattern: str) -> re.Pattern[str]:
     return re.compile(pattern, re.VERBOSE | re.IGNORECASE)
 
 
 # "(2分)", "(2 marks)" or "(4% @2%)": on Hong Kong papers, % means marks.
-PRINTED_MARKS = _compile(
+PRINTED_MARKS = _compile_pattern(
     r"(?<![-+×÷=]) \( \s* (?P<marks>\d{1,2}) \s* (?:marks?|分|%) \s* (?:@\s*\d+\s*%\s*)? (?:\)|$)"
 )
-MARKS_EACH = _compile(r"(?:@|每[題题空]) \s* (?P<marks>\d{1,2}) \s* (?:marks?|分|%)")
+MARKS_EACH = _compile_pattern(r"(?:@|每[題题空]) \s* (?P<marks>\d{1,2}) \s* (?:marks?|分|%)")
 
-WORD = _compile(r"[a-z]{3} | [\u4e00-\u9fff]{2}")
-PROSE = _compile(r"[a-z]{3,} \W+ (?:\w+\W+)? [a-z]{2,} | (?:[\u4e00-\u9fff][^\u4e00-\u9fff]*+){4}")
-EXAMPLE = _compile(r"\W* (?: 例[題题子如]?(?![\u4e00-\u9fff]) | e\.\s?g\b | example\b | note\b ) \W*")
-SECTION_NUMBER = _compile(
+WORD = _compile_pattern(r"[a-z]{3} | [\u4e00-\u9fff]{2}")
+PROSE = _compile_pattern(r"[a-z]{3,} \W+ (?:\w+\W+)? [a-z]{2,} | (?:[\u4e00-\u9fff][^\u4e00-\u9fff]*+){4}")
+EXAMPLE = _compile_pattern(r"\W* (?: 例[題题子如]?(?![\u4e00-\u9fff]) | e\.\s?g\b | example\b | note\b ) \W*")
+SECTION_NUMBER = _compile_pattern(
     r"\(?[一二三四五六七八九十][、.,，)\s] \s* [^\W\d] | [甲乙丙丁戊][部、.] | (?:part|section) \s+ \w\b"
 )
-INSTRUCTION = _compile(
+INSTRUCTION = _compile_pattern(
     r"""
       ^\W* (?:pr?\w+\s+)? (?:[A-H][.)\s]\s*)?      # "Practice A"
       (?: add | answer | arrange | calculate | choose | circle | compare | complete
@@ -30,14 +30,14 @@ INSTRUCTION = _compile(
     """
 )
 # Under these, the exact value of a calculation is not its answer.
-INEXACT_INSTRUCTION = _compile(
+INEXACT_INSTRUCTION = _compile_pattern(
     r"""
       estimat | approximat | \bround | nearest | correct\ to | significant | decimal\ place | true\ or\ false
     | 估[算計计一] | 近似 | 四[捨舍]五入 | 取至 | [準准][確确]至 | 保留 | 判[斷断] | 改[錯错]
     """
 )
 # Words that only ask for the calculation that follows them.
-CALCULATION_PROMPT = _compile(
+CALCULATION_PROMPT = _compile_pattern(
     r"""
     [^\d?]* (?: calculate | evaluate | work\ out | simplify | solve | fill\ in | find\ the\ (?:value|missing)
              | [計计口]算 | 算一算 | 得[數数] | [直豎竖]式 | 化[簡简] | [約约][簡简分]
@@ -45,7 +45,7 @@ CALCULATION_PROMPT = _compile(
     [^\d?]*
     """
 )
-WORD_PROBLEM = _compile(
+WORD_PROBLEM = _compile_pattern(
     r"""
       how\ (?:many|much|long|far|old) | what\ is | 多少 | [幾几].{0,3}\?
     | ^ (?=.*\d\D+\d)      # a sentence with two numbers

@@ -4,7 +4,7 @@ from PIL import Image, ImageFilter, ImageOps
 
 from leklek.marking.ocr.detector import TextRegion
 from leklek.marking.ocr.orientation import find_rotation_degrees
-from leklek.marking.ocr.recogniser import DIGITS, recognise_text
+from leklek.marking.ocr.recognizer import DIGITS, recognize_text
 from leklek.marking.page import read_page
 from tests.marking.reading.drawing import RED, Sheet, mark_image
 
@@ -75,4 +75,4 @@ def test_alphabet_turns_letters_into_the_digits_that_they_resemble():
     sheet = Sheet()
     right = sheet.print_text("SOS", 10, 40)
 
-    assert recognise_text(np.array(sheet.image.crop((0, 0, right + 10, 54))), DIGITS).text == "505"
+    assert recognize_text(np.array(sheet.image.crop((0, 0, right + 10, 54))), DIGITS).text == "505"

@@ -60,7 +60,7 @@ def test_decimals_on_an_unnumbered_page_keep_their_whole_part():
     ]
 
 
-def test_misread_number_is_recovered_from_its_neighbours():
+def test_misread_number_is_recovered_from_its_neighbors():
     assert list_calculations("14)91-12=79", "15152-13=39", "16)92-14=78")[1] == "52 − 13 = _"
 
 

@@ -1,4 +1,4 @@
-"""Read one line of text from a crop, with PP-OCR's recogniser. Every function is thread-safe."""
+"""Read one line of text from a crop, with PP-OCR's recognizer. Every function is thread-safe."""
 
 from collections.abc import Callable, Iterable
 from concurrent.futures import ThreadPoolExecutor
@@ -54,7 +54,7 @@ Output = TypeVar("Output")
 @dataclass(frozen=True)
 class Character:
     text: str
-    # Pixels from the crop's left edge to roughly the character's centre.
+    # Pixels from the crop's left edge to roughly the character's center.
     x: float
     confidence: float
 
@@ -76,7 +76,7 @@ class Recognition:
 
 
 @cache
-def load_recogniser() -> InferenceSession:
+def load_recognizer() -> InferenceSession:
     # Crops are small, so several one-thread runs at once use the cores better than one shared run.
     return load_session("PP-OCRv6_rec_small.onnx", thread_count=1)
 
@@ -84,7 +84,7 @@ def load_recogniser() -> InferenceSession:
 @cache
 def _load_classes() -> list[str]:
     """Return the text of each output class. Class 0 is CTC's blank."""
-    return ["", *load_recogniser().get_modelmeta().custom_metadata_map["character"].splitlines(), " "]
+    return ["", *load_recognizer().get_modelmeta().custom_metadata_map["character"].splitlines(), " "]
 
 
 @cache
@@ -101,8 +101,8 @@ def _find_class_indexes(alphabet: str) -> list[list[int]]:
     return [[0], *([class_indexes[text] for text in group if text in class_indexes] for group in groups)]
 
 
-def recognise_text(crop: Pixels, alphabet: str | None = None, stretch: float = 1) -> Recognition:
-    """Read a grey or RGB crop of one line, using only the characters of `alphabet` when it is given.
+def recognize_text(crop: Pixels, alphabet: str | None = None, stretch: float = 1) -> Recognition:
+    """Read a gray or RGB crop of one line, using only the characters of `alphabet` when it is given.
 
     `stretch` widens the crop before it is read, which separates cramped characters.
     """
@@ -124,7 +124,7 @@ def replace_lookalikes(text: str, alphabet: str) -> str:
 
 
 def map_concurrently(function: Callable[[Input], Output], inputs: Iterable[Input]) -> list[Output]:
-    """Apply a function that recognises text to each input, on as many threads as a worker has cores."""
+    """Apply a function that recognizes text to each input, on as many threads as a worker has cores."""
     _load_classes()
     with ThreadPoolExecutor(THREAD_COUNT) as executor:
         return list(executor.map(function, inputs))
@@ -139,7 +139,7 @@ def _compute_class_probabilities(crop: Pixels, stretch: float) -> NDArray[np.flo
     resized = cv2.resize(crop, (input_width, INPUT_HEIGHT), interpolation=interpolation)
     bgr = cv2.cvtColor(resized, cv2.COLOR_GRAY2BGR if resized.ndim == 2 else cv2.COLOR_RGB2BGR)
     tensor = cv2.dnn.blobFromImage(bgr, 1 / 127.5, mean=(127.5, 127.5, 127.5))
-    probabilities: NDArray[np.float32] = load_recogniser().run(None, {"x": tensor})[0][0]
+    probabilities: NDArray[np.float32] = load_recognizer().run(None, {"x": tensor})[0][0]
     return probabilities
 
 
