@@ -86,6 +86,7 @@ export function TrendChart({ weeks }: { weeks: WeekScores[] }): ReactElement {
             dataSet={SUBJECTS.flatMap((subject) => createLines(weeks, subject, axisMinimum))}
             interpolateMissingValues={false}
             disableScroll
+            allowFontScaling={false}
             width={plotWidth}
             height={PLOT_HEIGHT}
             spacing={weekWidth}
