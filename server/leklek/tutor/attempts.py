@@ -4,7 +4,7 @@ from leklek import maths
 from leklek.core.answer_text import is_accepted_answer
 from leklek.core.school import Subject
 from leklek.tutor.language.answer_forms import find_quantity
-from leklek.tutor.language.answer_matching import find_stated_answer, has_tested_spelling
+from leklek.tutor.language.answer_matching import find_stated_answer, has_tested_spelling, is_other_numeral
 from leklek.tutor.language.claims import find_conclusion, find_expression, list_claimed_numbers, strip_filler
 from leklek.tutor.language.intents import ACKNOWLEDGEMENT, Intent
 from leklek.tutor.language.tokens import tokenize_text
@@ -45,6 +45,8 @@ def check_final_answer(homework: Homework, exercise: Exercise, message: str) -> 
     """Return FINAL_ANSWER, WRONG_FORM, or None if `message` does not have the answer's value."""
     stated_answer = find_stated_answer(message, exercise)
     if stated_answer and not has_tested_spelling(message, exercise, homework.topic_code):
+        return AttemptResult.WRONG_FORM
+    if stated_answer and homework.subject is not Subject.MATHS and is_other_numeral(message, exercise):
         return AttemptResult.WRONG_FORM
     if homework.subject is not Subject.MATHS or not exercise.answers:
         return AttemptResult.FINAL_ANSWER if stated_answer else None

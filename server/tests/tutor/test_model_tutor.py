@@ -50,16 +50,26 @@ def test_harmless_reply_passes_without_reasoning_or_latex(client, question, fake
     assert read_reply(post_message(client, question, "why?")) == "Good try! What is 6 × 7?"
 
 
-def test_model_gets_the_homework_history_and_check_but_no_name(client, question, fake_model):
+@pytest.fixture
+def second_turn_messages(client, question, fake_model):
     fake_model.queue_replies(Stream(["What is 6 + 7?"]))
     post_message(client, question, "why?")
     post_message(client, question, "12")
-    messages = fake_model.requests[-1]["messages"]
-    data = json.loads(messages[-1]["content"][0]["text"])
-    assert messages[-2] == {"role": "assistant", "content": "What is 6 + 7?"}
+    return fake_model.requests[-1]["messages"]
+
+
+def test_model_gets_the_history(second_turn_messages):
+    assert second_turn_messages[-2] == {"role": "assistant", "content": "What is 6 + 7?"}
+
+
+def test_model_gets_the_checked_message_with_its_homework(second_turn_messages):
+    data = json.loads(second_turn_messages[-1]["content"][0]["text"])
     assert (data["child_message"], data["attempt_check"], data["grade"]) == ("12", "wrong", "P3")
     assert (data["homework"]["student_answer"], data["homework"]["likely_cause"]) == ("73", DIAGNOSIS)
-    assert "Amy" not in json.dumps(messages)
+
+
+def test_model_does_not_get_the_childs_name(second_turn_messages):
+    assert "Amy" not in json.dumps(second_turn_messages)
 
 
 def test_leak_continues_with_the_guiding_question(client, question, fake_model):

@@ -115,3 +115,10 @@ def has_tested_spelling(message: str, exercise: Exercise, topic_code: str | None
     )
     patterns = (re.escape(normalize_answer_text(form, topic_code)) for form in forms)
     return any(re.search(f"{NOT_INSIDE_WORD}{pattern}{NOT_INSIDE_WORD}", text) for pattern in patterns)
+
+
+def is_other_numeral(message: str, exercise: Exercise) -> bool:
+    """True if every answer is a number in words, such as 二 or "two", and `message` spells none of them."""
+    answers = [tokenize_text(answer).text for answer in exercise.answers]
+    are_number_words = all(find_quantity(answer) and not re.search("[0-9]", answer) for answer in answers)
+    return are_number_words and not any(answer in tokenize_text(message).text for answer in answers)
