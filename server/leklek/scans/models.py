@@ -148,10 +148,14 @@ class QuestionItem(Base):
         return self.reviewed_flag_reason is FlagReason.QUESTION_MISREAD
 
     @property
-    def marking_options(self) -> MarkingOptions:
-        """The scan's options with the topic's subject: a calculation can arrive in an English scan."""
+    def subject(self) -> Subject:
+        """The topic's subject, because a calculation can arrive in an English scan."""
         topic = find_topic(self.topic_code or "")
-        return replace(self.scan.marking_options, subject=topic.subject if topic else self.scan.subject)
+        return topic.subject if topic else self.scan.subject
+
+    @property
+    def marking_options(self) -> MarkingOptions:
+        return replace(self.scan.marking_options, subject=self.subject)
 
 
 # Sent as literals, because SQLite does not match bound IN values with a partial index.

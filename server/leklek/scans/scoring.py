@@ -8,6 +8,7 @@ from collections.abc import Collection, Sequence
 from sqlalchemy.orm import Session
 
 from leklek.core.media import MediaStore
+from leklek.core.school import Subject
 from leklek.marking.types import MarkedItem, PageResult
 from leklek.mastery.service import refresh_mastery
 from leklek.scans.models import SCORED_VERDICTS, QuestionItem, Scan
@@ -32,7 +33,14 @@ def add_items(session: Session, scan: Scan, results: Sequence[PageResult]) -> No
     for page_index, result in enumerate(results):
         for item in result.items:
             scan.items.append(QuestionItem(position=len(scan.items), page_index=page_index, **vars(item)))
+    scan.subject = detect_subject(scan)
     refresh_score_and_mastery(session, scan)
+
+
+def detect_subject(scan: Scan) -> Subject:
+    """Return the subject that all items share, if any: the child may have left the last one selected."""
+    subjects = {item.subject for item in scan.items}
+    return subjects.pop() if len(subjects) == 1 else scan.subject
 
 
 def update_item(session: Session, question: QuestionItem, item: MarkedItem) -> None:

@@ -50,9 +50,7 @@ def mark_scan_pages(
 def link_worksheet_pages(
     session: Session, scan: Scan, worksheet_pages: Sequence[WorksheetPage | None]
 ) -> None:
-    """Record which worksheets the scan answers. If that is all it holds, it takes their subject."""
-    if all(worksheet_pages) and (first_page := worksheet_pages[0]):
-        scan.subject = first_page.worksheet.subject
+    """Record which worksheets the scan answers."""
     for scan_page_index, page in enumerate(worksheet_pages):
         # A sibling's worksheet is deleted with the sibling, which may have happened during marking.
         if page and session.get(Worksheet, page.worksheet.id):
