@@ -8,9 +8,9 @@ import { SCREEN_PADDING, Skeleton, spacing } from '@/design-system';
 import { usePullToRefresh } from '@/services/history/usePullToRefresh';
 import { useIsOnline } from '@/services/network/network';
 
-import { ErrorNotice } from './ErrorNotice';
-import { OfflineNotice } from './OfflineNotice';
-import { QueryFallback } from './QueryFallback';
+import { ErrorNotice } from './status/ErrorNotice';
+import { OfflineNotice } from './status/OfflineNotice';
+import { QueryFallback } from './status/QueryFallback';
 
 /** Stands in for the pages that have not loaded. */
 function PendingPages({ query }: { query: UseInfiniteQueryResult }): ReactElement | null {

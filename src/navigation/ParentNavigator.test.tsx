@@ -7,7 +7,7 @@ import { ParentNavigator } from './ParentNavigator';
 import { renderScreen } from '../../test-support/render';
 
 jest.mock('./features', () => {
-  const { ParentTabHeader } = jest.requireActual('@/components/ParentTabHeader');
+  const { ParentTabHeader } = jest.requireActual('@/components/headers/ParentTabHeader');
   const createRoute = (name) => ({
     name,
     icon: 'Icon',

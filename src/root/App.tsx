@@ -8,7 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { OfflineBanner } from '@/components/OfflineBanner';
+import { OfflineBanner } from '@/components/status/OfflineBanner';
 import { childTheme, ScreenBannerContext } from '@/design-system';
 import { signInLinking } from '@/navigation/linking';
 import { RootNavigator } from '@/navigation/RootNavigator';

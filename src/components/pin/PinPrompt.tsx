@@ -8,9 +8,9 @@ import { useSetFirstPinMutation } from '@/services/parentPin/mutations';
 import { EnterPinForm } from './EnterPinForm';
 import { NewPinForm } from './NewPinForm';
 import { ResetPinForm } from './ResetPinForm';
-import { QueryFallback } from '../QueryFallback';
-import { ScreenHeader } from '../ScreenHeader';
 import { useAndroidBackButton } from './useAndroidBackButton';
+import { ScreenHeader } from '../headers/ScreenHeader';
+import { QueryFallback } from '../status/QueryFallback';
 
 /** A whole screen that unlocks the parent side. Closing it goes back, unless `onCancel` is given. */
 export function PinPrompt({ onCancel }: { onCancel?: () => void }): ReactElement {

@@ -6,10 +6,10 @@ import { Button, Stack, StateView, Text, tones } from '@/design-system';
 import { formatContact } from '@/services/account/contacts';
 import { useExchangeResetCodeMutation, useSendResetCodeMutation } from '@/services/parentPin/mutations';
 
-import { CodeInput } from '../CodeInput';
-import { ErrorNotice } from '../ErrorNotice';
-import { ResendCodeButton } from '../ResendCodeButton';
-import { useCodeEntry } from '../useCodeEntry';
+import { CodeInput } from '../codeEntry/CodeInput';
+import { ResendCodeButton } from '../codeEntry/ResendCodeButton';
+import { useCodeEntry } from '../codeEntry/useCodeEntry';
+import { ErrorNotice } from '../status/ErrorNotice';
 
 interface ResetCodeFormProps {
   contact: string;

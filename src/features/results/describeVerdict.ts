@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { getDisplayVerdict } from '@/components/VerdictIcon';
+import { getDisplayVerdict } from '@/components/questions/VerdictIcon';
 import { getQuestionNumber } from '@/services/scans/questions';
 import type { Question } from '@/services/scans/types';
 

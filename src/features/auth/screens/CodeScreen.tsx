@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CODE_LENGTH, CodeInput } from '@/components/CodeInput';
-import { ErrorNotice } from '@/components/ErrorNotice';
-import { ResendCodeButton } from '@/components/ResendCodeButton';
-import { ScreenHeader } from '@/components/ScreenHeader';
-import { useCodeEntry } from '@/components/useCodeEntry';
+import { CODE_LENGTH, CodeInput } from '@/components/codeEntry/CodeInput';
+import { ResendCodeButton } from '@/components/codeEntry/ResendCodeButton';
+import { useCodeEntry } from '@/components/codeEntry/useCodeEntry';
+import { ScreenHeader } from '@/components/headers/ScreenHeader';
+import { ErrorNotice } from '@/components/status/ErrorNotice';
 import { Button, Notice, Screen, Stack, Text } from '@/design-system';
 import type { ScreenProps } from '@/navigation/types';
 import { formatContact, isEmail } from '@/services/account/contacts';

@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { ErrorNotice } from '@/components/ErrorNotice';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { ScreenHeader } from '@/components/headers/ScreenHeader';
+import { ErrorNotice } from '@/components/status/ErrorNotice';
 import { Button, Notice, Screen, Stack, Text, TextField } from '@/design-system';
 import type { ScreenProps } from '@/navigation/types';
 import { getErrorCode } from '@/services/api/ApiError';

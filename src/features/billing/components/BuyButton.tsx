@@ -2,8 +2,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorNotice } from '@/components/ErrorNotice';
-import { OfflineNotice } from '@/components/OfflineNotice';
+import { ErrorNotice } from '@/components/status/ErrorNotice';
+import { OfflineNotice } from '@/components/status/OfflineNotice';
 import { Button, Notice, Text } from '@/design-system';
 import { ApiError } from '@/services/api/ApiError';
 import type { Plan } from '@/services/api/types';

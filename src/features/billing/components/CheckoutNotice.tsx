@@ -5,7 +5,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorNotice } from '@/components/ErrorNotice';
+import { ErrorNotice } from '@/components/status/ErrorNotice';
 import { Button, Notice, type Tone } from '@/design-system';
 import type { Plan } from '@/services/api/types';
 import { useServices } from '@/services/ServicesProvider';

@@ -2,8 +2,8 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ScreenHeader } from '@/components/headers/ScreenHeader';
 import { PinPrompt } from '@/components/pin/PinPrompt';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { Button, Screen, Stack } from '@/design-system';
 
 import { CheckoutNotice } from './CheckoutNotice';

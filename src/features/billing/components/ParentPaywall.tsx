@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ScreenHeader } from '@/components/headers/ScreenHeader';
 import { LegalLinks } from '@/components/LegalLinks';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { Button, Screen, Stack, Text } from '@/design-system';
 import type { PaidTier } from '@/services/plan/tiers';
 import { useServices } from '@/services/ServicesProvider';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { ScreenHeader } from '@/components/headers/ScreenHeader';
 import { parentTheme, Screen, StateView, ThemeContext } from '@/design-system';
 import { useIsParentUnlocked } from '@/services/parentPin/parentLock';
 import { useInterruptedActionStore } from '@/services/plan/useOpenPaywall';

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 
-import { QueryFallback } from '@/components/QueryFallback';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { ScreenHeader } from '@/components/headers/ScreenHeader';
+import { QueryFallback } from '@/components/status/QueryFallback';
 import { Screen } from '@/design-system';
 import type { ScreenProps } from '@/navigation/types';
 import { useChildrenQuery } from '@/services/children/queries';

@@ -2,8 +2,8 @@ import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ParentTabHeader } from '@/components/ParentTabHeader';
-import { QueryFallback } from '@/components/QueryFallback';
+import { ParentTabHeader } from '@/components/headers/ParentTabHeader';
+import { QueryFallback } from '@/components/status/QueryFallback';
 import { Screen } from '@/design-system';
 import { usePlanQuery } from '@/services/plan/queries';
 

@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { ConfirmSheet } from '@/components/confirmation/ConfirmSheet';
 import { IconButton, tones } from '@/design-system';
 import type { UnsentScan } from '@/services/scanQueue/types';
 import { useScanQueue } from '@/services/scanQueue/useScanQueue';

@@ -3,7 +3,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorNotice } from '@/components/ErrorNotice';
+import { ErrorNotice } from '@/components/status/ErrorNotice';
 import { Button } from '@/design-system';
 import { useOpenPaywall } from '@/services/plan/useOpenPaywall';
 import { useOpenCapture } from '@/services/scanQueue/useOpenCapture';

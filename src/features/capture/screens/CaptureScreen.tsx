@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmLeaveSheet } from '@/components/ConfirmLeaveSheet';
+import { ConfirmLeaveSheet } from '@/components/confirmation/ConfirmLeaveSheet';
 import { SubjectControl } from '@/components/SubjectControl';
 import { cameraColors, Notice } from '@/design-system';
 import type { ScreenProps } from '@/navigation/types';

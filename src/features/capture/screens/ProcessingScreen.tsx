@@ -3,9 +3,9 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ErrorNotice } from '@/components/ErrorNotice';
-import { QueryFallback } from '@/components/QueryFallback';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { ScreenHeader } from '@/components/headers/ScreenHeader';
+import { ErrorNotice } from '@/components/status/ErrorNotice';
+import { QueryFallback } from '@/components/status/QueryFallback';
 import { Button, Card, Screen, spacing, Text, useAnnouncement, useIsCompact } from '@/design-system';
 import type { ScreenProps } from '@/navigation/types';
 

@@ -5,10 +5,10 @@ import { type ReactElement, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ArchivedChildNotice } from '@/components/ArchivedChildNotice';
-import { ConfirmLeaveSheet } from '@/components/ConfirmLeaveSheet';
-import { ErrorNotice } from '@/components/ErrorNotice';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { ConfirmLeaveSheet } from '@/components/confirmation/ConfirmLeaveSheet';
+import { ScreenHeader } from '@/components/headers/ScreenHeader';
+import { ArchivedChildNotice } from '@/components/status/ArchivedChildNotice';
+import { ErrorNotice } from '@/components/status/ErrorNotice';
 import { Button, IconButton, Screen, tones } from '@/design-system';
 import { getErrorCode } from '@/services/api/ApiError';
 import { avatarColorValues } from '@/services/api/schema';

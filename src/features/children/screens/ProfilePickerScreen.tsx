@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { QueryFallback } from '@/components/QueryFallback';
+import { QueryFallback } from '@/components/status/QueryFallback';
 import { Button, Mascot, Row, Screen, spacing, Stack, Text, useIsCompact } from '@/design-system';
 import type { ScreenProps } from '@/navigation/types';
 import { selectChild } from '@/services/children/activeChild';

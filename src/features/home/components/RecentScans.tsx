@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { QueryFallback } from '@/components/QueryFallback';
+import { QueryFallback } from '@/components/status/QueryFallback';
 import { Button, Row, Stack, Text } from '@/design-system';
 
 import { EmptyHistory } from './EmptyHistory';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ScreenHeader } from '@/components/headers/ScreenHeader';
 import { PagedList } from '@/components/PagedList';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { Screen } from '@/design-system';
 import { useActiveChild } from '@/services/children/activeChild';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { ScreenHeader } from '@/components/headers/ScreenHeader';
 import { Card, parentTheme, Screen, Stack, Text, ThemeContext, tones } from '@/design-system';
 import type { ScreenProps } from '@/navigation/types';
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { QueryFallback } from '@/components/QueryFallback';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { ScreenHeader } from '@/components/headers/ScreenHeader';
+import { QueryFallback } from '@/components/status/QueryFallback';
 import { Button, Screen, SCREEN_PADDING } from '@/design-system';
 import type { ScreenProps } from '@/navigation/types';
 

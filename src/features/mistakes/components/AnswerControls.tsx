@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AnswerInput } from '@/components/answerInput/AnswerInput';
-import { ArchivedChildNotice } from '@/components/ArchivedChildNotice';
-import { ErrorNotice } from '@/components/ErrorNotice';
+import { ArchivedChildNotice } from '@/components/status/ArchivedChildNotice';
+import { ErrorNotice } from '@/components/status/ErrorNotice';
 import { Button, Row } from '@/design-system';
 import { useActiveChild } from '@/services/children/activeChild';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ConfirmLeaveSheet } from '@/components/ConfirmLeaveSheet';
+import { ConfirmLeaveSheet } from '@/components/confirmation/ConfirmLeaveSheet';
 import { Button, Screen, Stack, StateView, useAnnouncement } from '@/design-system';
 
 import { AnswerControls } from './AnswerControls';

@@ -6,9 +6,9 @@ import { StyleSheet } from 'react-native';
 
 import { convertToUtterance } from '@/components/maths/convertToUtterance';
 import { MathText } from '@/components/maths/MathText';
-import { QuestionCrop } from '@/components/QuestionCrop';
-import { summarizeQuestion } from '@/components/questionSummary';
-import { VerdictIcon } from '@/components/VerdictIcon';
+import { QuestionCrop } from '@/components/questions/QuestionCrop';
+import { summarizeQuestion } from '@/components/questions/questionSummary';
+import { VerdictIcon } from '@/components/questions/VerdictIcon';
 import { Card, Row, spacing, Stack, Text, useTheme } from '@/design-system';
 import { useActiveChild } from '@/services/children/activeChild';
 import { formatRelativeDate } from '@/services/i18n/dates';

@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { MathText } from '@/components/maths/MathText';
 import { chooseTextVariant } from '@/components/maths/textSize';
-import { QuestionCrop } from '@/components/QuestionCrop';
+import { QuestionCrop } from '@/components/questions/QuestionCrop';
+import { VerdictIcon } from '@/components/questions/VerdictIcon';
 import { ReadAloudButton } from '@/components/ReadAloudButton';
-import { VerdictIcon } from '@/components/VerdictIcon';
 import { Badge, Card, Row, spacing, Stack, subjectColors, Text, tones, useIsCompact } from '@/design-system';
 import { useTopicName } from '@/services/scans/useTopicName';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { LabelledAnswer } from '@/components/LabelledAnswer';
+import { ConfirmSheet } from '@/components/confirmation/ConfirmSheet';
+import { LabelledAnswer } from '@/components/questions/LabelledAnswer';
 import { Card, tones } from '@/design-system';
 
 import type { Correction } from '../hooks/useCorrection';

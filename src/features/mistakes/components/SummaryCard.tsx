@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ArchivedChildNotice } from '@/components/ArchivedChildNotice';
-import { OfflineNotice } from '@/components/OfflineNotice';
+import { ArchivedChildNotice } from '@/components/status/ArchivedChildNotice';
+import { OfflineNotice } from '@/components/status/OfflineNotice';
 import { Button, Card, Mascot, palette, Row, spacing, Stack, Text, useIsCompact } from '@/design-system';
 import { useActiveChild } from '@/services/children/activeChild';
 import { useIsOnline } from '@/services/network/network';

@@ -2,9 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { TabHeader } from '@/components/headers/ScreenHeader';
 import { PagedList } from '@/components/PagedList';
-import { QueryFallback } from '@/components/QueryFallback';
-import { TabHeader } from '@/components/ScreenHeader';
+import { QueryFallback } from '@/components/status/QueryFallback';
 import { Screen, spacing, Stack } from '@/design-system';
 import { useActiveChild } from '@/services/children/activeChild';
 import type { Subject } from '@/services/scans/subjects';

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorNotice } from '@/components/ErrorNotice';
+import { ErrorNotice } from '@/components/status/ErrorNotice';
 import { Button, ListGroup, Pressable, SelectionMark, Text } from '@/design-system';
 import type { Child } from '@/services/api/types';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ScreenHeader } from '@/components/headers/ScreenHeader';
 import { NewPinForm } from '@/components/pin/NewPinForm';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { Button, Screen, StateView } from '@/design-system';
 import type { ScreenProps } from '@/navigation/types';
 import { useChangePinMutation } from '@/services/parentPin/mutations';

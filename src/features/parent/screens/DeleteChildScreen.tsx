@@ -2,8 +2,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorNotice } from '@/components/ErrorNotice';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { ScreenHeader } from '@/components/headers/ScreenHeader';
+import { ErrorNotice } from '@/components/status/ErrorNotice';
 import { Button, ListGroup, Notice, Screen, StateView, TextField } from '@/design-system';
 import type { ScreenProps } from '@/navigation/types';
 import { useChildrenQuery } from '@/services/children/queries';

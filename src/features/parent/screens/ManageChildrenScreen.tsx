@@ -2,8 +2,8 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryFallback } from '@/components/QueryFallback';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { ScreenHeader } from '@/components/headers/ScreenHeader';
+import { QueryFallback } from '@/components/status/QueryFallback';
 import { Button, Screen, Text } from '@/design-system';
 import { useChildrenQuery } from '@/services/children/queries';
 import { useAddChild } from '@/services/children/useAddChild';

@@ -2,8 +2,8 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ArchivedChildNotice } from '@/components/ArchivedChildNotice';
-import { OfflineNotice } from '@/components/OfflineNotice';
+import { ArchivedChildNotice } from '@/components/status/ArchivedChildNotice';
+import { OfflineNotice } from '@/components/status/OfflineNotice';
 import { Button, Sheet } from '@/design-system';
 import { useActiveChild } from '@/services/children/activeChild';
 import { useIsOnline } from '@/services/network/network';

@@ -2,7 +2,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorNotice } from '@/components/ErrorNotice';
+import { ErrorNotice } from '@/components/status/ErrorNotice';
 import { SubjectControl } from '@/components/SubjectControl';
 import { Button, SegmentedControl, Stack, StateView, Text } from '@/design-system';
 import { useActiveChild } from '@/services/children/activeChild';

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ErrorNotice } from '@/components/ErrorNotice';
-import { OfflineNotice } from '@/components/OfflineNotice';
+import { ErrorNotice } from '@/components/status/ErrorNotice';
+import { OfflineNotice } from '@/components/status/OfflineNotice';
 import { Button, Card, Row, spacing, Stack, subjectColors, Text } from '@/design-system';
 import { useIsOnline } from '@/services/network/network';
 import type { Worksheet } from '@/services/worksheets/types';

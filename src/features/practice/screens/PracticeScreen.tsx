@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { TabHeader } from '@/components/headers/ScreenHeader';
 import { PagedList } from '@/components/PagedList';
-import { TabHeader } from '@/components/ScreenHeader';
 import { Screen, spacing, Stack, Text } from '@/design-system';
 import { useActiveChild } from '@/services/children/activeChild';
 import { useWorksheetListQuery } from '@/services/worksheets/queries';

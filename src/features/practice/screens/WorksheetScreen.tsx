@@ -2,9 +2,9 @@ import Camera from 'lucide-react-native/icons/camera';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ArchivedChildNotice } from '@/components/ArchivedChildNotice';
-import { QueryFallback } from '@/components/QueryFallback';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { ScreenHeader } from '@/components/headers/ScreenHeader';
+import { ArchivedChildNotice } from '@/components/status/ArchivedChildNotice';
+import { QueryFallback } from '@/components/status/QueryFallback';
 import { Button, Screen } from '@/design-system';
 import type { ScreenProps } from '@/navigation/types';
 import { useActiveChild } from '@/services/children/activeChild';

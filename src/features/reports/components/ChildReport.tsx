@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { ArchivedChildNotice } from '@/components/ArchivedChildNotice';
-import { ErrorNotice } from '@/components/ErrorNotice';
-import { QueryFallback } from '@/components/QueryFallback';
+import { ArchivedChildNotice } from '@/components/status/ArchivedChildNotice';
+import { ErrorNotice } from '@/components/status/ErrorNotice';
+import { QueryFallback } from '@/components/status/QueryFallback';
 import type { Child } from '@/services/api/types';
 import { useIsOnline } from '@/services/network/network';
 

@@ -1,7 +1,7 @@
 import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OfflineNotice } from '@/components/OfflineNotice';
+import { OfflineNotice } from '@/components/status/OfflineNotice';
 import { Button, Sheet } from '@/design-system';
 import { useIsOnline } from '@/services/network/network';
 import { useWorksheetFlow } from '@/services/worksheets/useWorksheetFlow';

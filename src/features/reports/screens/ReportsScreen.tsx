@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 
-import { ParentTabHeader } from '@/components/ParentTabHeader';
-import { QueryFallback } from '@/components/QueryFallback';
+import { ParentTabHeader } from '@/components/headers/ParentTabHeader';
+import { QueryFallback } from '@/components/status/QueryFallback';
 import { Button, Screen, StateView } from '@/design-system';
 import type { Child } from '@/services/api/types';
 import { selectChild, useSelectedChild } from '@/services/children/activeChild';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { MathText } from '@/components/maths/MathText';
 import { chooseTextVariant } from '@/components/maths/textSize';
-import { VERDICT_TONES, VerdictIcon } from '@/components/VerdictIcon';
+import { VERDICT_TONES, VerdictIcon } from '@/components/questions/VerdictIcon';
 import { Row, spacing, Stack, Text, tones, useIsCompact, useTheme } from '@/design-system';
 import type { Question, Verdict } from '@/services/scans/types';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-import { getDisplayVerdict, VERDICT_TONES, VerdictIcon } from '@/components/VerdictIcon';
+import { getDisplayVerdict, VERDICT_TONES, VerdictIcon } from '@/components/questions/VerdictIcon';
 import { Pressable, tones } from '@/design-system';
 import { isOpenMistake } from '@/services/scans/questions';
 

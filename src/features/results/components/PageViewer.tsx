@@ -6,7 +6,7 @@ import { Modal, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { ScreenHeader } from '@/components/headers/ScreenHeader';
 import { IconButton, Row, Screen, Text } from '@/design-system';
 
 import { MarkedPage, type MarkedPageContent } from './MarkedPage';

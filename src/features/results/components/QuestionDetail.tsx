@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { QuestionCrop } from '@/components/QuestionCrop';
-import { WatchLessonButton } from '@/components/WatchLessonButton';
+import { QuestionCrop } from '@/components/questions/QuestionCrop';
+import { WatchLessonButton } from '@/components/questions/WatchLessonButton';
 import { Button, Card, spacing } from '@/design-system';
 
 import { AnswerComparison } from './AnswerComparison';

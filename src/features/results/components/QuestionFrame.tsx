@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { ScreenHeader } from '@/components/headers/ScreenHeader';
 import { IconButton, Row, Screen, Stack, Text } from '@/design-system';
 import { getQuestionNumber } from '@/services/scans/questions';
 import type { Question, Scan } from '@/services/scans/types';

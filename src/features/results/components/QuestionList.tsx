@@ -3,10 +3,11 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { QuestionRow } from '@/components/QuestionRow';
 import { Chip, Row, SCREEN_PADDING, spacing, Stack, Text } from '@/design-system';
 import { isOpenMistake, isUnsure } from '@/services/scans/questions';
 import type { Question, Scan } from '@/services/scans/types';
+
+import { QuestionRow } from './QuestionRow';
 
 interface Filter {
   name: 'toConfirm' | 'toFix' | 'all';

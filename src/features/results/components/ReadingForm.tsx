@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AnswerInput } from '@/components/answerInput/AnswerInput';
-import { ArchivedChildNotice } from '@/components/ArchivedChildNotice';
-import { ErrorNotice } from '@/components/ErrorNotice';
-import { QuestionCrop } from '@/components/QuestionCrop';
+import { QuestionCrop } from '@/components/questions/QuestionCrop';
+import { VerdictIcon } from '@/components/questions/VerdictIcon';
 import { ReadAloudButton } from '@/components/ReadAloudButton';
-import { VerdictIcon } from '@/components/VerdictIcon';
+import { ArchivedChildNotice } from '@/components/status/ArchivedChildNotice';
+import { ErrorNotice } from '@/components/status/ErrorNotice';
 import { Button, Card, Row, spacing, Stack, Text, useAnnouncement, useIsCompact } from '@/design-system';
 import { useActiveChild } from '@/services/children/activeChild';
 import type { Question, Scan } from '@/services/scans/types';

@@ -2,10 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ErrorNotice } from '@/components/ErrorNotice';
 import { MathText } from '@/components/maths/MathText';
-import { summarizeQuestion } from '@/components/questionSummary';
-import { getDisplayVerdict, VerdictIcon } from '@/components/VerdictIcon';
+import { summarizeQuestion } from '@/components/questions/questionSummary';
+import { getDisplayVerdict, VerdictIcon } from '@/components/questions/VerdictIcon';
+import { ErrorNotice } from '@/components/status/ErrorNotice';
 import { Button, Card, Row, SelectionMark, Stack, StateView, Text } from '@/design-system';
 import type { Question } from '@/services/scans/types';
 

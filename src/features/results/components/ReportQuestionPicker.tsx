@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { getDisplayVerdict, VerdictIcon } from '@/components/VerdictIcon';
+import { getDisplayVerdict, VerdictIcon } from '@/components/questions/VerdictIcon';
 import { Chip, Row, spacing, Stack, Text } from '@/design-system';
 import { getQuestionNumber } from '@/services/scans/questions';
 import type { Question } from '@/services/scans/types';

@@ -2,7 +2,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ArchivedChildNotice } from '@/components/ArchivedChildNotice';
+import { ArchivedChildNotice } from '@/components/status/ArchivedChildNotice';
 import { Button, Notice } from '@/design-system';
 import { useActiveChild } from '@/services/children/activeChild';
 import { useOpenCapture } from '@/services/scanQueue/useOpenCapture';

@@ -1,9 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { DeletedScanView } from '@/components/DeletedScanView';
-import { QueryFallback } from '@/components/QueryFallback';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { ScreenHeader } from '@/components/headers/ScreenHeader';
+import { DeletedScanView } from '@/components/status/DeletedScanView';
+import { QueryFallback } from '@/components/status/QueryFallback';
 import { Screen } from '@/design-system';
 import { isScanDeleted } from '@/services/scans/queries';
 import type { Scan } from '@/services/scans/types';

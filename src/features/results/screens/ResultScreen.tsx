@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { ScreenHeader } from '@/components/headers/ScreenHeader';
 import { Screen } from '@/design-system';
 import type { ScreenProps } from '@/navigation/types';
 import { useActiveChild } from '@/services/children/activeChild';

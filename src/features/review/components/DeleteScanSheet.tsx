@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { ConfirmSheet } from '@/components/confirmation/ConfirmSheet';
 import type { ScanSummary } from '@/services/history/queries';
 
 import { ScanOverview } from './ScanOverview';

@@ -3,11 +3,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { LabelledAnswer } from '@/components/LabelledAnswer';
 import { MathText } from '@/components/maths/MathText';
-import { QuestionCrop } from '@/components/QuestionCrop';
+import { LabelledAnswer } from '@/components/questions/LabelledAnswer';
+import { QuestionCrop } from '@/components/questions/QuestionCrop';
+import { VERDICT_TONES } from '@/components/questions/VerdictIcon';
 import { SubjectIcon } from '@/components/SubjectIcon';
-import { VERDICT_TONES } from '@/components/VerdictIcon';
 import { Badge, Card, Row, spacing, Stack, Text, tones } from '@/design-system';
 import { formatRelativeDate } from '@/services/i18n/dates';
 import { getQuestionNumber, hasReliableText } from '@/services/scans/questions';

@@ -2,8 +2,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ScreenHeader } from '@/components/headers/ScreenHeader';
 import { PagedList } from '@/components/PagedList';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { IconButton, Screen, StateView, tones } from '@/design-system';
 import type { ScreenProps } from '@/navigation/types';
 import { useChildrenQuery } from '@/services/children/queries';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorNotice } from '@/components/ErrorNotice';
+import { ScreenHeader } from '@/components/headers/ScreenHeader';
 import { PagedList } from '@/components/PagedList';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { ErrorNotice } from '@/components/status/ErrorNotice';
 import { Screen, StateView } from '@/design-system';
 import type { ScreenProps } from '@/navigation/types';
 import { useChildrenQuery } from '@/services/children/queries';

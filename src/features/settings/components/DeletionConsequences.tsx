@@ -6,7 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorNotice } from '@/components/ErrorNotice';
+import { ErrorNotice } from '@/components/status/ErrorNotice';
 import { ListGroup, ListRow } from '@/design-system';
 import { formatDate } from '@/services/i18n/dates';
 import { useServices } from '@/services/ServicesProvider';

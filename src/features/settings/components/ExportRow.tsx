@@ -2,8 +2,8 @@ import Download from 'lucide-react-native/icons/download';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorNotice } from '@/components/ErrorNotice';
-import { OfflineNotice } from '@/components/OfflineNotice';
+import { ErrorNotice } from '@/components/status/ErrorNotice';
+import { OfflineNotice } from '@/components/status/OfflineNotice';
 import { Button, ListRow, Notice, Sheet, Text } from '@/design-system';
 import { ApiError } from '@/services/api/ApiError';
 import { useIsOnline } from '@/services/network/network';

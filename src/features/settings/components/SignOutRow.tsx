@@ -2,7 +2,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { ConfirmSheet } from '@/components/confirmation/ConfirmSheet';
 import { ListRow } from '@/design-system';
 import { useUnsentScanCount } from '@/services/scanQueue/useScanQueue';
 import { useSignOut } from '@/services/session/signOut';

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { OfflineNotice } from '@/components/OfflineNotice';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { ConfirmSheet } from '@/components/confirmation/ConfirmSheet';
+import { ScreenHeader } from '@/components/headers/ScreenHeader';
+import { OfflineNotice } from '@/components/status/OfflineNotice';
 import { Button, ListGroup, Screen } from '@/design-system';
 import { useIsOnline } from '@/services/network/network';
 

@@ -2,7 +2,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorNotice } from '@/components/ErrorNotice';
+import { ErrorNotice } from '@/components/status/ErrorNotice';
 import { Badge, Button, Row, Screen, StateView } from '@/design-system';
 import { formatDate } from '@/services/i18n/dates';
 import { useSignOut } from '@/services/session/signOut';

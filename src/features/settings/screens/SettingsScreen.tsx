@@ -7,7 +7,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ParentTabHeader } from '@/components/ParentTabHeader';
+import { ParentTabHeader } from '@/components/headers/ParentTabHeader';
 import { ListGroup, ListRow, Screen, Text } from '@/design-system';
 import { useChildrenQuery } from '@/services/children/queries';
 import { APP_VERSION } from '@/services/release';

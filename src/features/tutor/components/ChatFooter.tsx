@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { ArchivedChildNotice } from '@/components/ArchivedChildNotice';
-import { ErrorNotice } from '@/components/ErrorNotice';
-import { OfflineNotice } from '@/components/OfflineNotice';
+import { ArchivedChildNotice } from '@/components/status/ArchivedChildNotice';
+import { ErrorNotice } from '@/components/status/ErrorNotice';
+import { OfflineNotice } from '@/components/status/OfflineNotice';
 import { Button, Chip, Notice, SCREEN_PADDING, spacing } from '@/design-system';
 import { useActiveChild } from '@/services/children/activeChild';
 import { useIsOnline } from '@/services/network/network';

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { MathText } from '@/components/maths/MathText';
-import { summarizeQuestion } from '@/components/questionSummary';
+import { summarizeQuestion } from '@/components/questions/questionSummary';
+import { getDisplayVerdict, VerdictIcon } from '@/components/questions/VerdictIcon';
 import { ReadAloudButton } from '@/components/ReadAloudButton';
-import { getDisplayVerdict, VerdictIcon } from '@/components/VerdictIcon';
 import { Button, Card, Row, SCREEN_PADDING, Sheet, spacing, Stack, Text, useTheme } from '@/design-system';
 import { getQuestionNumber } from '@/services/scans/questions';
 import type { Question } from '@/services/scans/types';

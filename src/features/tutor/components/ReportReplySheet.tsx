@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorNotice } from '@/components/ErrorNotice';
+import { ErrorNotice } from '@/components/status/ErrorNotice';
 import { Button, ListGroup, ListRow, Sheet, Text, useAnnouncement } from '@/design-system';
 
 import { useReportReplyMutation } from '../hooks/useThread';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { ScreenHeader } from '@/components/headers/ScreenHeader';
 import { Badge, palette } from '@/design-system';
 import { usePlanQuery } from '@/services/plan/queries';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { DeletedScanView } from '@/components/DeletedScanView';
-import { QueryFallback } from '@/components/QueryFallback';
+import { DeletedScanView } from '@/components/status/DeletedScanView';
+import { QueryFallback } from '@/components/status/QueryFallback';
 import { Screen } from '@/design-system';
 import type { ScreenProps } from '@/navigation/types';
 import { isScanDeleted, useScanQuery } from '@/services/scans/queries';

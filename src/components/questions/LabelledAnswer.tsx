@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Stack, Text } from '@/design-system';
 
-import { MathText } from './maths/MathText';
+import { MathText } from '../maths/MathText';
 
 export function LabelledAnswer({ label, answer }: { label: string; answer: string }): ReactElement {
   return (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Sheet, Text } from '@/design-system';
 
-import { ErrorNotice } from './ErrorNotice';
+import { ErrorNotice } from '../status/ErrorNotice';
 
 interface ConfirmSheetProps {
   isVisible: boolean;

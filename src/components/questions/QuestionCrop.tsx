@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/design-system';
 
-import { ScanImage } from './ScanImage';
+import { ScanImage } from '../ScanImage';
 
 const CORNER_RADIUS = 14;
 // Width over height of a typical one-line question, used until the image has loaded.

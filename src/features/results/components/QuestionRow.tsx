@@ -4,16 +4,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { convertToUtterance } from '@/components/maths/convertToUtterance';
+import { MathText } from '@/components/maths/MathText';
+import { summarizeQuestion } from '@/components/questions/questionSummary';
+import { getDisplayVerdict, VERDICT_TONES, VerdictIcon } from '@/components/questions/VerdictIcon';
 import { Card, Row, spacing, Stack, Text, tones, useIsCompact, useTheme } from '@/design-system';
 import { useLocale } from '@/services/i18n/useLocale';
 import { getQuestionNumber, isChecked } from '@/services/scans/questions';
 import type { Question } from '@/services/scans/types';
 import { detectLocale } from '@/services/speech/language';
-
-import { convertToUtterance } from './maths/convertToUtterance';
-import { MathText } from './maths/MathText';
-import { summarizeQuestion } from './questionSummary';
-import { getDisplayVerdict, VERDICT_TONES, VerdictIcon } from './VerdictIcon';
 
 /** Describes every state that a tick or a cross does not already say. */
 function getStatusNote(t: TFunction, question: Question): string {

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { WatchLessonButton } from './WatchLessonButton';
-import { createTierPlan } from '../../test-support/billing';
-import { renderScreen } from '../../test-support/render';
+import { createTierPlan } from '../../../test-support/billing';
+import { renderScreen } from '../../../test-support/render';
 
 test.each([
   [{ code: 'maths.making_ten', hasLesson: true }, 1],
