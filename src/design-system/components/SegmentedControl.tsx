@@ -42,7 +42,12 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}
           >
-            <Text weight="bold" color={isSelected ? palette.ink : unselectedTextColor} numberOfLines={1}>
+            <Text
+              weight="bold"
+              color={isSelected ? palette.ink : unselectedTextColor}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {option.label}
             </Text>
           </Pressable>
@@ -53,14 +58,14 @@ export function SegmentedControl<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: PILL_RADIUS, padding: 3 },
+  track: { flexDirection: 'row', minWidth: 208, borderRadius: PILL_RADIUS, padding: 3 },
   segment: {
     flexGrow: 1,
     flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: PILL_RADIUS,
   },
   selected: { backgroundColor: palette.white },

@@ -10,6 +10,9 @@ import { useOpenCapture } from '@/services/scanQueue/useOpenCapture';
 
 import { QuotaMeter } from './QuotaMeter';
 
+// The prompt is already large, and above this scale its two lines break into four.
+const MAX_PROMPT_FONT_SCALE = 1.1;
+
 export function CaptureCard(): ReactElement {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
@@ -20,7 +23,12 @@ export function CaptureCard(): ReactElement {
     <Card backgroundColor={palette.apricot} style={styles.card}>
       <View>
         <Row>
-          <Text role="heading" variant={isCompact ? 'heading' : 'title'} style={styles.prompt}>
+          <Text
+            role="heading"
+            variant={isCompact ? 'heading' : 'title'}
+            maxFontSizeMultiplier={MAX_PROMPT_FONT_SCALE}
+            style={styles.prompt}
+          >
             {t(isOnline ? `home.prompt.${ageGroup}` : 'home.prompt.offline')}
           </Text>
           <View style={styles.mascot}>
