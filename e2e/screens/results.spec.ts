@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { findDemoScan, openDemoResult, openQuestion } from '../support/results';
+import { getSamplePath, MARKING_TIMEOUT_MS, submitPhotos } from '../support/scans';
 
 const SCAN_URL = /\/scans\/[\w-]+\?/;
 
@@ -138,4 +139,12 @@ test('offline', async ({ page, t, openFamily, captureScreen }) => {
   await page.getByTestId('scan-row').nth(1).click();
   await expect(page.getByText(t('common.offline.title'))).toBeVisible();
   await captureScreen('results/result-offline');
+});
+
+test('a question that needs a model', async ({ page, t, openFamily, captureScreen }) => {
+  await openFamily('basic', 'Amy');
+  await submitPhotos(page, t, [getSamplePath('english-p3-past-tense.jpg')], 'english');
+  await expect(page.getByTestId('score-card')).toBeVisible({ timeout: MARKING_TIMEOUT_MS });
+  await openQuestion(page, t, 2);
+  await captureScreen('results/question-no-model');
 });

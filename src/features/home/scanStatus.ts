@@ -23,6 +23,9 @@ function describeMarks(t: TFunction, { verdictCounts, openMistakeCount }: ScanSu
 
 export function describeSentScan(t: TFunction, scan: ScanSummary): string {
   const date = formatRelativeDate(t, scan.createdAt);
+  if (scan.status === 'unreadable') {
+    return `${date} · ${t('home.status.unreadable')}`;
+  }
   if (scan.status !== 'marked') {
     return date;
   }

@@ -48,9 +48,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
           <Text role="heading" variant="display" align="center">
             {t('common.appName')}
           </Text>
-          <Text variant="subheading" weight="regular" isSecondary align="center">
-            {t('auth.welcome.tagline')}
-          </Text>
+          {!hasExpired && (
+            <Text variant="subheading" weight="regular" isSecondary align="center">
+              {t('auth.welcome.tagline')}
+            </Text>
+          )}
         </Stack>
       </Stack>
     </Screen>

@@ -38,7 +38,7 @@ export function ScanRow({ scan }: { scan: ListedScan }): ReactElement {
             {'pages' in scan ? describeSentScan(t, scan) : describeUnsentScan(t, scan, isOnline)}
           </Text>
         </Stack>
-        {scan.status !== 'marked' && <ScanStatusBadge status={scan.status} />}
+        {scan.status !== 'marked' && scan.status !== 'unreadable' && <ScanStatusBadge status={scan.status} />}
         {isMarked && scan.scoreAvailable > 0 && (
           <ScoreRing earned={scan.scoreEarned} available={scan.scoreAvailable} />
         )}

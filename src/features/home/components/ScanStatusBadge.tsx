@@ -14,7 +14,6 @@ const BADGES = {
   uploading: { icon: CloudUpload, tone: 'accent' },
   processing: { icon: ScanLine, tone: 'accent' },
   blocked: { icon: CirclePause, tone: 'attention' },
-  unreadable: { icon: ImageOff, tone: 'neutral' },
   rejected: { icon: ImageOff, tone: 'incorrect' },
   failed: { icon: CircleAlert, tone: 'incorrect' },
 } as const;

@@ -73,7 +73,7 @@ test.each([
 });
 
 test.each([
-  ['row', 'Unreadable'],
+  ['row', 'Today · Unreadable'],
   ['quota', '10 scans left this month'],
 ])('the %s updates when marking ends', async (_element, expectedText) => {
   const scan = createScanSummary({ status: 'processing' });
