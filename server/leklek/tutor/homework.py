@@ -55,7 +55,7 @@ def translate_explanations(homework: Homework, question: QuestionItem) -> Homewo
         return replace(homework, exercise=replace(exercise, steps=bank_question.steps))
 
     has_chinese_steps = any(CHINESE_CHARACTER.search(step.explanation) for step in exercise.steps)
-    if has_chinese_steps == (homework.locale is Locale.ZH_HANT):
+    if not exercise.steps or has_chinese_steps == (homework.locale is Locale.ZH_HANT):
         return homework
     item = mark_calculation(exercise.text, exercise.student_answer, question.bbox, question.marking_options)
     is_marked_by_code = question.verdict_source in (VerdictSource.MATHS, VerdictSource.ANSWER_KEY)

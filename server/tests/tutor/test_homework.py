@@ -7,6 +7,7 @@ from leklek.scans.models import FlagReason
 from leklek.tutor.homework import create_homework
 from leklek.worksheets.banks import load_bank
 from tests.fixtures.factories import create_question, create_scan
+from tests.fixtures.tutor import ADDITION_STEPS
 
 
 @pytest.fixture
@@ -56,7 +57,7 @@ def test_calculation_in_an_english_scan_is_maths(session, child):
 
 @pytest.mark.parametrize("verdict_source", [VerdictSource.ANSWER_KEY, VerdictSource.PARENT])
 def test_calculation_steps_follow_a_language_switch(session, account, scan, verdict_source):
-    question = create_question(session, scan, verdict_source=verdict_source)
+    question = create_question(session, scan, verdict_source=verdict_source, steps=ADDITION_STEPS)
     account.locale = Locale.ZH_HANT
 
     assert create_homework(question).exercise.steps[0].explanation == "把個位相加，寫3，進1。"
