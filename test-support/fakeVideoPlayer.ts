@@ -1,5 +1,6 @@
-import { act } from '@testing-library/react-native';
 import { EventEmitter } from 'node:events';
+
+import { act } from '@testing-library/react-native';
 
 /** Returns the part of expo-video's player that the app uses. `emitEvent` stands in for the native side. */
 export function createFakeVideoPlayer() {
