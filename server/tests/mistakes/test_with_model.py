@@ -48,7 +48,7 @@ def test_unavailable_model_is_reported(send_correction, fake_model):
 
 
 def test_model_requests_are_rate_limited(send_correction, fake_model, monkeypatch):
-    monkeypatch.setattr(typed_answers, "MODEL_JUDGEMENT_RATE", "1/hour")
+    monkeypatch.setattr(typed_answers, "MODEL_JUDGMENT_RATE", "1/hour")
     fake_model.queue_replies(create_judgments_reply([create_judgment()]))
     send_correction("goed")
 
