@@ -5,7 +5,7 @@ A cross needs a well-supported reading of both the question and the answer.
 """
 
 import re
-from dataclasses import replace
+from operator import ne
 
 from leklek import maths
 from leklek.marking.calculation import mark_calculation
@@ -13,14 +13,16 @@ from leklek.marking.layouts.fields import Calculation, Layout, format_first_read
 from leklek.marking.misreadings import list_answer_misreadings, list_intended_questions
 from leklek.marking.second_reading import Reading, list_deletions, read_parts_again
 from leklek.marking.structure.questions import Question
-from leklek.marking.types import MarkedItem, MarkingOptions, Verdict
+from leklek.marking.types import MarkedItem, MarkingOptions, Verdict, convert_to_unsure
 
 # The support that a reading needs for a cross.
 MIN_QUESTION_SUPPORT = 0.7
 MIN_ANSWER_SUPPORT = 0.45
+# Where no crop reads anything else, low confidence reflects only the style of the writing.
+MIN_UNANIMOUS_QUESTION_SUPPORT = 0.55
 # One misread digit would explain an answer that is one digit from the right one, so it needs more.
 MIN_NEAR_MISS_SUPPORT = 0.78
-# Writing that is read in more ways than this, beside the best, is illegible.
+# Writing that is read in more ways than this, beside the best, is crossed only if none is a near miss.
 MAX_RIVAL_COUNT = 1
 
 
@@ -55,7 +57,7 @@ def judge_calculation(
     other_questions = [*printed.rivals, *list_intended_questions(printed.text, question, calculation.layout)]
     if (
         calculation.is_question_doubtful
-        or printed.support < MIN_QUESTION_SUPPORT
+        or printed.support < (MIN_QUESTION_SUPPORT if printed.rivals else MIN_UNANIMOUS_QUESTION_SUPPORT)
         or _is_question_misunderstood(item, calculation.layout)
         or any(is_correct(other, answer.text) for other in other_questions)
     ):
@@ -65,7 +67,7 @@ def judge_calculation(
         or not is_surely_wrong(answer, item.correct_answer)
         or any(is_correct(printed.text, rival) for rival in answer.rivals)
     ):
-        return replace(item, verdict=Verdict.UNSURE, mistake_cause=None, mistake_explanation=None)
+        return convert_to_unsure(item)
     return item
 
 
@@ -73,10 +75,18 @@ def is_surely_wrong(answer: Reading, correct_answer: str) -> bool:
     """Return whether `answer` is too well supported to be a misreading of `correct_answer`."""
     if answer.text and answer.text in list_answer_misreadings(correct_answer):
         return False
-    is_near_miss = not set(list_deletions(answer.text)).isdisjoint(list_deletions(correct_answer))
-    if is_near_miss:
+    if _is_near_miss(answer.text, correct_answer):
         return answer.support >= MIN_NEAR_MISS_SUPPORT
-    return answer.support >= MIN_ANSWER_SUPPORT and len(answer.rivals) <= MAX_RIVAL_COUNT
+    # A crop that only drops a digit does not contradict the best reading.
+    rivals = [rival for rival in answer.rivals if rival not in list_deletions(answer.text)]
+    is_legible = len(rivals) <= MAX_RIVAL_COUNT
+    is_far_in_every_crop = not any(_is_near_miss(rival, correct_answer) for rival in rivals)
+    return answer.support >= MIN_ANSWER_SUPPORT and (is_legible or is_far_in_every_crop)
+
+
+def _is_near_miss(text: str, correct_answer: str) -> bool:
+    """Return whether the texts differ in one character."""
+    return len(text) == len(correct_answer) and sum(map(ne, text, correct_answer)) <= 1
 
 
 def _is_question_misunderstood(item: MarkedItem, layout: Layout) -> bool:

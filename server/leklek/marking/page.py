@@ -1,14 +1,12 @@
 """Read one page image and mark what needs no model."""
 
-from dataclasses import replace
-
 from leklek.marking.judging import judge_calculation
 from leklek.marking.ocr.ink import has_red_ink
 from leklek.marking.ocr.page_reader import Page, TextLine, load_models, read_page
 from leklek.marking.ocr.recognizer import map_concurrently
 from leklek.marking.structure.order import sort_questions
 from leklek.marking.structure.questions import Question, find_questions
-from leklek.marking.types import MarkedItem, MarkingOptions, NotMarkedReason, Verdict
+from leklek.marking.types import MarkedItem, MarkingOptions, NotMarkedReason, Verdict, convert_to_unsure
 
 __all__ = ["Page", "TextLine", "load_models", "mark_page", "read_page"]
 
@@ -30,7 +28,7 @@ def mark_page(page: Page, options: MarkingOptions) -> list[MarkedItem]:
         item = judge_calculation(question.calculation, question, unmarked_item, options)
         # Red ink is not read, so a child who answers in red must not be told that the blank is empty.
         if item.verdict is Verdict.UNANSWERED and has_red_ink(page.crop_image(item.bbox)):
-            return replace(item, verdict=Verdict.UNSURE)
+            return convert_to_unsure(item)
         return item
 
     return map_concurrently(mark_question, sort_questions(find_questions(list(page.lines))))

@@ -6,14 +6,9 @@ Nothing here knows the expected answer, so it cannot steer what is read.
 from collections import Counter
 from dataclasses import dataclass
 
-import numpy as np
-
 from leklek.marking.layouts.fields import Field, Part
 from leklek.marking.layouts.notation import format_maths
-from leklek.marking.ocr.geometry import crop_box
-from leklek.marking.ocr.lines import Line, Strip, place_characters
-from leklek.marking.ocr.recognizer import recognize_text
-from leklek.marking.ocr.shapes import crop_without_ruling
+from leklek.marking.ocr.lines import Line, Strip, read_isolated_strip, read_strip
 
 # A reading below this confidence is noise, and has no vote.
 MIN_PLAUSIBLE_CONFIDENCE = 0.3
@@ -25,8 +20,6 @@ MIN_VOTE_WEIGHT = 3
 # and how far that position may fall outside the field.
 CHARACTER_REACH = 0.42
 POSITION_TOLERANCE = 0.1
-# In field heights: the recognizer ignores a character that touches the edge of its crop.
-ISOLATION_PADDING = 0.3
 
 
 @dataclass(frozen=True)
@@ -123,14 +116,7 @@ def _read_view(field: Field, view: View) -> Line:
     box = field.strip.box
     area = box.with_span(box.left - view.left_margin * box.height, box.right + view.right_margin * box.height)
     strip = Strip(field.strip.pixels, area.with_margin(0, view.vertical_margin * box.height))
-    if view.erases_ruling:
-        padding = round(ISOLATION_PADDING * box.height)
-        crop = np.pad(
-            crop_without_ruling(strip.pixels, strip.box), ((0, 0), (padding, padding)), constant_values=255
-        )
-        strip = Strip(strip.pixels, strip.box.with_margin(padding, 0))
-    else:
-        crop = crop_box(strip.pixels, strip.box)
-    line = place_characters(recognize_text(crop, field.kind.alphabet, view.stretch), strip)
+    read_line = read_isolated_strip if view.erases_ruling else read_strip
+    line = read_line(strip, field.kind.alphabet, view.stretch)
     left = box.left - max(field.kind.overrun, POSITION_TOLERANCE) * box.height
     return Line(tuple(character for character in line.characters if left <= character.x <= box.right))

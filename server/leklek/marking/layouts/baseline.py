@@ -1,9 +1,12 @@
 """Check a question's digits against its ink. The recognizer flattens 4² to 42, and ½ to 1 or 2."""
 
+from dataclasses import replace
 from itertools import pairwise
 
+import numpy as np
+
 from leklek.marking.layouts.notation import SUPERSCRIPTS
-from leklek.marking.ocr.geometry import Box
+from leklek.marking.ocr.geometry import Box, Pixels, crop_box
 from leklek.marking.ocr.lines import Line
 from leklek.marking.ocr.shapes import find_shapes, is_dash
 
@@ -12,6 +15,8 @@ MAX_EXPONENT_HEIGHT = 0.85
 MIN_EXPONENT_RISE = 0.35
 # The upper fragment of a faint digit is small and raised too, but ends no higher than its neighbor.
 MIN_EXPONENT_OVERSHOOT = 0.06
+# As a share of the exponent's contrast: paper and JPEG noise vary less, and a faint stroke more.
+MAX_BLANK_CONTRAST = 0.35
 
 
 def restore_powers(line: Line) -> Line | None:
@@ -64,6 +69,15 @@ def _raise_exponents(run: Line, glyphs: list[Box]) -> str:
                 if abs(sign.center_x - glyph.center_x) < 2 * run.box.height
             )
             and base.bottom - glyph.bottom >= MIN_EXPONENT_RISE * base.height
+            and _is_blank_below(run.pixels, glyph, base)
         ):
             texts[index] = SUPERSCRIPTS[int(texts[index])]
     return "".join(texts)
+
+
+def _is_blank_below(pixels: Pixels, glyph: Box, base: Box) -> bool:
+    """Return whether no stroke, however faint, lies between `glyph` and the foot of `base`."""
+    space = Box(glyph.left, glyph.bottom, glyph.right, base.bottom)
+    space = replace(space, left=space.left + space.width / 4, top=space.top + space.height / 3)
+    space_contrast, glyph_contrast = (int(np.ptp(crop_box(pixels, box))) for box in (space, glyph))
+    return space_contrast <= MAX_BLANK_CONTRAST * glyph_contrast

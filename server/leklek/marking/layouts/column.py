@@ -52,8 +52,7 @@ def _create_calculation(stack: OperandStack, results: list[NumberRow]) -> Calcul
 
 def _count_result_rows(stack: OperandStack) -> int:
     """Return the number of rows under the rule when all the working is shown."""
-    digit_count = sum(character.isalnum() for character in stack.rows[-1].number.text)
-    return digit_count + 1 if stack.operators[-1].text == "×" and digit_count > 1 else 1
+    return stack.partial_product_count + 1
 
 
 def _create_first_operand(stack: OperandStack) -> Field:
@@ -81,7 +80,10 @@ def _create_answer(row: NumberRow, stack: OperandStack) -> Field:
 def _create_undetected_answer(stack: OperandStack) -> Field:
     pixels, height, box = stack.rows[-1].number.pixels, stack.rows[-1].box.height, stack.box
     space = Box(box.left, box.bottom, box.right + height / 2, box.bottom + ANSWER_SPACE_HEIGHT * height)
-    return Field(NUMBER, Strip(pixels, enclose_writing(pixels, space, height) or space), Line(()))
+    # The far half of the space may hold the next question.
+    near_half = replace(space, bottom=space.center_y)
+    writing = enclose_writing(pixels, near_half, height) or enclose_writing(pixels, space, height)
+    return Field(NUMBER, Strip(pixels, writing or space), Line(()))
 
 
 def _has_unread_digit_before(row: NumberRow) -> bool:

@@ -3,14 +3,18 @@
 from dataclasses import dataclass
 
 from leklek.marking.layouts.fields import NUMBER
-from leklek.marking.layouts.number_rows import NumberRow, Operator, find_row_above
+from leklek.marking.layouts.number_rows import (
+    MAX_OPERATOR_DISTANCE,
+    NumberRow,
+    Operator,
+    find_row_above,
+    list_rows_below,
+)
 from leklek.marking.ocr.geometry import Box, enclose_boxes
 from leklek.marking.ocr.lines import Strip, read_strip
 from leklek.marking.ocr.shapes import find_shapes, is_dash
 
-# Lengths are in text heights. An operator stands at the rule's left end, up to this far from the digits.
-MAX_OPERATOR_DISTANCE = 4
-# A narrower mark is a speck, and a wider one is a piece of a rule.
+# Lengths are in text heights. A narrower mark is a speck, and a wider one is a piece of a rule.
 MIN_OPERATOR_WIDTH = 0.25
 MAX_OPERATOR_WIDTH = 0.9
 # A number further above an operator's row than this belongs to the previous question.
@@ -33,13 +37,18 @@ class OperandStack:
     def box(self) -> Box:
         return enclose_boxes([row.box for row in self.rows] + [operator.box for operator in self.operators])
 
+    @property
+    def partial_product_count(self) -> int:
+        digit_count = sum(character.isalnum() for character in self.rows[-1].number.text)
+        return digit_count if self.operators[-1].text == "×" and digit_count > 1 else 0
+
 
 def find_operand_stacks(rows: list[NumberRow]) -> list[OperandStack]:
     stacks: list[OperandStack] = []
     for row in rows:
         above = _find_operand_above(row, rows)
         operator = above and (row.operator or _find_distant_operator(row, above))
-        if not above or not operator:
+        if not above or not operator or any(_is_result(row, stack, rows) for stack in stacks):
             continue
         stack = next((stack for stack in stacks if stack.rows[-1] is above), None)
         if stack is None:
@@ -57,6 +66,16 @@ def add_earlier_addends(stack: OperandStack, free_rows: list[NumberRow]) -> None
             return
         stack.rows.insert(0, above)
         stack.operators.insert(0, stack.operators[0])
+
+
+def _is_result(row: NumberRow, stack: OperandStack, rows: list[NumberRow]) -> bool:
+    """Return whether a row with an operator is a partial product, or an answer whose 4 or 7 reads as one."""
+    last_box = stack.rows[-1].box
+    rows_below = list_rows_below(last_box, rows)
+    if row in rows_below[: stack.partial_product_count]:
+        return True
+    gap = Box(stack.box.left - last_box.height, last_box.center_y, last_box.right, row.box.center_y)
+    return row in rows_below[:1] and bool(find_shapes(row.number.pixels, gap, last_box.height).rules)
 
 
 def _find_operand_above(row: NumberRow, rows: list[NumberRow]) -> NumberRow | None:
@@ -84,7 +103,8 @@ def _find_distant_operator(row: NumberRow, above: NumberRow) -> Operator | None:
     rules = [rule for rule in shapes.rules if rule.measure_x_overlap(box) > 0]
     if any(rule.center_y < box.center_y for rule in rules):
         return None
-    operator_space = Box(area.left, box.top, left, box.bottom).middle_half
+    # The operator is level with its operand, or halfway between the two operands.
+    operator_space = Box(area.left, above.box.middle_half.bottom, left, box.middle_half.bottom)
     for glyph in filter(operator_space.contains_center, reversed(shapes.glyphs)):
         is_over_rule = any(glyph.measure_x_overlap(rule) > -height / 2 for rule in rules)
         if is_over_rule and (text := _read_operator(glyph, row)):

@@ -72,6 +72,8 @@ Part = str | Field
 class Layout(Enum):
     HORIZONTAL = auto()
     VERTICAL = auto()
+    # The answer depends on the instruction: expand, simplify or factorize.
+    ALGEBRA = auto()
 
 
 @dataclass(frozen=True, eq=False, kw_only=True)

@@ -1,5 +1,6 @@
 """Apply every layout to a page's lines."""
 
+from leklek.marking.layouts.algebra import parse_algebra
 from leklek.marking.layouts.answer_area import list_obstacles
 from leklek.marking.layouts.column import find_column_calculations
 from leklek.marking.layouts.comparison import parse_comparison
@@ -43,6 +44,7 @@ def _find_horizontal_calculations(lines: list[Line], obstacles: list[Box]) -> li
             parse_equation(statement, statements)
             or parse_comparison(statement)
             or parse_horizontal(statement, statements, obstacles)
+            or parse_algebra(statement, statements)
         ):
             calculations.append(calculation)
     return calculations

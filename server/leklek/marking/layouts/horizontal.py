@@ -6,9 +6,10 @@ from dataclasses import replace
 from leklek.marking.layouts.answer_area import find_answer_strip
 from leklek.marking.layouts.baseline import restore_powers
 from leklek.marking.layouts.blanks import parse_inner_blank
+from leklek.marking.layouts.damaged_labels import remove_damaged_label, remove_stray_number
+from leklek.marking.layouts.equals_sign import check_minus_signs, read_statement_again
 from leklek.marking.layouts.fields import (
     ANSWER,
-    EXPRESSION,
     FRACTION_ANSWER,
     NUMBER,
     QUOTIENT,
@@ -23,23 +24,13 @@ from leklek.marking.layouts.fields import (
 from leklek.marking.layouts.notation import SUPERSCRIPTS, UNIT, format_maths
 from leklek.marking.layouts.statements import find_working
 from leklek.marking.ocr.geometry import Box, enclose_boxes
-from leklek.marking.ocr.lines import Line, Strip, join_lines, read_strip
-
-# Widening separates a sign from handwriting that runs into it.
-REPAIR_STRETCHES = (1.3, 1.8, 2.4)
+from leklek.marking.ocr.lines import Line, Strip, join_lines
+from leklek.marking.ocr.recognizer import LEGIBLE_CONFIDENCE
 
 _QUESTION = re.compile(
     rf"""
     (?=.*\d) (?=.*(?:[+×÷/%√{SUPERSCRIPTS}]|.-|{UNIT}))     # a number, and something to do with it
     (?:[-+×÷\d\s.()\[\]/%$√{SUPERSCRIPTS}]|{UNIT})++
-    """,
-    re.VERBOSE,
-)
-# What is left of a question number that a teacher has circled or ticked.
-_DAMAGED_LABEL = re.compile(
-    r"""
-      [^-+×÷=]{0,5} \) \s* (?=\d)               # up to a closing bracket
-    | [^-+×÷\d(\[√$_□口=]{1,2} \s+ (?=\d)       # or a stray mark and a gap
     """,
     re.VERBOSE,
 )
@@ -54,15 +45,18 @@ _FRACTION = re.compile(
     re.VERBOSE,
 )
 _FINAL_UNIT = re.compile(rf"(?<![\u4e00-\u9fff]){UNIT}$")
+_MISREAD_SIGN = re.compile(r"[-#:]$")
 # Digits and signs, and at most a few misread characters.
-_DAMAGED_STATEMENT = re.compile(r"(?=.*\d.*[-+×÷=])(?:[-+×÷=\d\s.()]*+[!-~]?){1,3}")
+_DAMAGED_STATEMENT = re.compile(r"(?=.*\d)(?=.+[-+×÷=])(?:[-+×÷=\d\s.()]*+.?){1,3}")
 
 
 def parse_horizontal(statement: Line, statements: list[Line], obstacles: list[Box]) -> Calculation | None:
     if _WORKING_LINE.match(statement.text):
         return None
-    if damaged_label := _DAMAGED_LABEL.match(statement.text):
-        statement = statement.slice_text(damaged_label.end())
+    statement = check_minus_signs(remove_damaged_label(statement))
+    if remainder := remove_stray_number(statement):
+        calculation = parse_horizontal(remainder, statements, obstacles)
+        return calculation and replace(calculation, is_question_doubtful=True)
     working = (
         [] if _FINAL_VALUE.search(statement.text) else find_working(statement, statements, _WORKING_LINE)
     )
@@ -77,8 +71,10 @@ def _parse_line(line: Line, obstacles: list[Box]) -> Calculation | None:
     sides = line.text.split("=")
     if len(sides) == 1:
         return None
-    question = restore_powers(line.slice_text(0, len(sides[0]) + 1))
-    if question is None or not _QUESTION.fullmatch(question.text.removesuffix("=")):
+    flat_question = line.slice_text(0, len(sides[0]) + 1)
+    checked_question = restore_powers(flat_question)
+    question = checked_question or flat_question
+    if not _QUESTION.fullmatch(question.text.removesuffix("=")):
         return None
     equals_sign = line.characters[line.text.rindex("=")]
     written = line.slice_text(line.text.rindex("=") + 1)
@@ -93,7 +89,7 @@ def _parse_line(line: Line, obstacles: list[Box]) -> Calculation | None:
         answer, answer_box = _create_fraction_answer(written, fraction), written.box
     else:
         strip = find_answer_strip(equals_sign, written, obstacles)
-        answer, answer_box = (Field(_choose_answer_kind(question.text), strip, written),), strip.box
+        answer, answer_box = (Field(_choose_answer_kind(question), strip, written),), strip.box
     may_hold_unread_fraction = bool(
         fraction["rest"].strip(" ._") if fraction else "/" in question.text and written.text
     )
@@ -108,15 +104,20 @@ def _parse_line(line: Line, obstacles: list[Box]) -> Calculation | None:
         answer=answer,
         working_lines=tuple(format_maths(step) for step in sides[1:-1] if step.strip()),
         # The text does not show how far a radical extends.
-        is_question_doubtful="√" in question.text,
+        is_question_doubtful=checked_question is None or "√" in question.text,
         is_answer_doubtful=has_inline_working or may_hold_unread_fraction,
     )
 
 
-def _choose_answer_kind(question_text: str) -> FieldKind:
-    if "/" in question_text:
+def _choose_answer_kind(question: Line) -> FieldKind:
+    if "/" in question.text:
         return FRACTION_ANSWER
-    return QUOTIENT if "÷" in question_text else ANSWER
+    # A blurred ÷ is first read as a doubtful +.
+    may_be_division = any(
+        character.text == "÷" or (character.text == "+" and character.confidence < LEGIBLE_CONFIDENCE)
+        for character in question.characters
+    )
+    return QUOTIENT if may_be_division else ANSWER
 
 
 def _create_fraction_answer(written: Line, match: re.Match[str]) -> tuple[Part, ...]:
@@ -130,7 +131,9 @@ def _repair_statement(statement: Line, obstacles: list[Box]) -> Calculation | No
         return None
     following = find_answer_strip(statement.characters[-1], Line(()), obstacles)
     strip = Strip(statement.pixels, statement.box.with_span(statement.box.left, following.box.right))
-    for stretch in REPAIR_STRETCHES:
-        if calculation := _parse_line(read_strip(strip, EXPRESSION.alphabet, stretch), obstacles):
-            return replace(calculation, is_question_doubtful=True)
+    for line in read_statement_again(strip):
+        if calculation := _parse_line(line, obstacles):
+            question_text = line.text.partition("=")[0]
+            is_unchanged = format_maths(question_text) == format_maths(_MISREAD_SIGN.sub("", statement.text))
+            return calculation if is_unchanged else replace(calculation, is_question_doubtful=True)
     return None

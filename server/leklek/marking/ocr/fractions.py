@@ -20,6 +20,8 @@ from leklek.marking.ocr.recognizer import DIGITS, map_concurrently
 MIN_DIGIT_CONFIDENCE = 0.5
 # In digit heights: the paper that the recognizer expects around a number.
 NUMBER_MARGIN = 0.25
+# In digit heights: a shorter bar has no room for an operator beside a digit.
+MIN_RULE_WIDTH = 2
 # Pixels of blur around a stroke.
 HALO_WIDTH = 2
 PLACEHOLDER = "8"
@@ -40,7 +42,7 @@ class StackedFraction:
 
 def read_fractions(pixels: Pixels) -> list[StackedFraction]:
     strokes = Strokes(pixels)
-    shapes = find_fraction_shapes(strokes)
+    shapes = [shape for shape in find_fraction_shapes(strokes) if not _is_column_form(pixels, shape)]
     # Each half is read from a page without the bar and the other half, which would intrude on its crop.
     numerator_page = _erase_boxes(
         pixels, [replace(shape.box, top=shape.numerator.bottom + HALO_WIDTH + 1) for shape in shapes]
@@ -59,6 +61,14 @@ def read_fractions(pixels: Pixels) -> list[StackedFraction]:
             line = Line((*numerator.characters, bar, *denominator.characters))
             candidates.append(StackedFraction(shape, line, _find_row(strokes, shape)))
     return _select_operands(pixels, candidates)
+
+
+def _is_column_form(pixels: Pixels, shape: FractionShape) -> bool:
+    """Return whether the bar is the rule under an operator and its operand, as in "× 20"."""
+    box = shape.numerator
+    if box.width < MIN_RULE_WIDTH * box.height:
+        return False
+    return bool(re.match(r"[-+×]\d", _read_number(pixels, box, _ROW_ALPHABET).text))
 
 
 def _find_row(strokes: Strokes, shape: FractionShape) -> Box:
@@ -125,9 +135,9 @@ def restore_fractions(line: Line, fractions: list[StackedFraction]) -> Line:
     return join_lines([*parts, remaining])
 
 
-def _read_number(pixels: Pixels, box: Box) -> Line:
+def _read_number(pixels: Pixels, box: Box, alphabet: str = DIGITS) -> Line:
     margin = NUMBER_MARGIN * box.height
-    line = read_strip(Strip(pixels, box.with_margin(margin, margin)), DIGITS)
+    line = read_strip(Strip(pixels, box.with_margin(margin, margin)), alphabet)
     return Line(tuple(character for character in line.characters if character.text != " "))
 
 

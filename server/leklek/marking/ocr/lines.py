@@ -7,13 +7,18 @@ from functools import cached_property
 from itertools import groupby, pairwise
 from statistics import median
 
+import numpy as np
+
 from leklek.marking.ocr.geometry import Box, Pixels, crop_box, enclose_boxes
 from leklek.marking.ocr.recognizer import LEGIBLE_CONFIDENCE, Recognition, recognize_text
+from leklek.marking.ocr.shapes import crop_without_ruling
 
 # In strip heights: no character reaches further from its center, so the rest of a gap is a space.
 MAX_CHARACTER_REACH = 0.45
 # Even in poor handwriting, this share of the characters is read with confidence.
 MIN_LEGIBLE_SHARE = 0.4
+# In strip heights: the recognizer ignores a character that touches the edge of its crop.
+ISOLATION_PADDING = 0.3
 
 
 @dataclass(frozen=True, eq=False)
@@ -120,6 +125,16 @@ def join_lines(lines: Iterable[Line]) -> Line:
 
 def read_strip(strip: Strip, alphabet: str | None = None, stretch: float = 1) -> Line:
     return place_characters(recognize_text(crop_box(strip.pixels, strip.box), alphabet, stretch), strip)
+
+
+def read_isolated_strip(strip: Strip, alphabet: str, stretch: float) -> Line:
+    """Read the strip's writing in black on white, without its ruling and with blank paper at both ends."""
+    padding = round(ISOLATION_PADDING * strip.box.height)
+    crop = np.pad(
+        crop_without_ruling(strip.pixels, strip.box), ((0, 0), (padding, padding)), constant_values=255
+    )
+    padded_strip = Strip(strip.pixels, strip.box.with_margin(padding, 0))
+    return place_characters(recognize_text(crop, alphabet, stretch), padded_strip)
 
 
 def place_characters(recognition: Recognition, strip: Strip) -> Line:

@@ -1,5 +1,6 @@
 """Divide a page into blocks: what is written under each question number or heading."""
 
+from collections import Counter
 from dataclasses import dataclass, field
 from enum import Enum, auto
 
@@ -9,6 +10,9 @@ from leklek.marking.ocr.geometry import Box, enclose_boxes, sort_by_rows
 from leklek.marking.ocr.lines import Line
 from leklek.marking.structure import wording
 from leklek.marking.structure.labels import MAX_COLUMN_DRIFT, Label
+
+# Neither a word problem's working nor an example has this many calculations in one layout.
+MIN_DRILL_CALCULATION_COUNT = 6
 
 
 class BlockKind(Enum):
@@ -41,6 +45,11 @@ class Block:
     def free_lines(self) -> list[Line]:
         return list_free_lines(self.lines, self.calculations)
 
+    @property
+    def is_drill(self) -> bool:
+        layout_counts = Counter(calculation.layout for calculation in self.calculations)
+        return max(layout_counts.values(), default=0) >= MIN_DRILL_CALCULATION_COUNT
+
     def starts_with(self, box: Box) -> bool:
         """Return whether `box` directly follows the block's label."""
         is_level = self.anchor.top < box.get_y_at(box.left) < self.anchor.bottom
@@ -58,7 +67,18 @@ def divide_page(labels: list[Label], lines: list[Line], calculations: list[Calcu
         find_owner(line.box, blocks).lines.append(line)
     for calculation in sort_by_rows(calculations):
         find_owner(calculation.first_box, blocks).calculations.append(calculation)
+    for block in blocks:
+        if block.kind is BlockKind.EXAMPLE and block.is_drill:
+            _convert_to_section(block, blocks)
     return blocks
+
+
+def _convert_to_section(example: Block, blocks: list[Block]) -> None:
+    """Keep, without the example itself, the unnumbered calculations that follow an example."""
+    example.kind = BlockKind.SECTION
+    example.heading = find_owner(example.anchor, [block for block in blocks if block is not example]).heading
+    solved_calculation = example.calculations.pop(0)
+    example.lines = list_free_lines(example.lines, [solved_calculation])
 
 
 def find_owner(box: Box, blocks: list[Block]) -> Block:

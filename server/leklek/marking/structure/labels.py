@@ -19,7 +19,7 @@ _LABEL = re.compile(
     (?: Q \s*\.?\s* (?P<prefixed>\d{1,3}) \s*\.?
       | (?P<dotted>[1-9]\d?) \s* (?: [.、](?![.…]) | \)(?![\d.\s]*\d$) )   # "3)18" is a long division
       | \( \s* (?P<bracketed>\d{1,2}) \s* \) (?!\s*[+×÷=])                # "(3) + 5" is a filled blank
-      | (?P<circled>[①-⑳]) (?!.$)                                         # "②2" is two ringed carries
+      | (?P<circled>[①-⑳㉑-㉟]) (?!.$)                                      # "②2" is two ringed carries
       | \(? (?P<letter>[a-h]) \)
       | (?P<bare>[1-9]\d?) (?= $ | \s* [A-Za-z?:\u4e00-\u9fff] [^=]* $ )
     )

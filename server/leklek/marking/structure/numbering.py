@@ -7,7 +7,7 @@ from itertools import permutations
 from leklek.marking.layouts.notation import normalize_line
 from leklek.marking.ocr.lines import Line
 from leklek.marking.structure.labels import Label, LabelRank, are_in_one_column, match_label
-from leklek.marking.structure.wording import EXAMPLE, MARKS_EACH, PRINTED_MARKS, PROSE
+from leklek.marking.structure.wording import EXAMPLE, LEADING_VERB, MARKS_EACH, PRINTED_MARKS, PROSE
 
 # Down a column of questions, at least this share of the numbers rise. Decimals rise by chance only.
 MIN_RISING_SHARE = 0.8
@@ -15,8 +15,8 @@ MIN_RISING_SHARE = 0.8
 MAX_NUMBER_STEP = 2
 
 # The label of the next column's question, where the detector has joined two columns.
-_INNER_LABEL = re.compile(r"(?<=[^Q=.][\s|])(?:Q ?\d+\.|\(\d\d?\) \d|[1-9]\d?\. |[①-⑳] ?\w)")
-_QUESTION_CONTENT = re.compile(r"[^\W\d①-⑳]{3}|\d *[-+×÷=]")
+_INNER_LABEL = re.compile(r"(?<=[^Q=.][\s|])(?:Q ?\d+\.|\(\d\d?\) \d|[1-9]\d?\. |[①-⑳㉑-㉟] ?\w)")
+_QUESTION_CONTENT = re.compile(r"[^\W\d①-⑳㉑-㉟]{3}|\d *[-+×÷=]")
 
 
 @dataclass(frozen=True)
@@ -40,7 +40,12 @@ def separate_labels(page_lines: list[Line]) -> NumberedLines:
             piece_labels.append(part_label)
         labels += piece_labels
         lines.append(piece_labels[-1].rest if piece_labels else piece)
-    return NumberedLines(labels, [normalize_line(line) for line in lines if line.text])
+    return NumberedLines(labels, [normalize_line(part) for line in lines for part in _split_after_verb(line)])
+
+
+def _split_after_verb(line: Line) -> list[Line]:
+    verb = LEADING_VERB.match(line.text)
+    return line.split_at([verb.end()] if verb else [])
 
 
 def _split_line(line: Line) -> list[Line]:
@@ -90,7 +95,7 @@ def _select_bare_labels(candidates: list[Label], lines: list[Line]) -> list[Labe
     pairs = [
         (upper, lower)
         for upper, lower in permutations(labels, 2)
-        if lower.number == upper.number + 1
+        if 0 < lower.number - upper.number <= MAX_NUMBER_STEP
         and lower.box.top > upper.box.top
         and are_in_one_column(upper.box, lower.box)
     ]

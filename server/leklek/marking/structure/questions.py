@@ -3,8 +3,9 @@
 import re
 from dataclasses import dataclass, replace
 
-from leklek.marking.layouts.fields import Calculation, format_first_reading
+from leklek.marking.layouts.fields import Calculation, Layout, format_first_reading
 from leklek.marking.layouts.finder import find_calculations
+from leklek.marking.layouts.notation import normalize_line
 from leklek.marking.ocr.geometry import Box, enclose_boxes
 from leklek.marking.ocr.lines import Line
 from leklek.marking.structure import wording
@@ -12,6 +13,7 @@ from leklek.marking.structure.blocks import Block, BlockKind, divide_page, find_
 from leklek.marking.structure.duplicates import merge_duplicates
 from leklek.marking.structure.labels import are_in_one_column
 from leklek.marking.structure.numbering import separate_labels
+from leklek.marking.structure.paragraphs import find_unnumbered_questions
 from leklek.marking.structure.scratch import select_questions
 from leklek.marking.structure.surroundings import attach_column_working, attach_distant_answer
 
@@ -35,6 +37,8 @@ class Question:
 
 
 def find_questions(page_lines: list[Line]) -> list[Question]:
+    if wording.is_receipt_or_menu([normalize_line(line).text for line in page_lines]):
+        return []
     content = separate_labels(page_lines)
     printed_marks = [line for line in content.lines if wording.PRINTED_MARKS.fullmatch(line.text)]
     calculations = find_calculations(
@@ -47,7 +51,12 @@ def find_questions(page_lines: list[Line]) -> list[Question]:
     for block in merge_duplicates(blocks):
         only_introduces_parts = list(parents.values()).count(block) > 1 and not select_questions(block)
         if not (only_introduces_parts or _is_example(block, blocks) or _is_stray_label(block, blocks)):
-            questions += _split_block(block, _describe_block(block, parents.get(block), blocks))
+            whole = _describe_block(block, parents.get(block), blocks)
+            questions += _split_block(block, whole)
+            questions += [
+                replace(whole, number_label=None, box=paragraph.box, text=paragraph.text)
+                for paragraph in find_unnumbered_questions(block, blocks)
+            ]
     return questions
 
 
@@ -115,6 +124,14 @@ def _split_block(block: Block, whole: Question) -> list[Question]:
 
 
 def _with_calculation(question: Question, calculation: Calculation) -> Question:
-    is_exact = not wording.INEXACT_INSTRUCTION.search(f"{question.instruction} {question.text}")
+    words = f"{question.text} {question.instruction}"
+    is_markable = not wording.INEXACT_INSTRUCTION.search(words)
+    if calculation.layout is Layout.ALGEBRA:
+        if verb := wording.ALGEBRA_VERB.search(words):
+            calculation = replace(calculation, question=(f"{verb[0]}:", *calculation.question))
+        else:
+            # With no such verb, it may be an equation or a formula.
+            calculation = replace(calculation, question=(*calculation.question, "=", *calculation.answer))
+            is_markable = False
     text = format_first_reading(calculation.question)
-    return replace(question, box=calculation.box, text=text, calculation=calculation if is_exact else None)
+    return replace(question, box=calculation.box, text=text, calculation=calculation if is_markable else None)

@@ -9,7 +9,7 @@ from leklek.marking.structure.blocks import Block, BlockKind
 
 def select_questions(block: Block) -> list[Calculation]:
     """Return the block's calculations that are questions in their own right."""
-    if not block.calculations or _is_word_problem(block):
+    if not block.calculations or (_is_word_problem(block) and not block.is_drill):
         return []
     if block.label:
         ordered = sorted(block.calculations, key=lambda other: block.anchor.measure_distance(other.first_box))
@@ -48,7 +48,9 @@ def _is_working_for(calculation: Calculation, question: Calculation, block: Bloc
     if calculation.layout is not question.layout:
         return bool(operands & _list_operands(question))
     is_below = calculation.box.top > question.box.center_y
-    return block.label is not None and is_below and operands <= _list_operands(question)
+    return (
+        block.label is not None and not block.is_drill and is_below and operands <= _list_operands(question)
+    )
 
 
 def _list_operands(calculation: Calculation) -> set[str]:

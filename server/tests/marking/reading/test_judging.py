@@ -40,3 +40,14 @@ def test_systematic_misreading_is_never_crossed(text, correct_answer):
 )
 def test_near_miss_needs_more_support_than_a_distant_answer(text, support, expected):
     assert is_surely_wrong(Reading(text, support), "83") is expected
+
+
+@pytest.mark.parametrize(
+    ("rivals", "expected"),
+    [
+        pytest.param(("30", "330", "780"), True, id="all far from the right answer"),
+        pytest.param(("330", "1030"), False, id="one is a near miss"),
+    ],
+)
+def test_answer_read_in_many_ways_is_crossed_only_if_none_is_close(rivals, expected):
+    assert is_surely_wrong(Reading("730", 0.6, rivals), "1020") is expected

@@ -148,6 +148,59 @@ def test_sentences_are_split_by_bare_numbers():
     ]
 
 
+DRILL_ROWS = [f"{number}+{number}={2 * number}" for number in range(11, 18)]
+
+
+@pytest.mark.parametrize(
+    "heading", ["1. 看誰算得又對又快", "20以內的加法和減法練習，每天做10分鐘", "例：2+2=4"]
+)
+def test_drill_is_not_taken_for_the_working_of_its_heading(heading):
+    assert list_calculations(heading, *DRILL_ROWS) == [f"{number} + {number} = _" for number in range(11, 18)]
+
+
+@pytest.mark.parametrize("row", ["1. Calculate 25×4=100", "1. 計算：25×4=100"])
+def test_verb_before_a_calculation_is_not_part_of_it(row):
+    assert list_calculations(row) == ["25 × 4 = _"]
+
+
+def test_unnumbered_questions_are_listed_by_paragraph():
+    rows = ["We must always ___ calm.", "A. grow B. stay", "", "", "Please introduce your home town."]
+
+    assert [question.text for question in list_questions(*rows)] == [
+        "We must always ___ calm. A. grow B. stay",
+        "Please introduce your home town.",
+    ]
+
+
+@pytest.mark.parametrize("sentence", ["列出34的所有因數。", "Is the last answer odd or even?"])
+def test_unnumbered_word_question_after_calculations_is_listed(sentence):
+    assert list_questions("1. 3+4=7", "2. 5+6=11", "", sentence)[-1].text == sentence
+
+
+@pytest.mark.parametrize(
+    "rows",
+    [
+        ("You have 10 minutes for this page.", "1. 3+4=7"),
+        ("Calculate.", "You have 10 minutes for this page.", "1. 3+4=7"),
+        ("1. 3+4=7", "", "© 2026 Lion Rock Educational Press."),
+        ("1. 3+4=7", "", "This is the end of the paper."),
+    ],
+)
+def test_notice_beside_calculations_is_not_a_question(rows):
+    assert [question.text for question in list_questions(*rows)] == ["3 + 4 = _"]
+
+
+@pytest.mark.parametrize(
+    "rows", [("Milk", "2 x 15.00 = 28.00", "Subtotal 28.00", "Cash 50.00"), ("收據", "2×15=30", "合計 30")]
+)
+def test_receipt_has_no_questions(rows):
+    assert list_questions(*rows) == []
+
+
+def test_worksheet_on_money_is_not_a_receipt():
+    assert list_calculations("Find the total and the change.", "1. 50-28=22") == ["50 − 28 = _"]
+
+
 TOKENS = [
     "1",
     "2.",

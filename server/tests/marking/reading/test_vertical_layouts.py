@@ -63,3 +63,24 @@ def test_vertical_calculation_is_marked(items, number, expected):
 
 def test_working_rows_are_not_questions(items):
     assert [item.number_label for item in items] == list("1234567")
+
+
+@pytest.fixture(scope="module")
+def variants():
+    sheet = Sheet()
+    draw_column(sheet, "1.", 60, 70, "235 26 ×", ["1410", "+4700", "6110"])
+    sheet.print_text("2.", 540, 70)
+    sheet.draw_digits("318", 800, 122, is_printed=True)
+    sheet.draw_digits("4", 800, 174, is_printed=True)
+    sheet.print_text("×", 660, 154)
+    sheet.draw_rule(650, 800, 186)
+    sheet.draw_digits("1272", 800, 234)
+    return describe_items(mark_image(sheet.image))
+
+
+def test_plus_sign_between_partial_products_starts_no_new_question(variants):
+    assert (list(variants), variants["1"]) == (["1", "2"], "235 × 26 = _ [6110] correct")
+
+
+def test_operator_may_stand_between_its_operands_rows(variants):
+    assert variants["2"] == "318 × 4 = _ [1272] correct"
