@@ -12,6 +12,8 @@ from leklek.marking.types import BoundingBox
 
 # Read from the header, so that a small file cannot decode into gigabytes.
 MAX_PIXEL_COUNT = 40_000_000
+# A progressive JPEG is buffered at full size before it is scaled, at up to 8 bytes a pixel.
+MAX_PROGRESSIVE_PIXEL_COUNT = 13_000_000
 # The app's own size and quality, so that encoding its pages a second time changes little.
 PAGE_LONG_EDGE_PX = 2000
 JPEG_QUALITY = 80
@@ -51,11 +53,15 @@ def normalize_page(file: BinaryIO, page_index: int) -> Jpeg:
     details: dict[str, str | int] = {"pageIndex": page_index}
     try:
         image = Image.open(file, formats=["JPEG"])
-        if image.width * image.height > MAX_PIXEL_COUNT:
+        max_pixel_count = MAX_PROGRESSIVE_PIXEL_COUNT if "progressive" in image.info else MAX_PIXEL_COUNT
+        if image.width * image.height > max_pixel_count:
             raise Image.DecompressionBombError
         return encode_jpeg(ImageOps.exif_transpose(shrink_image(image, PAGE_LONG_EDGE_PX)))
     except Image.DecompressionBombError:
-        message = f"pages[{page_index}] has more than {MAX_PIXEL_COUNT} pixels"
+        message = (
+            f"pages[{page_index}] has more than {MAX_PIXEL_COUNT} pixels,"
+            f" or {MAX_PROGRESSIVE_PIXEL_COUNT} if it is progressive"
+        )
         raise ApiError(ErrorCode.IMAGE_TOO_LARGE, message, details) from None
     # Besides OSError, Pillow raises several built-in types for a corrupt EXIF block.
     except Exception as error:

@@ -107,6 +107,12 @@ def test_invalid_upload_is_refused_and_not_stored(
     assert list_media_files(context) == []
 
 
+def test_progressive_page_above_13_megapixels_is_refused(client, child):
+    page = create_image_file((4000, 3251), mode="L", progressive=True)
+
+    assert upload_scan(client, child, [page]).json()["code"] == "image_too_large"
+
+
 def test_refusal_names_the_invalid_page(client, child):
     assert upload_scan(client, child, [PAGE, b"text"]).json()["details"] == {"pageIndex": 1}
 
