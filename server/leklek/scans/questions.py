@@ -14,7 +14,7 @@ from leklek.scans.repository import get_writable_question
 from leklek.scans.responses import create_scan_response
 from leklek.scans.schemas import ScanResponse
 from leklek.scans.scoring import update_item
-from leklek.scans.typed_answers import mark_typed_answer
+from leklek.scans.typed_answers import mark_confirmed_reading
 
 
 def flag_question(session: Session, account: Account, question_id: UUID, reason: FlagReason) -> QuestionItem:
@@ -32,7 +32,7 @@ def confirm_reading(context: AppContext, account: Account, question_id: UUID, an
             return create_scan_response(session, question.scan)
         options = question.marking_options
 
-    marked_item = mark_typed_answer(context, question, answer, options)
+    marked_item = mark_confirmed_reading(context, question, answer, options)
 
     with context.create_session.begin() as session:
         lock_account(session, account.id)

@@ -42,6 +42,19 @@ def mark_typed_answer(
     return apply_verdict(item, answer, Verdict.INCORRECT)
 
 
+def mark_confirmed_reading(
+    context: AppContext, question: QuestionItem, answer: str, options: MarkingOptions
+) -> MarkedItem:
+    """Like `mark_typed_answer`, but this verdict is final, so unparseable maths is left to a parent."""
+    item = mark_typed_answer(context, question, answer, options)
+    is_crossed_by_code = item.verdict is Verdict.INCORRECT and item.verdict_source is not VerdictSource.MODEL
+    check = maths.check_answer(item.question_text, answer, options.grade)
+    is_attempt = any(character.isalnum() for character in answer)
+    if is_crossed_by_code and is_attempt and check is maths.AnswerCheck.UNPARSEABLE:
+        return withhold_verdict(item, answer, NotMarkedReason.OUT_OF_RANGE)
+    return item
+
+
 def matches_key(item: MarkedItem, answer: str, subject: Subject) -> bool:
     if is_accepted_answer(answer, (item.correct_answer, *item.accepted_answers), item.topic_code):
         return True
@@ -82,8 +95,7 @@ def mark_with_model(
 ) -> MarkedItem:
     model_client = context.services.model_client
     if model_client is None:
-        unmarked_item = apply_verdict(item, answer, Verdict.NOT_MARKED)
-        return replace(unmarked_item, marks_available=0, not_marked_reason=NotMarkedReason.NO_MODEL)
+        return withhold_verdict(item, answer, NotMarkedReason.NO_MODEL)
     account_key = str(question.scan.child.account_id)
     enforce_rate_limit(context.services.rate_limiter, MODEL_JUDGMENT_RATE, "typed_answer", account_key)
     page_image = decode_image(read_page(context.media, question.scan, question.page_index))
@@ -103,3 +115,8 @@ def apply_verdict(item: MarkedItem, answer: str, verdict: Verdict) -> MarkedItem
         mistake_cause=None,
         mistake_explanation=None,
     )
+
+
+def withhold_verdict(item: MarkedItem, answer: str, reason: NotMarkedReason) -> MarkedItem:
+    unmarked_item = apply_verdict(item, answer, Verdict.NOT_MARKED)
+    return replace(unmarked_item, marks_available=0, not_marked_reason=reason)

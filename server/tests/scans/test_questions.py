@@ -71,6 +71,16 @@ def test_reading_that_needs_a_missing_model_is_not_marked(client, session, child
     assert (question["verdict"], question["marksAvailable"]) == ("not_marked", 0)
 
 
+@pytest.mark.parametrize(
+    ("question_text", "answer"), [("Solve x^2 + 1 = 0", "x = ±i"), ("10 ÷ 3 =", "3.333…")]
+)
+def test_unparseable_reading_is_left_to_a_parent(client, session, child, question_text, answer):
+    scan = create_scan(session, child)
+    question = create_question(session, scan, question_text=question_text, verdict=Verdict.UNSURE)
+
+    assert confirm_reading(client, question, answer)["verdict"] == "not_marked"
+
+
 def test_reading_updates_the_score(client, unsure_sum):
     scan = send_reading(client, unsure_sum, "83").json()
 
