@@ -18,9 +18,70 @@ cases:
       zh: 我們要找「{keyword}」的相反詞。
     hint:
       en: Picture the two things together. Try each option, and keep the one most unlike “{keyword}”.
-      zh: 想像兩樣東西放在一起，逐個選項讀一讀，選出和「{keyword}」剛好相反的字。
+      zh: 想像兩樣東西放在一起，逐個選項讀一讀，找一個和「{keyword}」剛好相反的字。
 questions_by_first_grade:
   K1:
+    - text: 大象大，老鼠_。
+      answers: [小]
+      distractors: [上, 多]
+      keyword: 大
+    - text: 螞蟻小，老虎_。
+      answers: [大]
+      distractors: [下, 少]
+      keyword: 小
+    - text: 巴士大，單車_。
+      answers: [小]
+      distractors: [左, 下]
+      keyword: 大
+    - text: 雞蛋小，皮球_。
+      answers: [大]
+      distractors: [右, 少]
+      keyword: 小
+    - text: 小鳥在上，小魚在_。
+      answers: [下]
+      distractors: [大, 左]
+      keyword: 上
+    - text: 鞋子在下，帽子在_。
+      answers: [上]
+      distractors: [小, 右]
+      keyword: 下
+    - text: 哥哥上樓，妹妹_樓。
+      answers: [下]
+      distractors: [大, 左]
+      keyword: 上
+    - text: 爸爸下車，媽媽_車。
+      answers: [上]
+      distractors: [小, 白]
+      keyword: 下
+    - text: 頭髮多，鼻子_。
+      answers: [少]
+      distractors: [上, 左]
+      keyword: 多
+    - text: 太陽少，星星_。
+      answers: [多]
+      distractors: [下, 右]
+      keyword: 少
+    - text: 這是左腳，那是_腳。
+      answers: [右]
+      distractors: [小, 上]
+      keyword: 左
+    - text: 這是右眼，那是_眼。
+      answers: [左]
+      distractors: [大, 下]
+      keyword: 右
+    - text: 小貓出門，小狗_門。
+      answers: [入]
+      distractors: [大, 多]
+      keyword: 出
+    - text: 這是入口，那是_口。
+      answers: [出]
+      distractors: [小, 山]
+      keyword: 入
+    - text: 烏鴉黑，雪人_。
+      answers: [白]
+      distractors: [少, 大]
+      keyword: 黑
+  P1:
     - text: 西瓜大，葡萄_。
       answers: [小]
       distractors: [高, 長]
