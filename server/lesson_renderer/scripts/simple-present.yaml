@@ -1,12 +1,12 @@
 title:
   en: He, she and it need an s
-  zh: 一般現在式
+  zh: 簡單現在式
 topics: [english.simple_present]
 sections:
   idea:
     - caption:
         en: The simple present is for things we do again and again.
-        zh: 經常做的事，用一般現在式。
+        zh: 經常做的事，用簡單現在式。
       scene: number_line
       ticks: [Mon, Tue, Wed, Thu]
       stops: [Mon]
