@@ -11,7 +11,7 @@ from leklek import maths
 from leklek.marking.calculation import mark_calculation
 from leklek.marking.layouts.fields import Calculation, Layout, format_first_reading
 from leklek.marking.misreadings import list_answer_misreadings, list_intended_questions
-from leklek.marking.second_reading import Reading, list_deletions, read_parts_again
+from leklek.marking.second_reading import Reading, read_parts_again
 from leklek.marking.structure.questions import Question
 from leklek.marking.types import MarkedItem, MarkingOptions, Verdict, convert_to_unsure
 
@@ -19,10 +19,10 @@ from leklek.marking.types import MarkedItem, MarkingOptions, Verdict, convert_to
 MIN_QUESTION_SUPPORT = 0.7
 MIN_ANSWER_SUPPORT = 0.45
 # Where no crop reads anything else, low confidence reflects only the style of the writing.
-MIN_UNANIMOUS_QUESTION_SUPPORT = 0.55
+MIN_UNANIMOUS_QUESTION_SUPPORT = 0.65
 # One misread digit would explain an answer that is one digit from the right one, so it needs more.
 MIN_NEAR_MISS_SUPPORT = 0.78
-# Writing that is read in more ways than this, beside the best, is crossed only if none is a near miss.
+# Writing that is read in more ways than this, beside the best, is crossed only if all are far off.
 MAX_RIVAL_COUNT = 1
 
 
@@ -73,15 +73,17 @@ def judge_calculation(
 
 def is_surely_wrong(answer: Reading, correct_answer: str) -> bool:
     """Return whether `answer` is too well supported to be a misreading of `correct_answer`."""
-    if answer.text and answer.text in list_answer_misreadings(correct_answer):
+    misreadings = list_answer_misreadings(correct_answer)
+    if answer.text and answer.text in misreadings:
         return False
     if _is_near_miss(answer.text, correct_answer):
         return answer.support >= MIN_NEAR_MISS_SUPPORT
-    # A crop that only drops a digit does not contradict the best reading.
-    rivals = [rival for rival in answer.rivals if rival not in list_deletions(answer.text)]
-    is_legible = len(rivals) <= MAX_RIVAL_COUNT
-    is_far_in_every_crop = not any(_is_near_miss(rival, correct_answer) for rival in rivals)
-    return answer.support >= MIN_ANSWER_SUPPORT and (is_legible or is_far_in_every_crop)
+    has_close_rival = any(
+        rival in misreadings or _is_near_miss(rival, correct_answer) for rival in answer.rivals
+    )
+    if has_close_rival and len(answer.rivals) > MAX_RIVAL_COUNT:
+        return False
+    return answer.support >= MIN_ANSWER_SUPPORT
 
 
 def _is_near_miss(text: str, correct_answer: str) -> bool:

@@ -13,11 +13,12 @@ SIMILAR_CHARACTERS = {
     "3": "5",
     "4": "9",
     "5": "3",
-    "6": "0",
+    "6": "04",
     "7": "12",
     "9": "47",
     "…": ".128",
 }
+_POSSIBLE_EXPONENT = re.compile(r"(?<=[\d)])[23](?![\d./])")
 
 
 def list_answer_misreadings(text: str) -> list[str]:
@@ -36,6 +37,9 @@ def list_answer_misreadings(text: str) -> list[str]:
 def list_intended_questions(text: str, question: Question, layout: Layout) -> list[str]:
     """Return what the question read as `text` is if a power, its number or a carry was mistaken."""
     texts = [text.replace("^", ""), re.sub(r"^\d{1,2}[. ](?=\d)|^\(\d+\)", "", text)]
+    texts += [
+        f"{text[: match.start()]}^{text[match.start() :]}" for match in _POSSIBLE_EXPONENT.finditer(text)
+    ]
     if question.number_label:
         texts.append(f"{question.number_label}.{text}")
     elif question.numbers:

@@ -27,7 +27,11 @@ def find_column_calculations(lines: list[Line]) -> list[Calculation]:
         ]
         claimed_rows.update(results)
         add_earlier_addends(stack, [row for row in rows if row not in claimed_rows])
-        calculations.append(_create_calculation(stack, results))
+        if operand := _find_operand_after_carries(stack):
+            stack.rows[-1] = replace(stack.rows[-1], number=operand)
+            calculations.append(replace(_create_calculation(stack, results), is_question_doubtful=True))
+        else:
+            calculations.append(_create_calculation(stack, results))
     return calculations
 
 
@@ -48,6 +52,16 @@ def _create_calculation(stack: OperandStack, results: list[NumberRow]) -> Calcul
         # The last row that was read may be a partial product.
         is_answer_doubtful=lacks_rows and (len(results) > 1 or _has_unread_row_below(results[0])),
     )
+
+
+def _find_operand_after_carries(stack: OperandStack) -> Line | None:
+    """Return the end of the last row, if an empty column separates it from carries written on the rule."""
+    upper, lower = (row.number for row in stack.rows[-2:])
+    column_width = upper.box.width / len(upper.text.replace(" ", ""))
+    for index, character in enumerate(lower.characters):
+        if character.text == " " and character.right - character.left > column_width:
+            return lower.slice_text(index)
+    return None
 
 
 def _count_result_rows(stack: OperandStack) -> int:

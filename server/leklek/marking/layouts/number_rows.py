@@ -57,7 +57,8 @@ def _find_operand_after(operator_box: Box, rows: list[NumberRow]) -> NumberRow |
         row
         for row in rows
         if 0 <= row.box.left - operator_box.center_x <= MAX_OPERATOR_DISTANCE * row.box.height
-        and row.box.top - row.box.height / 2 <= operator_box.center_y <= row.box.middle_half.bottom
+        and row.box.top <= operator_box.middle_half.bottom
+        and operator_box.center_y <= row.box.middle_half.bottom
     )
     operand = next(operands, None)
     if operand is None or operand.operator:

@@ -15,7 +15,7 @@ MIN_RISING_SHARE = 0.8
 MAX_NUMBER_STEP = 2
 
 # The label of the next column's question, where the detector has joined two columns.
-_INNER_LABEL = re.compile(r"(?<=[^Q=.][\s|])(?:Q ?\d+\.|\(\d\d?\) \d|[1-9]\d?\. |[①-⑳㉑-㉟] ?\w)")
+_INNER_LABEL = re.compile(r"(?<=[^Q=.][\s|])(?:Q ?\d+\.|\(\d\d?\) ?[\d(]|[1-9]\d?\. |[①-⑳㉑-㉟] ?\w)")
 _QUESTION_CONTENT = re.compile(r"[^\W\d①-⑳㉑-㉟]{3}|\d *[-+×÷=]")
 
 

@@ -47,6 +47,7 @@ def test_near_miss_needs_more_support_than_a_distant_answer(text, support, expec
     [
         pytest.param(("30", "330", "780"), True, id="all far from the right answer"),
         pytest.param(("330", "1030"), False, id="one is a near miss"),
+        pytest.param(("330", "120"), False, id="one only drops a digit"),
     ],
 )
 def test_answer_read_in_many_ways_is_crossed_only_if_none_is_close(rivals, expected):

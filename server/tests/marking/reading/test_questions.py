@@ -64,8 +64,9 @@ def test_misread_number_is_recovered_from_its_neighbors():
     assert list_calculations("14)91-12=79", "15152-13=39", "16)92-14=78")[1] == "52 − 13 = _"
 
 
-def test_questions_run_together_on_one_line_are_separated():
-    assert list_calculations("3+4=7 5+6=11") == ["3 + 4 = _", "5 + 6 = _"]
+@pytest.mark.parametrize("row", ["3+4=7 5+6=11", "(1)3+4=7 (2)5+6=11"])
+def test_questions_run_together_on_one_line_are_separated(row):
+    assert list_calculations(row) == ["3 + 4 = _", "5 + 6 = _"]
 
 
 @pytest.mark.parametrize(
