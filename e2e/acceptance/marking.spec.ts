@@ -18,8 +18,12 @@ async function getUsedScanCount(api) {
   return plan.scans.used;
 }
 
-function countStoredFiles(page) {
-  return page.evaluate(async () => (await (await caches.open('documents')).keys()).length);
+/** Counts the upload queue's files, without the marked pages that are saved for offline use. */
+function countQueuedPages(page) {
+  return page.evaluate(async () => {
+    const files = await (await caches.open('documents')).keys();
+    return files.filter(({ url }) => url.includes('/scans/')).length;
+  });
 }
 
 test('acceptance 2: a ten-question worksheet is marked and uses one scan', async ({
@@ -60,11 +64,11 @@ test('acceptance 3: a scan queued offline survives a restart and is marked on re
   await page.reload();
   await page.getByRole('button', { name: 'Amy' }).click();
   await expect(page.getByTestId('scan-row')).toContainText('Queued');
-  expect(await countStoredFiles(page)).toBe(1);
+  expect(await countQueuedPages(page)).toBe(1);
 
   await setAirplaneMode(page, false);
   await expect(page.getByTestId('scan-row')).toContainText('8/10', { timeout: MARKING_TIMEOUT_MS });
-  expect(await countStoredFiles(page)).toBe(0);
+  expect(await countQueuedPages(page)).toBe(0);
 });
 
 test('acceptance 4: a blank wall is unreadable and uses no scan', async ({ page, t, openFamily }) => {
