@@ -11,7 +11,7 @@ from leklek.marking.ocr.lines import Line
 from leklek.marking.structure import wording
 from leklek.marking.structure.labels import MAX_COLUMN_DRIFT, Label
 
-# Neither a word problem's working nor an example has this many calculations in one layout.
+# A word problem's working or an example seldom has this many calculations in one layout.
 MIN_DRILL_CALCULATION_COUNT = 6
 
 

@@ -9,7 +9,8 @@ from leklek.marking.structure.blocks import Block, BlockKind
 
 def select_questions(block: Block) -> list[Calculation]:
     """Return the block's calculations that are questions in their own right."""
-    if not block.calculations or (_is_word_problem(block) and not block.is_drill):
+    is_titled_drill = block.is_drill and "?" not in block.text
+    if not block.calculations or (_is_word_problem(block) and not is_titled_drill):
         return []
     if block.label:
         ordered = sorted(block.calculations, key=lambda other: block.anchor.measure_distance(other.first_box))

@@ -79,6 +79,7 @@ HEADER_OR_FOOTER = _compile_pattern(
     | 姓\W*名 | 班[別级級] | 日期 | 成[績绩] | 出版
     """
 )
+PRICE = _compile_pattern(r"[$¥￥] \s* \d | \d \s* 元 | \d \. \d\d? $")
 RECEIPT_OR_MENU_TERM = _compile_pattern(
     r"""
       \b (?: (?:sub)?total | cash | change | discount | receipt | invoice | qty | visa | octopus | tel
@@ -90,11 +91,10 @@ RECEIPT_OR_MENU_TERM = _compile_pattern(
 
 
 def is_receipt_or_menu(texts: list[str]) -> bool:
-    """Return whether the lines have a shop's terms, and none of the instructions of a worksheet on money."""
+    """Return whether the lines have a shop's terms and prices, but no instruction and no question."""
     terms = {term.lower() for text in texts for term in RECEIPT_OR_MENU_TERM.findall(text)}
-    return len(terms) >= MIN_SHOP_TERM_COUNT and not any(
-        "?" in text or INSTRUCTION.search(text) for text in texts
-    )
+    has_task = any("?" in text or INSTRUCTION.search(text) for text in texts)
+    return len(terms) >= MIN_SHOP_TERM_COUNT and any(map(PRICE.search, texts)) and not has_task
 
 
 def remove_marks(text: str) -> str:

@@ -159,6 +159,10 @@ def test_drill_is_not_taken_for_the_working_of_its_heading(heading):
     assert list_calculations(heading, *DRILL_ROWS) == [f"{number} + {number} = _" for number in range(11, 18)]
 
 
+def test_long_working_of_a_word_problem_is_not_a_drill():
+    assert list_calculations("1. How many eggs are there in all?", *DRILL_ROWS) == []
+
+
 @pytest.mark.parametrize("row", ["1. Calculate 25×4=100", "1. 計算：25×4=100"])
 def test_verb_before_a_calculation_is_not_part_of_it(row):
     assert list_calculations(row) == ["25 × 4 = _"]
@@ -192,14 +196,15 @@ def test_notice_beside_calculations_is_not_a_question(rows):
 
 
 @pytest.mark.parametrize(
-    "rows", [("Milk", "2 x 15.00 = 28.00", "Subtotal 28.00", "Cash 50.00"), ("收據", "2×15=30", "合計 30")]
+    "rows", [("Milk", "2 x 15.00 = 28.00", "Subtotal 28.00", "Cash 50.00"), ("收據", "2×15=30", "合計 $30")]
 )
 def test_receipt_has_no_questions(rows):
     assert list_questions(*rows) == []
 
 
-def test_worksheet_on_money_is_not_a_receipt():
-    assert list_calculations("Find the total and the change.", "1. 50-28=22") == ["50 − 28 = _"]
+@pytest.mark.parametrize("heading", ["Find the total and the change from $50.", "Tel: 2345 6789   Total: 10"])
+def test_worksheet_with_a_shops_terms_is_not_a_receipt(heading):
+    assert list_calculations(heading, "1. 50-28=22") == ["50 − 28 = _"]
 
 
 TOKENS = [
