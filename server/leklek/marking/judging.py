@@ -59,6 +59,7 @@ def judge_calculation(
         calculation.is_question_doubtful
         or printed.support < (MIN_QUESTION_SUPPORT if printed.rivals else MIN_UNANIMOUS_QUESTION_SUPPORT)
         or _is_question_misunderstood(item, calculation.layout)
+        or _may_start_with_label(question)
         or any(is_correct(other, answer.text) for other in other_questions)
     ):
         return unmarked_item
@@ -89,6 +90,13 @@ def is_surely_wrong(answer: Reading, correct_answer: str) -> bool:
 def _is_near_miss(text: str, correct_answer: str) -> bool:
     """Return whether the texts differ in one character."""
     return len(text) == len(correct_answer) and sum(map(ne, text, correct_answer)) <= 1
+
+
+def _may_start_with_label(question: Question) -> bool:
+    """Return whether an unlabeled question starts with the next number, as "10.399 × 9" does after 9."""
+    if question.number_label or not question.numbers:
+        return False
+    return question.text.startswith(f"{question.numbers[-1] + 1}.")
 
 
 def _is_question_misunderstood(item: MarkedItem, layout: Layout) -> bool:
