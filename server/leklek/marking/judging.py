@@ -93,10 +93,11 @@ def _is_near_miss(text: str, correct_answer: str) -> bool:
 
 
 def _may_start_with_label(question: Question) -> bool:
-    """Return whether an unlabeled question starts with the next number, as "10.399 × 9" does after 9."""
+    """Return whether an unlabeled question such as "10.399 × 9" stands under question 9 or 10."""
     if question.number_label or not question.numbers:
         return False
-    return question.text.startswith(f"{question.numbers[-1] + 1}.")
+    number = question.numbers[-1]
+    return question.text.startswith((f"{number}.", f"{number + 1}."))
 
 
 def _is_question_misunderstood(item: MarkedItem, layout: Layout) -> bool:
