@@ -4,9 +4,9 @@ from threading import Semaphore
 
 from leklek.llm.slots import ModelSlots
 
-# One for each core. A third scan would add memory and no speed.
-OCR_SLOT_COUNT = 2
-# A scan holds up to 100 MB of decoded pages while it waits for the model, and a worker has 1 GB.
+# One scan's OCR already runs on two cores. A second at the same time takes a worker past 1 GB.
+OCR_SLOT_COUNT = 1
+# A scan holds up to 100 MB of decoded pages while it waits for the model.
 MODEL_SLOT_COUNT = 2
 # With every model slot taken, enough threads remain to keep OCR busy.
 WORKER_THREAD_COUNT = OCR_SLOT_COUNT + MODEL_SLOT_COUNT

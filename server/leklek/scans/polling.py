@@ -20,7 +20,7 @@ from leklek.scans.schemas import ScanResponse
 MIN_INTERVAL_SECONDS = 0.05
 MAX_INTERVAL_SECONDS = 2.0
 # The interval as a share of the scan's wait so far. In a backlog, look-ups would take the CPU from OCR.
-INTERVAL_RATIO = 0.1
+INTERVAL_RATIO = 0.05
 
 
 async def wait_for_scan(
