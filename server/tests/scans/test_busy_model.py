@@ -1,6 +1,5 @@
 """Scans while other scans hold every model slot."""
 
-
 from leklek.llm.slots import ModelBusyError
 from leklek.marking.slots import SCAN_MODEL_SLOTS
 from leklek.scans.leases import MARK_SCAN_TASK
