@@ -11,6 +11,7 @@ from leklek.marking.layouts.long_division import parse_long_division, repair_lon
 from leklek.marking.layouts.statements import find_statements
 from leklek.marking.ocr.geometry import Box
 from leklek.marking.ocr.lines import Line
+from leklek.marking.ocr.recognizer import map_concurrently
 
 
 def find_calculations(lines: list[Line], obstacles: list[Box]) -> list[Calculation]:
@@ -36,15 +37,20 @@ def list_free_lines(lines: list[Line], calculations: list[Calculation]) -> list[
 def _find_horizontal_calculations(lines: list[Line], obstacles: list[Box]) -> list[Calculation]:
     statements = find_statements(lines)
     obstacles = obstacles + list_obstacles(statements)
-    calculations: list[Calculation] = []
-    for statement in statements:
-        if any(other.working_lines and other.box.contains_center(statement.box) for other in calculations):
-            continue
-        if calculation := (
+
+    def parse_statement(statement: Line) -> Calculation | None:
+        return (
             parse_equation(statement, statements)
             or parse_comparison(statement)
             or parse_horizontal(statement, statements, obstacles)
             or parse_algebra(statement, statements)
-        ):
+        )
+
+    calculations: list[Calculation] = []
+    for statement, calculation in zip(statements, map_concurrently(parse_statement, statements), strict=True):
+        is_working = any(
+            other.working_lines and other.box.contains_center(statement.box) for other in calculations
+        )
+        if calculation and not is_working:
             calculations.append(calculation)
     return calculations
