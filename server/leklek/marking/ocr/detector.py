@@ -1,6 +1,7 @@
 """Find where the text is, with PP-OCR's detector."""
 
 import math
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from functools import cache
 
@@ -24,6 +25,10 @@ REGION_THRESHOLD = 0.5
 UNCLIP_RATIO = 1.6
 MIN_CORE_PIXELS = 3
 
+# Flushing denormal numbers halves the detector's time on x86. onnxruntime leaves that mode set on the
+# thread that loads the session, so the detector loads and runs on a thread that runs no other code.
+_detector_executor = ThreadPoolExecutor(max_workers=1)
+
 
 @dataclass(frozen=True)
 class TextRegion:
@@ -38,7 +43,8 @@ class TextRegion:
 
 @cache
 def load_detector() -> InferenceSession:
-    return load_session("PP-OCRv6_det_small.onnx", THREAD_COUNT)
+    file_name = "PP-OCRv6_det_small.onnx"
+    return _detector_executor.submit(load_session, file_name, THREAD_COUNT, flush_denormals=True).result()
 
 
 def detect_regions(pixels: Pixels) -> list[TextRegion]:
@@ -61,7 +67,8 @@ def _compute_text_probabilities(pixels: Pixels) -> NDArray[np.float32]:
     size = [round(side / SIZE_STEP) * SIZE_STEP for side in sides]
     resized = cv2.cvtColor(cv2.resize(pixels, size), cv2.COLOR_GRAY2BGR)
     tensor = cv2.dnn.blobFromImage(resized, 1 / 127.5, mean=(127.5, 127.5, 127.5))
-    probabilities: NDArray[np.float32] = load_detector().run(None, {"x": tensor})[0][0, 0]
+    outputs = _detector_executor.submit(load_detector().run, None, {"x": tensor}).result()
+    probabilities: NDArray[np.float32] = outputs[0][0, 0]
     return probabilities
 
 

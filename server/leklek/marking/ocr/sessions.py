@@ -14,15 +14,13 @@ __all__ = ["THREAD_COUNT", "InferenceSession", "load_session"]
 THREAD_COUNT = 2
 
 
-def load_session(file_name: str, thread_count: int) -> InferenceSession:
+def load_session(file_name: str, thread_count: int, flush_denormals: bool = False) -> InferenceSession:
     """Load a model of the rapidocr package. A session may be run from several threads at once."""
     options = SessionOptions()
     options.intra_op_num_threads = thread_count
     # A spinning idle thread would take a core from the other session.
     options.add_session_config_entry("session.intra_op.allow_spinning", "0")
-    # Denormal numbers are slow on x86, and more than double the detector's time. The flag reaches the
-    # session's threads, the thread that loads the first session, and threads that this one starts later.
-    options.add_session_config_entry("session.set_denormal_as_zero", "1")
+    options.add_session_config_entry("session.set_denormal_as_zero", "1" if flush_denormals else "0")
     # Input sizes vary, and a memory pattern would be planned and kept for each of them.
     options.enable_mem_pattern = False
     path = distribution("rapidocr").locate_file(f"rapidocr/models/{file_name}")
